@@ -1,0 +1,3 @@
+export { ThemeProvider, useTheme } from './ThemeContext';
+export { themes } from './themes';
+export { useStyles } from './useStyles';

@@ -1,0 +1,27 @@
+import { DateTimeDialog } from './browser/DateTimeDialog';
+import { createLocalFile, createSamplePhoto, openFileDialog } from './browser/files';
+import { createFakeServices } from './createFakeServices';
+
+/**
+ * The fakes for the preview: device state survives a reload, and pickers use the browser's
+ * dialogs. Playwright sets `window.turnoutServiceOptions` (the options of `createFakeServices`)
+ * before the page loads, and reaches the controls through `window.turnoutServices`.
+ */
+export function createBrowserServices() {
+  const services = createFakeServices({
+    isOnline: window.navigator.onLine,
+    backingStorage: window.localStorage,
+    dialogs: { DateTimeDialog, createLocalFile, createSamplePhoto, openFileDialog },
+    async openUrl(url) {
+      // An automated browser only records the call, so that a test never leaves the preview.
+      if (!window.navigator.webdriver) {
+        window.open(url, '_blank', 'noopener');
+      }
+    },
+    ...window.turnoutServiceOptions,
+  });
+  window.addEventListener('online', () => services.controls.setOnline(true));
+  window.addEventListener('offline', () => services.controls.setOnline(false));
+  window.turnoutServices = services;
+  return services;
+}

@@ -53,3 +53,8 @@ export function compareText(left, right) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Counts Unicode code points, as the server's length limits do. */
+export function countCodePoints(text) {
+  return [...text].length;
+}

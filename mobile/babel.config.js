@@ -1,3 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // The worklets plugin must be listed last.
+  plugins: [['module:react-native-dotenv', { quiet: true }], 'react-native-worklets/plugin'],
 };

@@ -1,3 +1,4 @@
+import { createLeafletMap } from './browser/createLeafletMap';
 import { DateTimeDialog } from './browser/DateTimeDialog';
 import { createLocalFile, createSamplePhoto, openFileDialog } from './browser/files';
 import { createFakeServices } from './createFakeServices';
@@ -12,6 +13,7 @@ export function createBrowserServices() {
     isOnline: window.navigator.onLine,
     backingStorage: window.localStorage,
     dialogs: { DateTimeDialog, createLocalFile, createSamplePhoto, openFileDialog },
+    map: createLeafletMap(),
     async openUrl(url) {
       // An automated browser only records the call, so that a test never leaves the preview.
       if (!window.navigator.webdriver) {

@@ -37,7 +37,7 @@ export function createFakeMap() {
   }
 
   return {
-    service: { MapView, Marker, DraggableMarker },
+    service: { MapView, Marker, DraggableMarker, RadiusCircle: () => null },
     controls: { moveMap: movements.emit, pressMap: presses.emit, dragMarker: drags.emit },
   };
 }

@@ -37,6 +37,7 @@ import { createContext, useContext } from 'react';
  * @property {React.ComponentType<MapViewProps>} MapView Its children are the markers.
  * @property {React.ComponentType<MarkerProps>} Marker
  * @property {React.ComponentType<DraggableMarkerProps>} DraggableMarker
+ * @property {React.ComponentType<{ center: Position, radiusKm: number }>} RadiusCircle
  *
  * @typedef {{ center: Position, zoom: number }} MapCamera `zoom` counts 512-point tiles.
  *

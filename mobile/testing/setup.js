@@ -1,8 +1,18 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+import { FakeWebSocket } from './FakeWebSocket';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction(act);
+
+global.WebSocket = FakeWebSocket;
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,0 +1,23 @@
+const UNREACHABLE_MESSAGE = 'Can’t reach Turnout. Check your connection and try again.';
+const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
+
+// A proxy answers with these while the API or its database is down.
+const UNAVAILABLE_STATUSES = [502, 503, 504];
+
+/** A failed request. `message` is text for the user; `status` is `null` without a response. */
+export class ApiError extends Error {
+  constructor({ status = null, code, message, details } = {}) {
+    const isUnreachable = status === null || UNAVAILABLE_STATUSES.includes(status);
+    super(message ?? (isUnreachable ? UNREACHABLE_MESSAGE : UNEXPECTED_MESSAGE));
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code ?? (isUnreachable ? 'server_unreachable' : 'unexpected_response');
+    this.details = details ?? {};
+    this.isUnreachable = isUnreachable;
+  }
+}
+
+/** Returns text for the user. The message of any error other than `ApiError` is technical. */
+export function getErrorMessage(error) {
+  return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
+}

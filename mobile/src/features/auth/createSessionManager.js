@@ -1,0 +1,105 @@
+import {
+  selectIsSignedIn,
+  selectRenewedAt,
+  sessionEnded,
+  sessionExpired,
+  sessionRenewed,
+  sessionRestored,
+  sessionStarted,
+} from './sessionSlice';
+import { ApiError } from '../../api';
+import { createQueryPersistence } from '../../api/createQueryPersistence';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations';
+import { CURRENT_USER_KEY } from '../accounts/queries';
+
+const RENEWAL_INTERVAL_MS = DAY_MS;
+const RENEWAL_RETRY_DELAY_MS = MINUTE_MS;
+
+/** @returns {Promise<import('../../api/schema').SessionResponse>} */
+async function postSessionRenewal(client) {
+  const response = await client.post('/auth/session/renewal');
+  return response.data;
+}
+
+/** Owns the session token, and erases an account's data from the device when its session ends. */
+export function createSessionManager({ services, store, persistor, queryClient, apiClient }) {
+  const { crashReports, keychain, push, storage } = services;
+  const queryPersistence = createQueryPersistence(queryClient, storage);
+  let token = null;
+  let renewalAttemptedAt = 0;
+
+  /** Resumes the previous launch's session from the device alone, so it needs no network. */
+  async function restoreSession() {
+    await queryPersistence.restoreCache().catch(crashReports.captureError);
+    token = await keychain.getToken();
+    if (token) {
+      queryPersistence.startSaving();
+      store.dispatch(sessionRestored());
+    } else {
+      await expireSession();
+    }
+  }
+
+  /** @param {import('../../api/schema').SessionResponse} session */
+  async function startSession(session) {
+    await queryPersistence.clearCache();
+    await keychain.setToken(session.token);
+    token = session.token;
+    queryPersistence.startSaving();
+    queryClient.setQueryData(CURRENT_USER_KEY, session.user);
+    store.dispatch(sessionStarted({ userId: session.user.id, renewedAt: Date.now() }));
+  }
+
+  async function clearSession(action) {
+    token = null;
+    // The signed-in screens unmount first, so that none renders without its data.
+    store.dispatch(action);
+    await Promise.all([keychain.clearToken(), persistor.flush()]).finally(() =>
+      Promise.all([queryPersistence.clearCache(), push.cancelAll()]),
+    );
+  }
+
+  function endSession() {
+    return clearSession(sessionEnded());
+  }
+
+  async function expireSession() {
+    if (selectIsSignedIn(store.getState())) {
+      const userId = queryClient.getQueryData(CURRENT_USER_KEY)?.id;
+      await clearSession(sessionExpired({ userId }));
+    }
+  }
+
+  async function renewSessionIfDue() {
+    const now = Date.now();
+    const isDue = now - selectRenewedAt(store.getState()) >= RENEWAL_INTERVAL_MS;
+    if (!token || !isDue || now - renewalAttemptedAt < RENEWAL_RETRY_DELAY_MS) {
+      return;
+    }
+    renewalAttemptedAt = now;
+    const previousToken = token;
+    try {
+      const session = await postSessionRenewal(apiClient);
+      // The user may have signed out during the request.
+      if (token === previousToken) {
+        token = session.token;
+        await keychain.setToken(token);
+        store.dispatch(sessionRenewed(now));
+      }
+    } catch (error) {
+      // The previous token stays valid, and a later response starts another attempt.
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+    }
+  }
+
+  return {
+    getToken: () => token,
+    restoreSession,
+    startSession,
+    renewSessionIfDue,
+    endSession,
+    expireSession,
+  };
+}

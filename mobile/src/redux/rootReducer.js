@@ -1,0 +1,46 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { appearanceSlice } from '../features/accounts/appearanceSlice';
+import {
+  sessionEnded,
+  sessionExpired,
+  sessionSlice,
+  sessionStarted,
+} from '../features/auth/sessionSlice';
+import { checkInQueueReducer, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
+import { searchReducer } from '../features/search/searchSlice';
+
+const combinedReducer = combineReducers({
+  appearance: appearanceSlice.reducer,
+  checkInQueue: checkInQueueReducer,
+  /** The check-in queues of expired sessions by user id, until that user signs in again. */
+  retainedQueues: (state = {}) => state,
+  search: searchReducer,
+  session: sessionSlice.reducer,
+});
+
+function retainCheckInQueue(state, userId) {
+  return selectQueuedScanCount(state) > 0
+    ? { ...state.retainedQueues, [userId]: state.checkInQueue }
+    : state.retainedQueues;
+}
+
+/** Returns the state that survives `action`. An omitted slice returns to its initial state. */
+function isolateAccountState(state, action) {
+  if (sessionEnded.match(action)) {
+    return { appearance: state.appearance, retainedQueues: state.retainedQueues };
+  }
+  if (sessionExpired.match(action)) {
+    const userId = state.session.userId ?? action.payload.userId;
+    return { appearance: state.appearance, retainedQueues: retainCheckInQueue(state, userId) };
+  }
+  if (sessionStarted.match(action)) {
+    const { [action.payload.userId]: checkInQueue, ...retainedQueues } = state.retainedQueues;
+    return { appearance: state.appearance, retainedQueues, checkInQueue };
+  }
+  return state;
+}
+
+export function rootReducer(state, action) {
+  return combinedReducer(isolateAccountState(state, action), action);
+}

@@ -1,0 +1,5 @@
+export { buildErrorResponse } from './createFakeApi';
+export { createTestEnvironment } from './createTestEnvironment';
+export { FakeWebSocket } from './FakeWebSocket';
+export * from './fixtures';
+export { renderAppHook, renderScreen } from './renderScreen';

@@ -5,6 +5,7 @@ const fixedColors = {
   black: '#000000',
   white: '#FFFFFF',
   overlay: 'rgba(0,0,0,0.6)',
+  overlayStroke: 'rgba(255,255,255,0.18)',
   transparent: 'transparent',
 };
 
@@ -29,6 +30,7 @@ function createTheme(scheme) {
     spacing: tokens.spacing,
     radius: tokens.radius,
     size: tokens.size,
+    motion: tokens.motion,
     shadow: tokens.shadow[scheme],
   };
 }

@@ -1,0 +1,29 @@
+import { Text as NativeText } from 'react-native';
+
+import { getToneColors } from './tones';
+import { useTheme } from '../../theme';
+
+// Headings scale less than body text, as on both platforms, so that one word still fits a line.
+const MAX_FONT_SCALES = {
+  numeral: 1,
+  display: 1.3,
+  headingLarge: 1.4,
+  headingMedium: 1.6,
+};
+export const MAX_BODY_FONT_SCALE = 2;
+
+/** `variant` is a key of `theme.typography`. `color` overrides `tone`. */
+export function Text({ variant = 'body', tone = 'default', color, align, style, ...props }) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_BODY_FONT_SCALE}
+      style={[
+        theme.typography[variant],
+        { color: color ?? getToneColors(theme, tone).text, textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

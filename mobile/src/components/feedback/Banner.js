@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { useStyles, useTheme } from '../../theme';
+import { Button } from '../basic/Button';
+import { Icon } from '../basic/Icon';
+import { Text } from '../basic/Text';
+import { getToneColors } from '../basic/tones';
+
+const TONE_ICONS = { success: 'check-circle', warning: 'alert-outline', danger: 'alert-circle' };
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = TONE_ICONS[tone] ?? 'information-outline',
+  actionLabel,
+  onAction,
+  trailing,
+  style,
+}) {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: getToneColors(theme, tone).subtle }, style]}
+    >
+      <Icon name={icon} size={20} tone={tone} />
+      <Text variant="label" tone={tone} style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel ? (
+        <Button variant="ghost" compact label={actionLabel} onPress={onAction} />
+      ) : null}
+      {trailing}
+    </View>
+  );
+}
+
+const createStyles = theme => ({
+  banner: {
+    minHeight: theme.size.banner,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing[2],
+    paddingHorizontal: theme.spacing[3.5],
+    borderRadius: theme.radius.input,
+  },
+  message: { flex: 1, paddingVertical: theme.spacing[3] },
+});

@@ -1,0 +1,48 @@
+"""JSON logs on standard output, without personal data."""
+
+import logging
+import sys
+import traceback
+
+import structlog
+from structlog.typing import ExcInfo, Processor
+
+
+def format_exception(exc_info: ExcInfo) -> str:
+    """Format the stack and type of each chained exception.
+
+    The exception's text is omitted, because database, SMTP and validation errors quote values.
+    """
+    sections = []
+    error: BaseException | None = exc_info[1]
+    while error is not None:
+        stack = "".join(traceback.format_tb(error.__traceback__))
+        sections.append(f"{stack}{type(error).__module__}.{type(error).__qualname__}")
+        error = error.__cause__
+    return "\nCaused by:\n".join(sections)
+
+
+def configure_logging() -> None:
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.ExceptionRenderer(format_exception),
+        structlog.processors.JSONRenderer(),
+    ]
+    structlog.configure(processors=processors, logger_factory=structlog.WriteLoggerFactory())
+
+    handler = logging.StreamHandler(sys.stdout)
+    handler.setFormatter(
+        structlog.stdlib.ProcessorFormatter(
+            processors=[structlog.stdlib.ProcessorFormatter.remove_processors_meta, *processors]
+        )
+    )
+    logging.basicConfig(handlers=[handler], level=logging.WARNING)
+    logging.getLogger("uvicorn").handlers = [handler]
+
+    # uvicorn's access log prints query strings, which hold coordinates. RequestContextMiddleware
+    # writes the access log instead.
+    access_logger = logging.getLogger("uvicorn.access")
+    access_logger.handlers = []
+    access_logger.propagate = False

@@ -3,11 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorState } from './ErrorState';
 
 /**
- * Renders `children(query.data)`, also when the data is saved and its refetch failed. Without
- * data it renders the error state, the offline state or `skeleton`.
+ * Renders `children(query.data)`, also when the data is saved and its refetch failed, unless the
+ * server denies access to it. Otherwise it renders the error state, the offline state or `skeleton`.
  */
 export function QueryView({ query, skeleton, children }) {
-  if (query.data !== undefined) {
+  const isAccessDenied = [403, 404].includes(query.error?.status);
+  if (query.data !== undefined && !isAccessDenied) {
     return children(query.data);
   }
   if (query.isError) {

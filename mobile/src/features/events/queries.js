@@ -1,0 +1,28 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { findSavedEvent } from './savedEvents';
+import { queryKeys, useApiClient } from '../../api';
+
+/** @returns {Promise<import('../../api/schema').EventDetailResponse>} */
+async function fetchEvent(client, eventId) {
+  const response = await client.get(`/events/${eventId}`);
+  return response.data;
+}
+
+export function useEventQuery(eventId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.event(eventId),
+    queryFn: () => fetchEvent(client, eventId),
+    enabled: Boolean(eventId),
+  });
+}
+
+/** `useEventQuery` that falls back to the event's copy in a saved list, while loading or offline. */
+export function useEventWithFallbackQuery(eventId) {
+  const queryClient = useQueryClient();
+  const { data, dataUpdatedAt, error, isError, refetch } = useEventQuery(eventId);
+  const fallback = useMemo(() => findSavedEvent(queryClient, eventId), [queryClient, eventId]);
+  return { error, isError, refetch, ...(data ? { data, dataUpdatedAt } : fallback) };
+}

@@ -1,0 +1,43 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { queryKeys, useApiClient } from '../../api';
+import { HOUR_MS } from '../../utils/durations';
+
+/** @returns {Promise<import('../../api/schema').GameResponse[]>} */
+async function fetchGames(client) {
+  const response = await client.get('/games');
+  return response.data.items;
+}
+
+/**
+ * @param {import('../../api/schema').GameCreate} game
+ * @returns {Promise<import('../../api/schema').GameResponse>}
+ */
+async function createGame(client, game) {
+  const response = await client.post('/games', game);
+  return response.data;
+}
+
+/** The catalogue, with the best-known games first. */
+export function useGamesQuery() {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.games(),
+    queryFn: () => fetchGames(client),
+    staleTime: HOUR_MS,
+  });
+}
+
+export function useCreateGameMutation({ onCreated }) {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: game => createGame(client, game),
+    onSuccess: game => {
+      queryClient.setQueryData(queryKeys.games(), games => [...games, game]);
+      onCreated(game);
+    },
+    // A conflict means that the saved catalogue lacks a game that another store added.
+    onError: () => queryClient.invalidateQueries({ queryKey: queryKeys.games() }),
+  });
+}

@@ -77,7 +77,7 @@ def has_pairing_without_repeats(players):
 
 
 @pytest.mark.parametrize("pair_round", [pair_swiss_round, pair_pod_round])
-@settings(max_examples=20, deadline=None)
+@settings(max_examples=20)
 @given(player_count=st.integers(2, 64), seed=SEEDS)
 def test_every_active_player_is_seated_once(pair_round, player_count, seed):
     for players, tables in simulate_rounds(pair_round, player_count, 3, seed):
@@ -85,7 +85,7 @@ def test_every_active_player_is_seated_once(pair_round, player_count, seed):
         assert sorted(seated_ids) == sorted(player.id for player in players)
 
 
-@settings(max_examples=60, deadline=None)
+@settings(max_examples=60)
 @given(player_count=st.integers(2, 64), seed=SEEDS)
 def test_swiss_repeats_only_when_no_other_pairing_exists(player_count, seed):
     for players, tables in simulate_rounds(pair_swiss_round, player_count, 8, seed):
@@ -93,7 +93,7 @@ def test_swiss_repeats_only_when_no_other_pairing_exists(player_count, seed):
         assert repeat_count == 0 or not has_pairing_without_repeats(players)
 
 
-@settings(max_examples=60, deadline=None)
+@settings(max_examples=60)
 @given(player_count=st.integers(2, 8), seed=SEEDS)
 def test_swiss_cost_equals_the_brute_force_minimum(player_count, seed):
     for players, tables in simulate_rounds(pair_swiss_round, player_count, 7, seed):
@@ -149,7 +149,7 @@ def test_pods_group_players_by_points():
     ]
 
 
-@settings(max_examples=40, deadline=None)
+@settings(max_examples=40)
 @given(seed=SEEDS)
 def test_two_pods_have_the_brute_force_minimum_of_repeat_opponents(seed):
     for players, tables in simulate_rounds(pair_pod_round, 7, 3, seed):
@@ -160,7 +160,7 @@ def test_two_pods_have_the_brute_force_minimum_of_repeat_opponents(seed):
         assert calculate_cost(tables)[0] == min(map(calculate_cost, splits))[0]
 
 
-@settings(max_examples=10, deadline=None)
+@settings(max_examples=10)
 @given(player_count=st.integers(28, 64), seed=SEEDS)
 def test_pods_in_a_large_field_have_no_repeat_opponents(player_count, seed):
     for _, tables in simulate_rounds(pair_pod_round, player_count, 3, seed):

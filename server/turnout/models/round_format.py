@@ -34,3 +34,5 @@ class MatchStatus(enum.StrEnum):
     PENDING = "pending"
     REPORTED = "reported"
     DISPUTED = "disputed"
+    # Entered by an organizer, or a bye. Players cannot change it.
+    CONFIRMED = "confirmed"

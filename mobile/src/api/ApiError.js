@@ -21,3 +21,10 @@ export class ApiError extends Error {
 export function getErrorMessage(error) {
   return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
 }
+
+/** A rejection handler for a request whose failure needs no reaction. Other errors still throw. */
+export function ignoreApiError(error) {
+  if (!(error instanceof ApiError)) {
+    throw error;
+  }
+}

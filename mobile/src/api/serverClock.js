@@ -2,8 +2,6 @@ import { SECOND_MS } from '../utils/durations';
 
 const STORAGE_KEY = 'serverClockOffset';
 
-// A slow response says little about when its timestamp was written.
-const MAX_ROUND_TRIP_MS = 3 * SECOND_MS;
 // A smaller difference is network jitter, which would make countdowns jump.
 const MIN_CORRECTION_MS = SECOND_MS;
 
@@ -29,7 +27,8 @@ export function recordServerTime(serverTime, sentAt) {
   const roundTripMs = Date.now() - sentAt;
   const measuredOffsetMs = Math.round(Date.parse(serverTime) - sentAt - roundTripMs / 2);
   const correctionMs = Math.abs(measuredOffsetMs - offsetMs);
-  if (roundTripMs <= MAX_ROUND_TRIP_MS && correctionMs >= MIN_CORRECTION_MS) {
+  // The measurement is only as exact as the round trip is short.
+  if (correctionMs >= Math.max(MIN_CORRECTION_MS, roundTripMs)) {
     offsetMs = measuredOffsetMs;
     offsetStorage?.setItem(STORAGE_KEY, String(offsetMs));
   }

@@ -8,11 +8,13 @@ import {
   sessionStarted,
 } from '../features/auth/sessionSlice';
 import { checkInQueueReducer, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
+import { notificationsSlice } from '../features/notifications/notificationsSlice';
 import { searchReducer } from '../features/search/searchSlice';
 
 const combinedReducer = combineReducers({
   appearance: appearanceSlice.reducer,
   checkInQueue: checkInQueueReducer,
+  notifications: notificationsSlice.reducer,
   /** The check-in queues of expired sessions by user id, until that user signs in again. */
   retainedQueues: (state = {}) => state,
   search: searchReducer,

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as ReduxProvider, useSelector } from 'react-redux';
 
 import { ApiContext } from '../api/ApiContext';
+import { OverlayProvider } from '../components';
 import { selectAppearance } from '../features/accounts/appearanceSlice';
 import { useReachabilityMonitor } from '../features/connectivity/useReachabilityMonitor';
 import { ServicesProvider } from '../services/ServicesContext';
@@ -19,7 +20,9 @@ function InterfaceProviders({ children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ThemeProvider appearance={appearance}>{children}</ThemeProvider>
+          <ThemeProvider appearance={appearance}>
+            <OverlayProvider>{children}</OverlayProvider>
+          </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

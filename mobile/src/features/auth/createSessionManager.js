@@ -7,7 +7,7 @@ import {
   sessionRestored,
   sessionStarted,
 } from './sessionSlice';
-import { ApiError } from '../../api';
+import { getServerNow, ignoreApiError } from '../../api';
 import { createQueryPersistence } from '../../api/createQueryPersistence';
 import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { CURRENT_USER_KEY } from '../accounts/queries';
@@ -47,7 +47,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     token = session.token;
     queryPersistence.startSaving();
     queryClient.setQueryData(CURRENT_USER_KEY, session.user);
-    store.dispatch(sessionStarted({ userId: session.user.id, renewedAt: Date.now() }));
+    store.dispatch(sessionStarted({ userId: session.user.id, startedAt: getServerNow() }));
   }
 
   async function clearSession(action) {
@@ -63,6 +63,12 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     return clearSession(sessionEnded());
   }
 
+  /** Ends the session at once. Without a network, the server's copy is left to expire. */
+  function signOut() {
+    apiClient.delete('/auth/session').catch(ignoreApiError);
+    return endSession();
+  }
+
   async function expireSession() {
     if (selectIsSignedIn(store.getState())) {
       const userId = queryClient.getQueryData(CURRENT_USER_KEY)?.id;
@@ -71,7 +77,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
   }
 
   async function renewSessionIfDue() {
-    const now = Date.now();
+    const now = getServerNow();
     const isDue = now - selectRenewedAt(store.getState()) >= RENEWAL_INTERVAL_MS;
     if (!token || !isDue || now - renewalAttemptedAt < RENEWAL_RETRY_DELAY_MS) {
       return;
@@ -88,9 +94,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
       }
     } catch (error) {
       // The previous token stays valid, and a later response starts another attempt.
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+      ignoreApiError(error);
     }
   }
 
@@ -99,6 +103,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     restoreSession,
     startSession,
     renewSessionIfDue,
+    signOut,
     endSession,
     expireSession,
   };

@@ -13,8 +13,12 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    /** Payload: `{ userId, renewedAt }`. */
-    sessionStarted: (state, action) => ({ status: 'active', ...action.payload }),
+    /** Payload: `{ userId, startedAt }`. */
+    sessionStarted: (state, { payload }) => ({
+      status: 'active',
+      userId: payload.userId,
+      renewedAt: payload.startedAt,
+    }),
     sessionRestored: state => ({ ...state, status: 'active' }),
     sessionRenewed: (state, action) => ({ ...state, renewedAt: action.payload }),
     /** Payload: `{ userId }`. */

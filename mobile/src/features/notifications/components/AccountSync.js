@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+
+import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useIsForeground } from '../../../runtime/useIsForeground';
+import { useMyRegistrationsQuery } from '../../registrations/queries';
+import { useReminderPreferencesQuery } from '../queries';
+import { reconcileReminders } from '../reconcileReminders';
+import { useLiveConnection } from '../useLiveConnection';
+import { usePushMessages } from '../usePushMessages';
+
+function ReminderSync() {
+  const runtime = useRuntime();
+  const isForeground = useIsForeground();
+  const { data: registrations } = useMyRegistrationsQuery();
+  const { data: preferences } = useReminderPreferencesQuery();
+
+  useEffect(() => {
+    reconcileReminders(runtime);
+  }, [isForeground, preferences, registrations, runtime]);
+
+  return null;
+}
+
+/** Runs live updates, notifications and reminders for the signed-in account. Renders nothing. */
+export function AccountSync({ isPlayer }) {
+  useLiveConnection();
+  usePushMessages();
+  return isPlayer ? <ReminderSync /> : null;
+}

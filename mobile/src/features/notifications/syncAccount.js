@@ -1,0 +1,26 @@
+import { CURRENT_USER_KEY } from '../accounts/queries';
+import { getMyRegistrationsOptions } from '../registrations/queries';
+import { deliverNotifications } from './deliverNotifications';
+import { getNotificationsOptions, getReminderPreferencesOptions } from './queries';
+import { reconcileReminders } from './reconcileReminders';
+
+/**
+ * The background task: shows new notifications, and updates the saved registrations and their
+ * reminders. A failed request leaves the saved data as it was.
+ *
+ * @param {import('../../runtime/getRuntime').Runtime} runtime
+ */
+export async function syncAccount(runtime) {
+  const { apiClient, queryClient, sessionManager } = runtime;
+  if (!sessionManager.getToken()) {
+    return;
+  }
+  const isPlayer = queryClient.getQueryData(CURRENT_USER_KEY)?.role === 'player';
+  // The requests run together because iOS allows the task 30 seconds.
+  await Promise.allSettled([
+    queryClient.infiniteQuery({ ...getNotificationsOptions(apiClient), pages: 1 }),
+    isPlayer && queryClient.query(getMyRegistrationsOptions(apiClient)),
+    isPlayer && queryClient.query(getReminderPreferencesOptions(apiClient)),
+  ]);
+  await Promise.all([deliverNotifications(runtime), reconcileReminders(runtime)]);
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { useIsForeground } from '../../runtime/useIsForeground';
+import { useIsServerReachable } from '../connectivity/reachability';
+import { createEventInvalidator } from './createEventInvalidator';
+import { NOTIFICATIONS_KEY } from './queries';
+
+/** Holds the socket open in the foreground, and refetches what its messages name. */
+export function useLiveConnection() {
+  const { liveSocket, queryClient } = useRuntime();
+  const isForeground = useIsForeground();
+  const isServerReachable = useIsServerReachable();
+
+  useEffect(() => {
+    if (isForeground && isServerReachable) {
+      liveSocket.connect();
+    }
+    return liveSocket.disconnect;
+  }, [isForeground, isServerReachable, liveSocket]);
+
+  useEffect(() => {
+    const invalidateEvent = createEventInvalidator(queryClient);
+    return liveSocket.onMessage(message => {
+      if (message.type === 'ready') {
+        // Anything may have changed while the socket was closed.
+        queryClient.invalidateQueries({}, { cancelRefetch: false });
+      } else if (message.type === 'event_changed') {
+        invalidateEvent(message.eventId);
+      } else if (message.type === 'notification_created') {
+        queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
+      }
+    });
+  }, [liveSocket, queryClient]);
+}

@@ -1,0 +1,23 @@
+import { Component } from 'react';
+
+import { CrashScreen } from './CrashScreen';
+
+/** Reports a render error to `onError` and offers to mount `children` again. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (this.state.hasError) {
+      return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+    }
+    return this.props.children;
+  }
+}

@@ -39,6 +39,7 @@ class Badge(ApiModel):
     target: int
     earned_at: datetime | None
     event_title: str | None = Field(description="The event that earned the badge.")
+    is_seen: bool = Field(description="Whether the app has celebrated the badge.")
 
 
 class BadgePage(Page[Badge]):

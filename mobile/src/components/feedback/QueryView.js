@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from './ErrorState';
 
-/**
- * Renders `children(query.data)`, also when the data is saved and its refetch failed, unless the
- * server denies access to it. Otherwise it renders the error state, the offline state or `skeleton`.
- */
+/** Saved data stays usable after a failed refetch, unless the server denied access to it. */
+export function hasUsableData(query) {
+  return query.data !== undefined && ![403, 404].includes(query.error?.status);
+}
+
+/** Renders `children(query.data)`, or else the error state, the offline state or `skeleton`. */
 export function QueryView({ query, skeleton, children }) {
-  const isAccessDenied = [403, 404].includes(query.error?.status);
-  if (query.data !== undefined && !isAccessDenied) {
+  if (hasUsableData(query)) {
     return children(query.data);
   }
   if (query.isError) {

@@ -17,6 +17,7 @@ export function Header({
   subtitle,
   large = false,
   leading = large ? null : 'back',
+  leadingVariant,
   onLeadingPress,
   trailing,
   style,
@@ -29,6 +30,7 @@ export function Header({
       {leading && (
         <IconButton
           {...LEADING_BUTTONS[leading]}
+          variant={leadingVariant}
           onPress={onLeadingPress ?? (() => navigation.goBack())}
         />
       )}

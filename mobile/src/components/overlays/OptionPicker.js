@@ -5,11 +5,10 @@ import { Sheet } from './Sheet';
 import { useStyles } from '../../theme';
 import { matchesSearchText } from '../../utils/text';
 import { Button } from '../basic/Button';
-import { Icon } from '../basic/Icon';
 import { Text } from '../basic/Text';
+import { ChoiceRow } from '../forms/ChoiceRow';
 import { SearchField } from '../forms/SearchField';
 import { Divider } from '../layout/Divider';
-import { ListRow } from '../layout/ListRow';
 
 /**
  * Picks from `options: [{value, label, subtitle?, icon?, iconColor?}]`. A single choice closes the
@@ -80,21 +79,14 @@ function OptionRow({ option, value, multiple = false, onChange, onClose }) {
   }
 
   return (
-    <ListRow
-      role={multiple ? 'checkbox' : 'radio'}
-      aria-checked={isSelected}
+    <ChoiceRow
+      multiple={multiple}
+      selected={isSelected}
       icon={option.icon}
       iconColor={option.iconColor}
       title={option.label}
       subtitle={option.subtitle}
-      hasChevron={false}
       onPress={handlePress}
-      trailing={
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          tone={isSelected ? 'brand' : 'muted'}
-        />
-      }
     />
   );
 }

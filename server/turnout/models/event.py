@@ -25,6 +25,7 @@ class EventState(enum.StrEnum):
 
 
 ACTIVE_EVENT_STATES = (EventState.PUBLISHED, EventState.IN_PROGRESS)
+UNSTARTED_EVENT_STATES = (EventState.DRAFT, EventState.PUBLISHED)
 
 
 class Event(Base):

@@ -19,12 +19,7 @@ class Store(Base):
     __tablename__ = "stores"
     __table_args__ = (
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="position"),
-        Index(
-            "ix_stores_approved_position",
-            text("point(lng, lat)"),
-            postgresql_using="gist",
-            postgresql_where=text("status = 'approved'"),
-        ),
+        Index("ix_stores_position", text("point(lng, lat)"), postgresql_using="gist"),
         Index(None, "status", "created_at", "id"),
     )
 
@@ -43,7 +38,7 @@ class Store(Base):
     search_text: Mapped[str] = create_search_text_column("name")
 
 
-# A literal, not a bind parameter: a generic plan cannot use a partial index otherwise.
+# A literal, not a bind parameter: the cached generic plan then has the right row estimate.
 IS_STORE_APPROVED = Store.status == literal_column("'approved'")
 
 

@@ -39,10 +39,7 @@ export function formatDate(instant, dateStyle, timeZone) {
 
 /** Counts calendar days from `now` to `instant`: 0 today, 1 tomorrow. */
 export function getDayOffset(instant, timeZone, now = Date.now()) {
-  return differenceInCalendarDays(
-    toZonedDate(instant, timeZone),
-    toZonedDate(now, timeZone),
-  );
+  return differenceInCalendarDays(toZonedDate(instant, timeZone), toZonedDate(now, timeZone));
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday", or null for any other day. */
@@ -51,12 +48,7 @@ export function getRelativeDayName(instant, timeZone, now = Date.now()) {
 }
 
 /** Like `formatDate`, and appends the year when it is not the current one. */
-export function formatDateWithYear(
-  instant,
-  dateStyle,
-  timeZone,
-  now = Date.now(),
-) {
+export function formatDateWithYear(instant, dateStyle, timeZone, now = Date.now()) {
   const dateText = formatDate(instant, dateStyle, timeZone);
   const year = formatDate(instant, 'year', timeZone);
   const isCurrentYear = year === formatDate(now, 'year', timeZone);

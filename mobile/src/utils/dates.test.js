@@ -5,9 +5,7 @@ const NOW = Date.parse('2027-01-16T12:00:00-06:00');
 
 describe('formatDate', () => {
   test("uses the store's calendar day, not the UTC day", () => {
-    expect(formatDate('2027-01-17T01:00:00Z', 'full', TIME_ZONE)).toBe(
-      'Saturday 16 January',
-    );
+    expect(formatDate('2027-01-17T01:00:00Z', 'full', TIME_ZONE)).toBe('Saturday 16 January');
   });
 });
 
@@ -25,9 +23,7 @@ describe('formatDay', () => {
   test('counts the 23-hour day of a daylight saving change as one day', () => {
     const now = Date.parse('2027-03-14T00:30:00-06:00');
 
-    expect(formatDay('2027-03-15T00:15:00-05:00', TIME_ZONE, now)).toBe(
-      'Tomorrow',
-    );
+    expect(formatDay('2027-03-15T00:15:00-05:00', TIME_ZONE, now)).toBe('Tomorrow');
   });
 });
 
@@ -37,8 +33,6 @@ describe('formatDateRange', () => {
     ['2027-01-17T20:00:00Z', '14–17 Jan'],
     ['2027-02-02T20:00:00Z', '14 Jan – 2 Feb'],
   ])('formats a range that ends at %s as %s', (end, expected) => {
-    expect(formatDateRange('2027-01-14T18:00:00Z', end, TIME_ZONE)).toBe(
-      expected,
-    );
+    expect(formatDateRange('2027-01-14T18:00:00Z', end, TIME_ZONE)).toBe(expected);
   });
 });

@@ -22,7 +22,5 @@ export function getDistanceKm(origin, destination) {
 /** "0.8 km", "10.6 km", or whole kilometres from 100: "1,250 km". */
 export function formatDistance(distanceKm) {
   const roundedKm = Math.round(distanceKm);
-  return roundedKm < 100
-    ? `${distanceKm.toFixed(1)} km`
-    : `${formatNumber(roundedKm)} km`;
+  return roundedKm < 100 ? `${distanceKm.toFixed(1)} km` : `${formatNumber(roundedKm)} km`;
 }

@@ -1,10 +1,7 @@
 import { formatDistance, getDistanceKm } from './distance';
 
 test('getDistanceKm measures the short way across the antimeridian', () => {
-  const distanceKm = getDistanceKm(
-    { lat: -16.8, lng: 179.95 },
-    { lat: -16.8, lng: -179.95 },
-  );
+  const distanceKm = getDistanceKm({ lat: -16.8, lng: 179.95 }, { lat: -16.8, lng: -179.95 });
 
   expect(distanceKm).toBeCloseTo(10.6, 1);
 });

@@ -1,8 +1,4 @@
-import {
-  buildCheckInPayload,
-  buildPersonalPayload,
-  parseQrPayload,
-} from './qrPayload';
+import { buildCheckInPayload, buildPersonalPayload, parseQrPayload } from './qrPayload';
 
 const eventId = '0b0e4a53-6f0d-4f4e-9d0a-3f5b1c2d7e8f';
 const token = 'aB3_dE6-gH9jK2mN5pQ8sT1vW4yZ7cF0';

@@ -15,10 +15,7 @@ const CHARACTER_REPLACEMENTS = {
   '‘': "'",
   '’': "'",
 };
-const REPLACED_CHARACTERS = new RegExp(
-  `[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`,
-  'g',
-);
+const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Removes case, accents, apostrophe style and repeated spaces from `text`. */
 export function normalizeText(text) {

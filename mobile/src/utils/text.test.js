@@ -20,12 +20,7 @@ test('matchesSearchText requires every word', () => {
 test('compareText ignores case and accents and orders numbers by value', () => {
   const names = ['Player 10', 'zed', 'Émile', 'Player 2'];
 
-  expect(names.sort(compareText)).toEqual([
-    'Émile',
-    'Player 2',
-    'Player 10',
-    'zed',
-  ]);
+  expect(names.sort(compareText)).toEqual(['Émile', 'Player 2', 'Player 10', 'zed']);
 });
 
 test('countCodePoints counts a surrogate pair once', () => {

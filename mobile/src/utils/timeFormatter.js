@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+
 import { formatDate, formatDay, getDayOffset, toZonedDate } from './dates';
 
 const DAYS_PER_WEEK = 7;
@@ -31,11 +32,8 @@ export function createTimeFormatter({ timeZone, uses24HourClock }) {
 
   function appendZoneName(text, instant) {
     const hasPhoneOffset =
-      toZonedDate(instant, timeZone).getTimezoneOffset() ===
-      new Date(instant).getTimezoneOffset();
-    return hasPhoneOffset
-      ? text
-      : `${text} ${getTimeZoneName(instant, timeZone)}`;
+      toZonedDate(instant, timeZone).getTimezoneOffset() === new Date(instant).getTimezoneOffset();
+    return hasPhoneOffset ? text : `${text} ${getTimeZoneName(instant, timeZone)}`;
   }
 
   /** "13:00" or "1:00 PM". */
@@ -51,8 +49,7 @@ export function createTimeFormatter({ timeZone, uses24HourClock }) {
     }
     const [startDigits, startPeriod] = formatClock(start).split(' ');
     const [, endPeriod] = formatClock(end).split(' ');
-    const startText =
-      startPeriod === endPeriod ? startDigits : formatClock(start);
+    const startText = startPeriod === endPeriod ? startDigits : formatClock(start);
     return `${startText}–${formatTime(end)}`;
   }
 

@@ -39,21 +39,15 @@ describe('formatTimeRange', () => {
   const start = createLocalDate(16, 13);
 
   test('writes a shared day period once', () => {
-    expect(formatter12.formatTimeRange(start, createLocalDate(16, 18))).toBe(
-      '1:00–6:00 PM',
-    );
+    expect(formatter12.formatTimeRange(start, createLocalDate(16, 18))).toBe('1:00–6:00 PM');
   });
 
   test('writes both day periods when they differ', () => {
-    expect(formatter12.formatTimeRange(createLocalDate(16, 11), start)).toBe(
-      '11:00 AM–1:00 PM',
-    );
+    expect(formatter12.formatTimeRange(createLocalDate(16, 11), start)).toBe('11:00 AM–1:00 PM');
   });
 
   test('names the weekday of an end on a later day', () => {
-    expect(formatter24.formatTimeRange(start, createLocalDate(17, 18))).toBe(
-      '13:00 – Sun 18:00',
-    );
+    expect(formatter24.formatTimeRange(start, createLocalDate(17, 18))).toBe('13:00 – Sun 18:00');
   });
 });
 
@@ -66,9 +60,7 @@ describe('formatShortDateTime', () => {
   ])('formats day %i, seen from day 16, as %s', (day, expected) => {
     const now = createLocalDate(16, 9);
 
-    expect(formatter24.formatShortDateTime(createLocalDate(day, 13), now)).toBe(
-      expected,
-    );
+    expect(formatter24.formatShortDateTime(createLocalDate(day, 13), now)).toBe(expected);
   });
 });
 
@@ -78,7 +70,5 @@ test('formatSchedule joins the day and the time range', () => {
     endsAt: createLocalDate(16, 18),
   };
 
-  expect(formatter24.formatSchedule(event, createLocalDate(16, 9))).toBe(
-    'Today · 13:00–18:00',
-  );
+  expect(formatter24.formatSchedule(event, createLocalDate(16, 9))).toBe('Today · 13:00–18:00');
 });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { useServices } from '../services/ServicesContext';
+
 import { createTimeFormatter } from './timeFormatter';
+import { useServices } from '../services/ServicesContext';
 
 /** Time formatters for `timeZone` that follow the phone's 12/24-hour setting. */
 export function useTimeFormatter(timeZone) {

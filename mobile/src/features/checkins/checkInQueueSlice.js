@@ -7,6 +7,8 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
  * @typedef {object} Scan
  * @property {string} requestId Makes a retry return its original result.
  * @property {string} eventId
+ * @property {string} eventTitle
+ * @property {string} timeZone
  * @property {string} scannedAt
  * @property {string} [token]
  * @property {string} [registrationId]
@@ -38,8 +40,7 @@ const checkInQueueSlice = createSlice({
 });
 
 export const checkInQueueReducer = checkInQueueSlice.reducer;
-export const { enqueueScan, removeScan, rejectScan, requeueLateScans } =
-  checkInQueueSlice.actions;
+export const { enqueueScan, removeScan, rejectScan, requeueLateScans } = checkInQueueSlice.actions;
 
 /** Tests whether `scan` reached the server after its event was finalized. */
 export function isLateScan(scan) {

@@ -1,0 +1,52 @@
+import { compareText, normalizeText } from '../../utils/text';
+
+/** Sorts by name and sets `hasDuplicateName` on players who share one. */
+export function prepareRegistrations(registrations) {
+  const nameCounts = new Map();
+  for (const { displayName } of registrations) {
+    const name = normalizeText(displayName);
+    nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
+  }
+  return registrations
+    .map(registration => ({
+      ...registration,
+      hasDuplicateName: nameCounts.get(normalizeText(registration.displayName)) > 1,
+    }))
+    .sort((left, right) => compareText(left.displayName, right.displayName));
+}
+
+/** Shows players as checked in while their scan waits in the queue. */
+export function applyQueuedScans(registrations, queuedScans) {
+  const scansByRegistrationId = new Map(queuedScans.map(scan => [scan.registrationId, scan]));
+  return registrations.map(registration => {
+    const scan = scansByRegistrationId.get(registration.id);
+    return scan && registration.status === 'registered'
+      ? {
+          ...registration,
+          status: 'checked_in',
+          checkedInAt: scan.scannedAt,
+          queuedRequestId: scan.requestId,
+        }
+      : registration;
+  });
+}
+
+export function filterByStatus(registrations, ...statuses) {
+  return registrations.filter(registration => statuses.includes(registration.status));
+}
+
+export function countAttendance(registrations) {
+  return {
+    checkedInCount: filterByStatus(registrations, 'checked_in').length,
+    seatedCount: registrations.length - filterByStatus(registrations, 'waitlisted').length,
+  };
+}
+
+/** Returns what distinguishes a player from others of the same name, or null for a unique name. */
+export function describeDuplicate(registration, timeFormatter) {
+  if (!registration.hasDuplicateName) {
+    return null;
+  }
+  const level = registration.userId ? `Level ${registration.level}` : 'Guest';
+  return `${level} · signed up ${timeFormatter.formatDateTime(registration.createdAt)}`;
+}

@@ -1,0 +1,19 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { queryKeys, useApiClient } from '../../api';
+
+/** Resolves once the event's own queries are current. The dashboard refetches in the background. */
+export function invalidateEventQueries(queryClient, eventId) {
+  queryClient.invalidateQueries({ queryKey: queryKeys.stores() });
+  return queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) });
+}
+
+/** A mutation that calls `sendRequest(client, variables)` and then refetches the event. */
+export function useEventMutation(eventId, sendRequest) {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: variables => sendRequest(client, variables),
+    onSuccess: () => invalidateEventQueries(queryClient, eventId),
+  });
+}

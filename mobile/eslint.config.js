@@ -61,6 +61,7 @@ module.exports = [
   ...reactNativeConfig,
   {
     plugins: { import: importPlugin },
+    languageOptions: declareGlobals(['TextEncoder']),
     settings: { 'import/ignore': ['node_modules'] },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {

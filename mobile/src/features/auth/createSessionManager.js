@@ -1,3 +1,4 @@
+import { renewSession, revokeSession } from './requests';
 import {
   selectIsSignedIn,
   selectRenewedAt,
@@ -14,12 +15,6 @@ import { CURRENT_USER_KEY } from '../accounts/queries';
 
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const RENEWAL_RETRY_DELAY_MS = MINUTE_MS;
-
-/** @returns {Promise<import('../../api/schema').SessionResponse>} */
-async function postSessionRenewal(client) {
-  const response = await client.post('/auth/session/renewal');
-  return response.data;
-}
 
 /** Owns the session token, and erases an account's data from the device when its session ends. */
 export function createSessionManager({ services, store, persistor, queryClient, apiClient }) {
@@ -65,7 +60,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
 
   /** Ends the session at once. Without a network, the server's copy is left to expire. */
   function signOut() {
-    apiClient.delete('/auth/session').catch(ignoreApiError);
+    revokeSession(apiClient).catch(ignoreApiError);
     return endSession();
   }
 
@@ -85,7 +80,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     renewalAttemptedAt = now;
     const previousToken = token;
     try {
-      const session = await postSessionRenewal(apiClient);
+      const session = await renewSession(apiClient);
       // The user may have signed out during the request.
       if (token === previousToken) {
         token = session.token;

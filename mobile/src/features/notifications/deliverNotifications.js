@@ -1,7 +1,7 @@
-import { selectIsSignedIn } from '../auth/sessionSlice';
 import { notificationDelivered, selectNeedsDelivery } from './notificationsSlice';
 import { NOTIFICATIONS_KEY } from './queries';
 import { serializeCalls } from './serializeCalls';
+import { selectIsSignedIn } from '../auth/sessionSlice';
 
 /** @returns {import('../../services/ServicesContext').PushMessage} */
 function buildPushMessage({ id, type, title, body, eventId, storeId }) {

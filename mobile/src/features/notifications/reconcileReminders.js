@@ -1,8 +1,8 @@
-import { queryKeys } from '../../api';
-import { selectIsSignedIn } from '../auth/sessionSlice';
 import { buildReminders, MAX_REMINDER_COUNT } from './buildReminders';
 import { REMINDER_PREFERENCES_KEY } from './queries';
 import { serializeCalls } from './serializeCalls';
+import { queryKeys } from '../../api';
+import { selectIsSignedIn } from '../auth/sessionSlice';
 
 /**
  * Makes the scheduled notifications match the cached registrations and preferences.

@@ -1,8 +1,8 @@
-import { CURRENT_USER_KEY } from '../accounts/queries';
-import { getMyRegistrationsOptions } from '../registrations/queries';
 import { deliverNotifications } from './deliverNotifications';
 import { getNotificationsOptions, getReminderPreferencesOptions } from './queries';
 import { reconcileReminders } from './reconcileReminders';
+import { CURRENT_USER_KEY } from '../accounts/queries';
+import { getMyRegistrationsOptions } from '../registrations/queries';
 
 /**
  * The background task: shows new notifications, and updates the saved registrations and their

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { createEventInvalidator } from './createEventInvalidator';
+import { NOTIFICATIONS_KEY } from './queries';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsForeground } from '../../runtime/useIsForeground';
 import { useIsServerReachable } from '../connectivity/reachability';
-import { createEventInvalidator } from './createEventInvalidator';
-import { NOTIFICATIONS_KEY } from './queries';
 
 /** Holds the socket open in the foreground, and refetches what its messages name. */
 export function useLiveConnection() {

@@ -1,6 +1,6 @@
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { permissionRequested, selectHasRequestedPermission } from './notificationsSlice';
 import { reconcileReminders } from './reconcileReminders';
+import { useRuntime } from '../../runtime/RuntimeContext';
 
 async function requestPermissionOnce(runtime) {
   const { store, services } = runtime;

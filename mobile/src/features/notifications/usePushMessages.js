@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryKeys } from '../../api';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { deliverNotifications } from './deliverNotifications';
 import { updateReminderPreferences, useNotificationsQuery } from './queries';
 import { syncAccount } from './syncAccount';
+import { queryKeys } from '../../api';
+import { useRuntime } from '../../runtime/RuntimeContext';
 
 function getAffectedKeys({ eventId, storeId } = {}) {
   return [

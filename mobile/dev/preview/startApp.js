@@ -1,0 +1,47 @@
+import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
+import { AppRegistry } from 'react-native';
+
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { createBrowserServices } from '../fakes/createBrowserServices';
+
+const FONT_URLS = {
+  '/MaterialDesignIcons.ttf': iconFontUrl,
+  ...import.meta.glob('../../src/assets/fonts/*.ttf', { eager: true, import: 'default' }),
+};
+
+/** Registers each font under its file name, as the native projects do. */
+function loadFonts() {
+  return Promise.all(
+    Object.entries(FONT_URLS).map(async ([path, url]) => {
+      const [, family] = path.match(/([^/]+)\.ttf$/);
+      document.fonts.add(await new FontFace(family, `url(${url})`).load());
+    }),
+  );
+}
+
+/** Fails API requests while the fake device is offline. The page itself can still be reloaded. */
+function blockRequestsWhileOffline(controls) {
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    send(body) {
+      if (controls.isOnline()) {
+        super.send(body);
+      } else {
+        setTimeout(() => this.dispatchEvent(new Event('error')));
+      }
+    }
+  };
+}
+
+export async function startApp() {
+  const services = createBrowserServices();
+  blockRequestsWhileOffline(services.controls);
+  await loadFonts();
+
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: { services, config: { apiUrl: `${window.location.origin}/api` } },
+  });
+  window.parent.dispatchEvent(new Event('turnout:started'));
+}

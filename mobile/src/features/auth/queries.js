@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+
+import {
+  changePassword,
+  confirmEmail,
+  createAccount,
+  createSession,
+  resetPassword,
+  sendConfirmationCode,
+  sendResetCode,
+} from './requests';
+import { useApiClient } from '../../api';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { CURRENT_USER_KEY } from '../accounts/queries';
+
+/** Runs `request`, which resolves to a new session, and signs in with that session. */
+function useSessionMutation(request) {
+  const { apiClient, sessionManager } = useRuntime();
+  return useMutation({
+    mutationFn: async body => sessionManager.startSession(await request(apiClient, body)),
+  });
+}
+
+export function useSignInMutation() {
+  return useSessionMutation(createSession);
+}
+
+export function useCreateAccountMutation() {
+  return useSessionMutation(createAccount);
+}
+
+export function useSendResetCodeMutation() {
+  const client = useApiClient();
+  return useMutation({ mutationFn: request => sendResetCode(client, request) });
+}
+
+export function useResetPasswordMutation() {
+  return useSessionMutation(async (client, { code, ...credentials }) => {
+    await resetPassword(client, { code, ...credentials });
+    return createSession(client, credentials);
+  });
+}
+
+export function useChangePasswordMutation() {
+  const client = useApiClient();
+  return useMutation({ mutationFn: change => changePassword(client, change) });
+}
+
+export function useSendConfirmationCodeMutation() {
+  const client = useApiClient();
+  return useMutation({ mutationFn: () => sendConfirmationCode(client) });
+}
+
+export function useConfirmEmailMutation() {
+  const { apiClient, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: confirmation => confirmEmail(apiClient, confirmation),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY }),
+  });
+}

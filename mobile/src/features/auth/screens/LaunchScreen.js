@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { Button, ErrorState, Logo, Screen } from '../../../components';
+import { useSignOut } from '../useSignOut';
+
+/** Shown while a session has no saved profile or its navigator is loading. */
+export function LaunchScreen({ error, onRetry }) {
+  const signOut = useSignOut();
+
+  if (error) {
+    return (
+      <Screen edges={['top', 'bottom']}>
+        <ErrorState error={error} onRetry={onRetry} />
+        <Button variant="ghost" label="Sign out" onPress={signOut} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen edges={[]} style={styles.centered}>
+      <Logo size={96} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,16 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+
+/** `useForm` plus `submitForm`, which sends the values that pass `schema` through `mutation`. */
+export function useMutationForm({ schema, defaultValues, mutation, onSuccess }) {
+  const form = useForm({ resolver: yupResolver(schema), defaultValues });
+
+  const submitForm = form.handleSubmit(values => {
+    // The keyboard's return key stays active during a request.
+    if (!mutation.isPending) {
+      mutation.mutate(values, { onSuccess: () => onSuccess?.(values) });
+    }
+  });
+
+  return { ...form, submitForm };
+}

@@ -1,0 +1,59 @@
+import {
+  EmptyState,
+  Header,
+  QueryView,
+  Screen,
+  ScreenScrollView,
+  SkeletonList,
+} from '../../../components';
+import { useStyles } from '../../../theme';
+import { useCurrentUser } from '../../accounts/queries';
+import { ConfirmEmailBanner } from '../../auth/components/ConfirmEmailBanner';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { NotificationList } from '../components/NotificationList';
+import { useNotificationsQuery } from '../queries';
+
+function NoNotifications({ navigation, userRole }) {
+  const content =
+    userRole === 'player'
+      ? {
+          message: 'Freed seats, changed times and results will show up here.',
+          actionLabel: 'Find events',
+          onAction: () => navigation.popTo('PlayerTabs', { screen: 'Map' }),
+        }
+      : {
+          message: 'News about your store will show up here.',
+          actionLabel: 'Back to your store',
+          onAction: () => navigation.goBack(),
+        };
+  return <EmptyState icon="bell-outline" title="You’re all caught up" {...content} />;
+}
+
+export function NotificationsScreen({ navigation }) {
+  const styles = useStyles(createStyles);
+  const { role } = useCurrentUser();
+  const query = useNotificationsQuery();
+
+  return (
+    <Screen>
+      <Header title="Notifications" />
+      <ConnectionBanner style={styles.inset} />
+      <ConfirmEmailBanner style={styles.inset} />
+      <QueryView query={query} skeleton={<SkeletonList rowCount={7} style={styles.inset} />}>
+        {notifications =>
+          notifications.length > 0 ? (
+            <NotificationList query={query} userRole={role} />
+          ) : (
+            <ScreenScrollView onRefresh={query.refetch}>
+              <NoNotifications navigation={navigation} userRole={role} />
+            </ScreenScrollView>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const createStyles = theme => ({
+  inset: { marginHorizontal: theme.size.screenPadding, marginTop: theme.spacing[2] },
+});

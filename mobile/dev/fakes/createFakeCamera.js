@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
+
 import { createEmitter } from '../../src/services/createEmitter';
 
 export function createFakeCamera({ takePhoto }) {

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
+
 import { createEmitter } from '../../src/services/createEmitter';
 
 /** A map without drawing: it mounts its markers as plain views. */

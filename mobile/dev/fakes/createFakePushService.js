@@ -1,5 +1,5 @@
-import { createBufferedEmitter, createEmitter } from '../../src/services/createEmitter';
 import { createPersistedValue } from './deviceState';
+import { createBufferedEmitter, createEmitter } from '../../src/services/createEmitter';
 
 export function createFakePushService({ backingStorage }) {
   const messages = createEmitter();

@@ -1,10 +1,10 @@
-import { createEmitter } from '../../src/services/createEmitter';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeMap } from './createFakeMap';
 import { createFakePermissions } from './createFakePermissions';
 import { createFakePickers, HEADLESS_DIALOGS } from './createFakePickers';
 import { createFakePushService } from './createFakePushService';
 import { createMemoryStorage, createPersistedValue } from './deviceState';
+import { createEmitter } from '../../src/services/createEmitter';
 
 /** Wicker Park in Chicago, where the preview's map has streets. */
 export const DEFAULT_POSITION = { lat: 41.9088, lng: -87.6776 };

@@ -52,7 +52,7 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} MarkerProps
  * @property {Position} position
- * @property {'center' | 'bottom'} [anchor] The child's point that sits on `position`.
+ * @property {'top' | 'center' | 'bottom'} [anchor] The child's point that sits on `position`.
  * @property {boolean} [isSelected] Draws the marker above the others.
  * @property {React.ReactElement} children Handles its own presses.
  *

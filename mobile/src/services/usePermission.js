@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
 import { useServices } from './ServicesContext';
+import { useForegroundListener } from './useForegroundListener';
 
 /**
  * Tracks a permission, also when the user changes it in the system settings and returns.
@@ -12,16 +13,11 @@ export function usePermission(name) {
   const { permissions } = useServices();
   const [status, setStatus] = useState(null);
 
-  useEffect(() => {
-    const refreshStatus = () => permissions.checkPermission(name).then(setStatus);
-    refreshStatus();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        refreshStatus();
-      }
-    });
-    return () => subscription.remove();
+  const refreshStatus = useCallback(() => {
+    permissions.checkPermission(name).then(setStatus);
   }, [name, permissions]);
+  useEffect(refreshStatus, [refreshStatus]);
+  useForegroundListener(refreshStatus);
 
   const requestPermission = useCallback(async () => {
     const nextStatus = await permissions.requestPermission(name);

@@ -12,9 +12,10 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { Text, View } from 'react-native';
+
+import { addStreetLayer } from './addStreetLayer';
 import { createEmitter } from '../../../src/services/createEmitter';
 import { useStyles, useTheme } from '../../../src/theme';
-import { addStreetLayer } from './addStreetLayer';
 
 // Leaflet counts 256-pixel tiles and the map service counts 512-point tiles.
 const ZOOM_OFFSET = 1;
@@ -143,7 +144,9 @@ export function createLeafletMap() {
     useEffect(() => (map ? addStreetLayer(map, theme) : undefined), [map, theme]);
     useImperativeHandle(
       ref,
-      () => ({ moveCamera: (camera, durationMs) => moveCamera(mapRef.current, camera, durationMs) }),
+      () => ({
+        moveCamera: (camera, durationMs) => moveCamera(mapRef.current, camera, durationMs),
+      }),
       [],
     );
 
@@ -175,6 +178,7 @@ const createStyles = theme => ({
   frame: { backgroundColor: theme.color.map.land, overflow: 'hidden' },
   inert: { pointerEvents: 'none' },
   marker: { position: 'absolute', width: 'max-content', pointerEvents: 'box-none' },
+  top: { transform: 'translate(-50%, 0)' },
   center: { transform: 'translate(-50%, -50%)' },
   bottom: { transform: 'translate(-50%, -100%)' },
   attribution: {

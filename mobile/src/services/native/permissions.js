@@ -1,0 +1,47 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  RESULTS,
+} from 'react-native-permissions';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+const SYSTEM_PERMISSIONS = Platform.select({
+  android: {
+    camera: [ANDROID.CAMERA],
+    location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+  },
+  ios: { camera: [IOS.CAMERA], location: [IOS.LOCATION_WHEN_IN_USE] },
+});
+
+/** One granted result is enough: Android's approximate location grants only the coarse one. */
+function toStatus(results) {
+  if (results.includes(RESULTS.GRANTED) || results.includes(RESULTS.LIMITED)) {
+    return 'granted';
+  }
+  return results.includes(RESULTS.DENIED) ? 'denied' : 'blocked';
+}
+
+/**
+ * Android reports `blocked` only in answer to a request; a check then says `denied`.
+ *
+ * @type {import('../ServicesContext').PermissionService}
+ */
+export const permissions = {
+  async checkPermission(name) {
+    return name === 'notifications'
+      ? toStatus([(await checkNotifications()).status])
+      : toStatus(Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name])));
+  },
+  async requestPermission(name) {
+    return name === 'notifications'
+      ? toStatus([(await requestNotifications(['alert', 'sound'])).status])
+      : toStatus(Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name])));
+  },
+  openSettings: () => openSettings('application'),
+};

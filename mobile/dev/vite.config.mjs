@@ -73,7 +73,11 @@ export default defineConfig(({ mode }) => {
     build: {
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        // Many libraries start with "use client", which has no meaning here.
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
     // `vite preview` inherits the host and the proxy.
     server: {

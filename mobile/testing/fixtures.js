@@ -45,7 +45,13 @@ export function buildOrganizer(overrides) {
 }
 
 export function buildGame(overrides) {
-  return { id: 'magic-the-gathering', name: 'Magic: The Gathering', category: 'tcg', ...overrides };
+  return {
+    id: 'magic-the-gathering',
+    name: 'Magic: The Gathering',
+    category: 'tcg',
+    isFeatured: true,
+    ...overrides,
+  };
 }
 
 export function buildStore(overrides) {
@@ -84,6 +90,9 @@ export function buildEvent({
     capacity: 32,
     registeredCount: 0,
     waitlistCount: 0,
+    checkedInCount: 0,
+    laterOccurrenceCount: 0,
+    finalizedAt: null,
     feeCents: 1500,
     currency: store.currency,
     state: 'published',

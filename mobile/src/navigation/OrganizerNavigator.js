@@ -2,6 +2,7 @@ import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/accounts/routes';
 import { checkInRoutes } from '../features/checkins/routes';
+import { useCheckInQueueSync } from '../features/checkins/useCheckInQueueSync';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { eventEditorRoutes } from '../features/eventEditor/routes';
 import { eventManagementRoutes } from '../features/eventManagement/routes';
@@ -46,6 +47,8 @@ const STORE_ROUTES = [
 ];
 
 export function OrganizerNavigator({ storeId }) {
+  useCheckInQueueSync();
+
   // A changed `navigationKey` closes the common screens too, when a store is joined or left.
   const routes = (storeId ? STORE_ROUTES : SETUP_ROUTES).map(route => ({
     ...route,

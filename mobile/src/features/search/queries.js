@@ -2,15 +2,13 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { cursorPagination, queryKeys, selectPageItems, useApiClient } from '../../api';
 
-/** @typedef {import('../../api/schema').paths} Paths */
-
 /** @returns {Promise<import('../../api/schema').LocationResponse['position']>} */
 export async function fetchIpPosition(client) {
   const response = await client.get('/location');
   return response.data.position;
 }
 
-/** @returns {Promise<import('../../api/schema').PageEventSummary>} */
+/** @returns {Promise<import('../../api/schema').EventPage>} */
 async function fetchEvents(client, params, signal) {
   const response = await client.get('/events', { params, signal });
   return response.data;

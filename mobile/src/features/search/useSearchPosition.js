@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+
 import { selectLocation } from './searchSlice';
 
 const UNKNOWN_LOCATION = { position: null, source: null };

@@ -1,3 +1,186 @@
-export function MapScreen() {
-  return null;
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Chip, Screen } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { useStyles } from '../../../theme';
+import { EventMap } from '../components/EventMap';
+import { NearestList } from '../components/NearestList';
+import { NearestSheet, SHEET_INDEX } from '../components/NearestSheet';
+import { SearchControls } from '../components/SearchControls';
+import { estimatePagerHeight, StoreEventPager } from '../components/StoreEventPager';
+import { focusPosition, getFocus } from '../map/camera';
+import { useMapCamera } from '../map/useMapCamera';
+import { useMapLayout } from '../map/useMapLayout';
+import { EVENTS_PER_STORE } from '../nearestRows';
+import { useMapSearch } from '../useMapSearch';
+import { usePlayerLocation } from '../usePlayerLocation';
+
+const MIN_SELECTION_ZOOM = 12;
+
+export function MapScreen({ navigation }) {
+  const styles = useStyles(createStyles);
+  const { haptics } = useServices();
+  const { location, isLocationUnknown, refreshLocation } = usePlayerLocation();
+  const search = useMapSearch(location?.position ?? null);
+  const origin = location?.position ?? search.area;
+  const needsCity = isLocationUnknown && search.area === null;
+
+  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
+  // A selection belongs to one search, so it ends when the criteria change.
+  const [selection, setSelection] = useState(null);
+  const { criteria } = search;
+  const selectedStore = search.stores.find(
+    store => selection?.criteria === criteria && store.storeId === selection.storeId,
+  );
+
+  const layout = useMapLayout({ isEmpty: search.isEmpty });
+  const { screenSize, snapPoints, viewport } = layout;
+  const bottomInset = selectedStore
+    ? estimatePagerHeight(screenSize.height)
+    : snapPoints[Math.min(sheetIndex, SHEET_INDEX.half)];
+  const visibleViewport = { ...viewport, bottomInset };
+  const { mapRef, camera, moveCamera, ...map } = useMapCamera({
+    results: search,
+    viewport,
+    shouldFrame: search.area === null && !selectedStore,
+  });
+
+  const focusSelectedStore = useEffectEvent(() => {
+    if (selectedStore) {
+      haptics.triggerFeedback('selection');
+      Keyboard.dismiss();
+      const zoom = Math.max(camera.zoom, MIN_SELECTION_ZOOM);
+      moveCamera(focusPosition(selectedStore, zoom, visibleViewport));
+    }
+  });
+  useEffect(() => focusSelectedStore(), [selection]);
+
+  const selectStore = useCallback(
+    ({ storeId }, eventIndex = 0) => setSelection({ storeId, eventIndex, criteria }),
+    [criteria],
+  );
+  const showMoreEvents = useCallback(store => selectStore(store, EVENTS_PER_STORE), [selectStore]);
+  const clearSelection = useCallback(() => setSelection(null), []);
+  const chooseCity = useCallback(() => navigation.navigate('ChooseCity'), [navigation]);
+  const openEvent = useCallback(
+    event => navigation.navigate('EventDetail', { eventId: event.id }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (isLocationUnknown && navigation.isFocused()) {
+      chooseCity();
+    }
+  }, [chooseCity, isLocationUnknown, navigation]);
+
+  async function locatePlayer() {
+    search.setArea(null);
+    map.resetCamera();
+    const foundLocation = await refreshLocation({ shouldPrompt: true });
+    if (foundLocation?.source !== 'device' && navigation.isFocused()) {
+      chooseCity();
+    }
+  }
+
+  function searchVisibleArea() {
+    search.setArea(getFocus(camera, visibleViewport));
+    map.markSearched();
+  }
+
+  function openFilters(changes) {
+    navigation.navigate('Filters', { area: search.area, searchText: search.searchText, changes });
+  }
+
+  function handleSearchFocus() {
+    clearSelection();
+    setSheetIndex(SHEET_INDEX.expanded);
+  }
+
+  function handleMapPress() {
+    clearSelection();
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Screen edges={[]}>
+      <View onLayout={layout.onScreenLayout} style={styles.content}>
+        <EventMap
+          ref={mapRef}
+          camera={camera}
+          size={screenSize}
+          stores={search.stores}
+          selectedStore={selectedStore}
+          playerPosition={location?.source === 'device' ? location.position : null}
+          radiusCircle={
+            search.isEmpty ? { center: search.center, radiusKm: search.radiusKm } : null
+          }
+          attributionOffset={bottomInset}
+          onCameraIdle={map.onCameraIdle}
+          onPress={handleMapPress}
+          onStorePress={selectStore}
+          onClusterPress={({ position, expansionZoom }) =>
+            moveCamera(focusPosition(position, expansionZoom, visibleViewport))
+          }
+        />
+        <SearchControls
+          value={search.typedText}
+          onChangeText={search.setTypedText}
+          onFocus={handleSearchFocus}
+          onSubmitEditing={() => setSheetIndex(SHEET_INDEX.half)}
+          onOpenFilters={openFilters}
+          onChooseCity={chooseCity}
+          onLayout={layout.onControlsLayout}
+        />
+        {map.hasPannedAway && !selectedStore && (
+          <Chip
+            floating
+            icon="refresh"
+            label="Search this area"
+            onPress={searchVisibleArea}
+            style={styles.areaButton}
+          />
+        )}
+        <NearestSheet
+          title={search.area ? 'In this area' : 'Nearest'}
+          summary={needsCity ? null : search.summary}
+          snapPoints={snapPoints}
+          index={sheetIndex}
+          isHidden={Boolean(selectedStore)}
+          onIndexChange={setSheetIndex}
+          onLocate={locatePlayer}
+        >
+          <NearestList
+            results={search.eventResults}
+            stores={search.stores}
+            origin={origin}
+            isLocationUnknown={needsCity}
+            searchText={search.searchText}
+            onEventPress={openEvent}
+            onMorePress={showMoreEvents}
+            onRefresh={search.refetch}
+            onClearSearch={search.clearText}
+            onChooseCity={chooseCity}
+          />
+        </NearestSheet>
+        {selectedStore && (
+          <StoreEventPager
+            key={selectedStore.storeId}
+            store={selectedStore}
+            criteria={criteria}
+            origin={origin}
+            initialIndex={selection.eventIndex}
+            screenSize={screenSize}
+            onEventPress={openEvent}
+            onClose={clearSelection}
+          />
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const createStyles = theme => ({
+  content: { flex: 1, overflow: 'hidden' },
+  areaButton: { alignSelf: 'center', boxShadow: theme.shadow.floating },
+});

@@ -1,0 +1,130 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { memo, useCallback, useMemo } from 'react';
+
+import { NoResults } from './NoResults';
+import { getErrorMessage } from '../../../api';
+import {
+  Banner,
+  Divider,
+  EmptyState,
+  ErrorState,
+  Icon,
+  SkeletonList,
+  Text,
+  Touchable,
+  useRefreshControl,
+} from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { getDistanceKm } from '../../../utils/distance';
+import { EventRow } from '../../events/components/EventRow';
+import { buildNearestRows } from '../nearestRows';
+
+function MoreEventsRow({ store, remainingCount, onPress }) {
+  const styles = useStyles(createStyles);
+  const label = `${remainingCount} more at this store`;
+  return (
+    <Touchable
+      aria-label={`${label}, ${store.name}`}
+      onPress={() => onPress(store)}
+      style={styles.moreRow}
+    >
+      <Text variant="label" tone="brand" style={styles.moreLabel}>
+        {label}
+      </Text>
+      <Icon name="chevron-right" tone="muted" />
+    </Touchable>
+  );
+}
+
+/**
+ * The content of the Nearest sheet. Every prop must keep its identity while the map or the sheet
+ * moves, so that the list does not render again.
+ */
+export const NearestList = memo(props => {
+  const { results, stores, origin, isLocationUnknown, searchText } = props;
+  const { onEventPress, onMorePress, onRefresh, onClearSearch, onChooseCity } = props;
+  const { events, error, isLoading, hasMore, loadMore } = results;
+  const { size } = useTheme();
+  const styles = useStyles(createStyles);
+  const rows = useMemo(() => buildNearestRows(events, stores), [events, stores]);
+  // The sheet builds its own refresh control, to coordinate the pull with its drag gesture.
+  const refreshProps = useRefreshControl(onRefresh).props;
+
+  const renderRow = useCallback(
+    ({ item: { event, store, remainingCount } }) =>
+      event ? (
+        <EventRow event={event} distanceKm={getDistanceKm(origin, event)} onPress={onEventPress} />
+      ) : (
+        <MoreEventsRow store={store} remainingCount={remainingCount} onPress={onMorePress} />
+      ),
+    [onEventPress, onMorePress, origin],
+  );
+
+  function renderEmptyState() {
+    if (isLocationUnknown) {
+      return (
+        <EmptyState
+          icon="map-marker-question-outline"
+          title="We couldn’t find your location"
+          message="Choose a city to see its tournaments."
+          actionLabel="Choose a city"
+          onAction={onChooseCity}
+          style={styles.state}
+        />
+      );
+    }
+    if (isLoading || origin === null) {
+      return <SkeletonList leadingSize={size.thumbnail} />;
+    }
+    return error && !error.isUnreachable ? (
+      <ErrorState error={error} onRetry={onRefresh} style={styles.state} />
+    ) : (
+      <NoResults searchText={searchText} onClearSearch={onClearSearch} style={styles.state} />
+    );
+  }
+
+  const hasFailedUpdate = rows.length > 0 && error && !error.isUnreachable;
+
+  return (
+    <BottomSheetFlatList
+      testID="nearest-list"
+      data={rows}
+      renderItem={renderRow}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        hasFailedUpdate ? (
+          <Banner
+            tone="danger"
+            message={getErrorMessage(error)}
+            actionLabel="Retry"
+            onAction={onRefresh}
+          />
+        ) : null
+      }
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        hasMore && !error ? <SkeletonList rowCount={1} leadingSize={size.thumbnail} /> : null
+      }
+      initialNumToRender={8}
+      windowSize={5}
+      onEndReached={loadMore}
+      refreshing={refreshProps.refreshing}
+      onRefresh={origin ? refreshProps.onRefresh : undefined}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const createStyles = ({ size, spacing }) => ({
+  content: { paddingHorizontal: size.screenPadding, paddingBottom: spacing[4] },
+  state: { paddingHorizontal: 0, paddingVertical: spacing[3] },
+  moreRow: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: size.thumbnail + spacing[3],
+  },
+  moreLabel: { flex: 1 },
+});

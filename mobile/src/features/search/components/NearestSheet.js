@@ -1,0 +1,124 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { IconButton, SectionHeader, Touchable } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useBackHandler } from '../useBackHandler';
+
+export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 };
+
+const COLLAPSED_HEIGHT = 58;
+const HALF_HEIGHT_RATIO = 0.43;
+const EMPTY_STATE_HEIGHT = 372;
+
+/** Returns the sheet's height at each `SHEET_INDEX`. */
+export function getSnapPoints({ screenHeight, topInset, isEmpty }) {
+  const expandedHeight = screenHeight - topInset;
+  const halfHeight = isEmpty ? EMPTY_STATE_HEIGHT : Math.round(screenHeight * HALF_HEIGHT_RATIO);
+  return [COLLAPSED_HEIGHT, Math.min(halfHeight, expandedHeight - 1), expandedHeight];
+}
+
+function SheetBackground({ style }) {
+  const styles = useStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+/** While `isHidden`, the sheet slides off the screen and keeps its height and scroll position. */
+export function NearestSheet({
+  title,
+  summary,
+  snapPoints,
+  index,
+  isHidden,
+  onIndexChange,
+  onLocate,
+  children,
+}) {
+  const timing = useTheme().motion.quick;
+  const styles = useStyles(createStyles);
+  const topPosition = useSharedValue(0);
+  const animatedIndex = useSharedValue(-1);
+  const isExpanded = index === SHEET_INDEX.expanded;
+  const hiddenOffset = snapPoints[index];
+  const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
+  useBackHandler(isExpanded && !isHidden, toggleSheet);
+
+  const layerStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(isHidden ? hiddenOffset : 0, timing) }],
+  }));
+  // The button rides on the sheet's top edge, and fades as the sheet covers the map.
+  const locateStyle = useAnimatedStyle(() => ({
+    opacity: animatedIndex.get() < 0 ? 0 : Math.min(1, SHEET_INDEX.expanded - animatedIndex.get()),
+    transform: [{ translateY: topPosition.get() }],
+  }));
+
+  return (
+    <Animated.View
+      accessibilityElementsHidden={isHidden}
+      importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
+      style={[StyleSheet.absoluteFill, styles.layer, layerStyle]}
+    >
+      {!isHidden && !isExpanded && (
+        <Animated.View style={[styles.locate, locateStyle]}>
+          <IconButton
+            variant="floating"
+            icon="crosshairs-gps"
+            label="Go to my location"
+            onPress={onLocate}
+          />
+        </Animated.View>
+      )}
+      <BottomSheet
+        index={index}
+        snapPoints={snapPoints}
+        onChange={nextIndex => onIndexChange(Math.max(nextIndex, SHEET_INDEX.collapsed))}
+        animatedIndex={animatedIndex}
+        animatedPosition={topPosition}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        backgroundComponent={SheetBackground}
+        handleComponent={null}
+        // By default the sheet is one accessibility element, which hides its rows.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <Touchable aria-expanded={isExpanded} onPress={toggleSheet} style={styles.header}>
+          <View style={styles.grabber} />
+          <SectionHeader variant="headingMedium" title={title} detail={summary} />
+        </Touchable>
+        <ConnectionBanner style={styles.banner} />
+        {children}
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+const createStyles = ({ color, radius, shadow, size, spacing }) => ({
+  layer: { pointerEvents: 'box-none' },
+  locate: { position: 'absolute', top: -size.touchTarget - spacing[3], right: size.screenPadding },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: color.stroke.default,
+    backgroundColor: color.bg.sheet,
+    boxShadow: shadow.floating,
+  },
+  header: {
+    gap: spacing[2.5],
+    paddingTop: spacing[2],
+    paddingBottom: spacing[1],
+    paddingHorizontal: size.screenPadding,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: spacing[10],
+    height: spacing[1],
+    borderRadius: radius.pill,
+    backgroundColor: color.stroke.strong,
+  },
+  banner: { marginHorizontal: size.screenPadding, marginVertical: spacing[1] },
+});

@@ -1,0 +1,50 @@
+import Supercluster from 'supercluster';
+
+import { getBounds } from './camera';
+
+// Mapbox handles about 100 marker views. The player, the selected pin and its name take three.
+const MAX_MARKER_COUNT = 97;
+// Markers this far outside the screen are mounted, so that a short pan reveals no empty map.
+const BOUNDS_MARGIN = 160;
+
+export function createClusterIndex(stores) {
+  const index = new Supercluster({
+    radius: 44,
+    maxZoom: 18,
+    map: store => ({ eventCount: store.eventCount }),
+    reduce(total, { eventCount }) {
+      total.eventCount += eventCount;
+    },
+  });
+  return index.load(
+    stores.map(store => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [store.lng, store.lat] },
+      properties: store,
+    })),
+  );
+}
+
+/** Returns the `stores` and `clusters` in view, with larger clusters when there are too many. */
+export function getVisibleMarkers(index, camera, size) {
+  const bounds = getBounds(camera, size, BOUNDS_MARGIN);
+  let zoom = Math.floor(camera.zoom);
+  let features = index.getClusters(bounds, zoom);
+  while (features.length > MAX_MARKER_COUNT && zoom > 0) {
+    zoom -= 1;
+    features = index.getClusters(bounds, zoom);
+  }
+
+  return {
+    stores: features.map(feature => feature.properties).filter(({ cluster }) => !cluster),
+    clusters: features
+      .filter(feature => feature.properties.cluster)
+      .map(({ id, geometry, properties }) => ({
+        id,
+        position: { lat: geometry.coordinates[1], lng: geometry.coordinates[0] },
+        storeCount: properties.point_count,
+        eventCount: properties.eventCount,
+        expansionZoom: Math.max(index.getClusterExpansionZoom(id), camera.zoom + 0.5) + 0.5,
+      })),
+  };
+}

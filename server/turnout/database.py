@@ -1,7 +1,7 @@
 """The connection pool and the one database session of each request."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -76,20 +76,10 @@ def is_transient_error(error: Exception) -> bool:
     return isinstance(error, OSError | exc.OperationalError | exc.TimeoutError)
 
 
-async def provide_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Yield an autocommit session for GET, and one transaction for any other method.
-
-    Authentication and the route share this session, so a request never holds two connections.
-    """
-    database: Database = request.app.state.database
+@contextmanager
+def convert_transient_errors() -> Iterator[None]:
     try:
-        if request.method in READ_METHODS:
-            async with database.create_read_session() as session:
-                yield session
-        else:
-            async with database.create_write_session() as session:
-                yield session
-                await session.commit()
+        yield
     except Exception as error:
         if not is_transient_error(error):
             raise
@@ -98,8 +88,29 @@ async def provide_session(request: Request) -> AsyncIterator[AsyncSession]:
         ) from error
 
 
+async def provide_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield an autocommit session for GET, and one transaction for any other method.
+
+    Authentication and the route share this session, so a request never holds two connections.
+    """
+    database: Database = request.app.state.database
+    with convert_transient_errors():
+        if request.method in READ_METHODS:
+            async with database.create_read_session() as session:
+                yield session
+        else:
+            async with database.create_write_session() as session:
+                yield session
+                await session.commit()
+
+
 # With scope="function" the commit runs before the response is sent.
 DatabaseSession = Annotated[AsyncSession, Depends(provide_session, scope="function")]
+
+
+async def release_connection(session: AsyncSession) -> None:
+    """End a transaction that has only read, so that slow work does not occupy a connection."""
+    await session.commit()
 
 
 @asynccontextmanager

@@ -6,6 +6,10 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
+from turnout.accounts.router import router as accounts_router
+from turnout.auth.router import router as auth_router
+from turnout.notifications.router import router as notifications_router
+from turnout.notifications.hub import LiveHub
 from turnout.checkins.router import router as checkins_router
 from turnout.clock import Clock, get_system_time
 from turnout.database import Database
@@ -32,6 +36,9 @@ ROUTERS = (
     events_router,
     checkins_router,
     rounds_router,
+    notifications_router,
+    accounts_router,
+    auth_router,
     results_router,
     progression_router,
     stores_router,
@@ -42,7 +49,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.live_hub.run_listener():
+        yield
     await app.state.database.engine.dispose()
 
 
@@ -77,6 +85,7 @@ def create_app(
     app.state.clock = clock
     app.state.ip_locator = ip_locator
     app.state.database = Database(settings.database_url, settings.database_pool_size)
+    app.state.live_hub = LiveHub(settings.database_url)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestContextMiddleware, clock=clock)
     return app

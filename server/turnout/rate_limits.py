@@ -1,16 +1,21 @@
 """Fixed-window rate limits, counted in PostgreSQL so that all API processes share them."""
 
 import hashlib
+import ipaddress
 import math
 import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from babel.dates import format_timedelta
+from fastapi import params
 from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from turnout.clock import Now
+from turnout.database import DatabaseSession
+from turnout.dependencies import ClientAddress
 from turnout.errors import RateLimitedError
 from turnout.models.auth import RateLimitCounter
 
@@ -82,3 +87,23 @@ async def reset_rate_limit(
             RateLimitCounter.subject_hash == hash_subject(subject),
         )
     )
+
+
+def get_address_subject(address: str) -> str:
+    """Return the /64 network of an IPv6 address, since one client controls all of it."""
+    try:
+        parsed_address = ipaddress.IPv6Address(address)
+    except ValueError:
+        return address
+    return str(parsed_address.ipv4_mapped or ipaddress.IPv6Network((address, 64), strict=False))
+
+
+def limit_by_address(limit: RateLimit) -> params.Depends:
+    """Return a route dependency that counts each request against the client's address."""
+
+    async def record_address_attempt(
+        session: DatabaseSession, address: ClientAddress, now: Now
+    ) -> None:
+        await record_attempt(session, limit, get_address_subject(address), now)
+
+    return params.Depends(record_address_attempt)

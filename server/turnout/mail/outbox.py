@@ -10,9 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from turnout.errors import ConflictError
 from turnout.models.mail import OutboxMail
 from turnout.models.user import User
+from turnout.rate_limits import RateLimit, consume_rate_limit
 
 # Mail that is still undelivered after this long is dropped.
 MAIL_LIFETIME = timedelta(days=3)
+ATTACHMENT_MAIL_LIMIT = RateLimit(
+    "attachment_mail", 20, timedelta(hours=1), "You've asked for a lot of files."
+)
 
 
 class EmailUnconfirmedError(ConflictError):
@@ -39,6 +43,7 @@ async def queue_attachment_mail(
     """Queue a file for a user whose address is confirmed. `body` is plain text."""
     if await session.scalar(select(User.email_confirmed_at).where(User.id == user_id)) is None:
         raise EmailUnconfirmedError(f"user_id={user_id} has no email_confirmed_at")
+    await consume_rate_limit(session, ATTACHMENT_MAIL_LIMIT, user_id, now)
     await session.execute(
         insert(OutboxMail).values(
             user_id=user_id,

@@ -1,11 +1,13 @@
 import enum
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from turnout.models.base import Base
+
+NOTIFICATION_RETENTION = timedelta(days=90)
 
 
 class NotificationType(enum.StrEnum):

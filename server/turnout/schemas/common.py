@@ -52,10 +52,14 @@ def create_validation_error(user_message: str) -> PydanticCustomError:
     return PydanticCustomError("user_message", "{user_message}", {"user_message": user_message})
 
 
-def normalize_text(text: str) -> str:
+def reject_invalid_characters(text: str) -> str:
     if INVALID_CHARACTER.search(text):
         raise PydanticCustomError("invalid_character", "text has a control character or surrogate")
-    return unicodedata.normalize("NFC", text.strip())
+    return text
+
+
+def normalize_text(text: str) -> str:
+    return unicodedata.normalize("NFC", reject_invalid_characters(text).strip())
 
 
 def reject_line_breaks(text: str) -> str:

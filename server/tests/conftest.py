@@ -8,6 +8,7 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import event
 
+from dev.database_snapshot import create_database_snapshot
 from dev.databases import create_temporary_database, get_database_name
 from tests.support import BCRYPT_ROUNDS, NOW, SECRET_KEY, FakeClock, FakeIpLocator
 from turnout.main import create_app
@@ -27,38 +28,9 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def column_lists_by_table(database_url):
-    """Map each table's name to the comma-separated names of its writable columns."""
-    with psycopg.connect(database_url) as connection:
-        cursor = connection.execute("""
-            SELECT table_name, string_agg(quote_ident(column_name), ', ')
-            FROM information_schema.columns
-            WHERE table_schema = 'public' AND is_generated = 'NEVER'
-            GROUP BY table_name
-        """)
-        return dict(cursor.fetchall())
-
-
-@pytest.fixture(scope="session")
-def reset_database(database_url, column_lists_by_table):
-    """Return a function that restores every table to its content after the migrations."""
-
-    def combine_statements(template):
-        # Foreign keys are checked at the end of a statement, so one statement needs no table order.
-        clauses = (
-            f"reset_{table} AS ({template.format(table=table, columns=columns)})"
-            for table, columns in column_lists_by_table.items()
-        )
-        return f"WITH {', '.join(clauses)} SELECT;"
-
-    script = combine_statements("DELETE FROM {table}") + combine_statements(
-        "INSERT INTO {table} ({columns}) OVERRIDING SYSTEM VALUE TABLE snapshot.{table}"
-    )
-    with psycopg.connect(database_url, autocommit=True) as connection:
-        connection.execute("CREATE SCHEMA snapshot")
-        for table, columns in column_lists_by_table.items():
-            connection.execute(f"CREATE TABLE snapshot.{table} AS SELECT {columns} FROM {table}")
-        yield lambda: connection.execute(script, prepare=False)
+def reset_database(database_url):
+    with create_database_snapshot(database_url) as restore_snapshot:
+        yield restore_snapshot
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,6 @@
 """The scheduled job that enforces the retention periods on the privacy page."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import ColumnElement, delete, exists, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,7 +21,9 @@ async def delete_in_batches(
 ) -> None:
     """Commit after each batch, so that a backlog stays within the statement timeout."""
     key_columns = model.__mapper__.primary_key
-    batch = select(*key_columns).where(condition).limit(BATCH_SIZE).with_for_update(skip_locked=True)
+    batch = (
+        select(*key_columns).where(condition).limit(BATCH_SIZE).with_for_update(skip_locked=True)
+    )
     statement = delete(model).where(tuple_(*key_columns).in_(batch)).returning(*key_columns)
     while (await session.execute(statement)).all():
         await session.commit()

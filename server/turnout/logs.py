@@ -22,7 +22,7 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "\nCaused by:\n".join(sections)
 
 
-def configure_logging() -> None:
+def configure_logging(log_level: str) -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -30,7 +30,11 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(format_exception),
         structlog.processors.JSONRenderer(),
     ]
-    structlog.configure(processors=processors, logger_factory=structlog.WriteLoggerFactory())
+    structlog.configure(
+        processors=processors,
+        wrapper_class=structlog.make_filtering_bound_logger(log_level),
+        logger_factory=structlog.WriteLoggerFactory(),
+    )
 
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(

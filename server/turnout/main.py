@@ -8,8 +8,6 @@ from fastapi.staticfiles import StaticFiles
 
 from turnout.accounts.router import router as accounts_router
 from turnout.auth.router import router as auth_router
-from turnout.notifications.router import router as notifications_router
-from turnout.notifications.hub import LiveHub
 from turnout.checkins.router import router as checkins_router
 from turnout.clock import Clock, get_system_time
 from turnout.database import Database
@@ -19,11 +17,14 @@ from turnout.games.router import router as games_router
 from turnout.health import router as health_router
 from turnout.logs import configure_logging
 from turnout.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from turnout.notifications.hub import LiveHub
+from turnout.notifications.router import router as notifications_router
 from turnout.progression.router import router as progression_router
 from turnout.registrations.router import router as registrations_router
 from turnout.results.router import router as results_router
 from turnout.rounds.router import router as rounds_router
 from turnout.schemas.common import ErrorResponse
+from turnout.search.ip_location import IpLocator, create_ip_locator
 from turnout.search.router import router as search_router
 from turnout.settings import Settings
 from turnout.stores.router import router as stores_router
@@ -76,14 +77,14 @@ def create_api() -> FastAPI:
 def create_app(
     settings: Settings | None = None,
     clock: Clock = get_system_time,
-    ip_locator: object = None,
+    ip_locator: IpLocator | None = None,
 ) -> FastAPI:
     settings = settings or Settings()
-    configure_logging()
+    configure_logging(settings.log_level)
     app = create_api()
     app.state.settings = settings
     app.state.clock = clock
-    app.state.ip_locator = ip_locator
+    app.state.ip_locator = ip_locator or create_ip_locator(settings.geoip_database_path)
     app.state.database = Database(settings.database_url, settings.database_pool_size)
     app.state.live_hub = LiveHub(settings.database_url)
     app.add_middleware(BodyLimitMiddleware)

@@ -1,6 +1,6 @@
 """Environment variables, read once at process start. `.env.example` describes each one."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AnyUrl, EmailStr, Field, FilePath, NameEmail, SecretStr, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -15,6 +15,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    log_level: Literal["info", "warning", "error"] = "info"
 
 
 class Settings(DatabaseSettings):

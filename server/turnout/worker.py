@@ -24,10 +24,6 @@ Job = Callable[[AsyncSession], Awaitable[None]]
 logger = structlog.get_logger()
 
 
-def configure_worker_logging(**_signal_arguments: object) -> None:
-    configure_logging()
-
-
 async def run_job(name: str, job: Job, database_url: str) -> None:
     try:
         async with open_session(database_url) as session:
@@ -50,7 +46,7 @@ def create_worker(
         # The schedule is only intervals, so beat needs no state file.
         beat_scheduler="celery.beat:Scheduler",
     )
-    signals.setup_logging.connect(configure_worker_logging)
+    signals.setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
 
     def schedule_job(name: str, interval_seconds: int, job: Job) -> None:
         def run_task() -> None:

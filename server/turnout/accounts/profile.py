@@ -7,7 +7,7 @@ from turnout.auth.users import lock_user
 from turnout.errors import InvalidInputError
 from turnout.models.game import Game
 from turnout.models.user import User
-from turnout.schemas.user import ReminderPreferencesUpdate, UserUpdate
+from turnout.schemas.accounts import ReminderPreferencesUpdate, UserUpdate
 
 
 class UnknownFavouriteGameError(InvalidInputError):

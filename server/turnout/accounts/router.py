@@ -7,7 +7,7 @@ from turnout.auth.dependencies import CurrentUser
 from turnout.auth.users import get_user
 from turnout.clock import Now
 from turnout.database import DatabaseSession
-from turnout.schemas.user import (
+from turnout.schemas.accounts import (
     ReminderPreferences,
     ReminderPreferencesUpdate,
     UserResponse,

@@ -7,6 +7,7 @@ from turnout.database import DatabaseSession
 from turnout.dependencies import AppSettings
 from turnout.models.auth import CodePurpose
 from turnout.rate_limits import limit_by_address
+from turnout.schemas.accounts import UserResponse
 from turnout.schemas.auth import (
     EmailConfirmationRequest,
     PasswordChangeRequest,
@@ -16,7 +17,6 @@ from turnout.schemas.auth import (
     SignInRequest,
     SignUpRequest,
 )
-from turnout.schemas.user import UserResponse
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

@@ -10,8 +10,8 @@ from turnout.auth.users import get_user
 from turnout.live_updates import Channel, build_notify_expression
 from turnout.models.auth import UserSession
 from turnout.models.user import User
+from turnout.schemas.accounts import UserResponse
 from turnout.schemas.auth import SessionResponse
-from turnout.schemas.user import UserResponse
 from turnout.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=90)

@@ -8,22 +8,20 @@ access is checked. Close codes: 4401 invalid session, 1008 invalid message, 1013
 
 import asyncio
 import contextlib
-import uuid
-from datetime import datetime
 from typing import TypeVar
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 from starlette.status import WS_1008_POLICY_VIOLATION, WS_1013_TRY_AGAIN_LATER
 
-from turnout.auth.dependencies import AuthenticatedUser, get_session_user
+from turnout.auth.dependencies import get_session_user
 from turnout.auth.tokens import decode_session_token
-from turnout.database import Database, convert_transient_errors
+from turnout.database import convert_transient_errors
 from turnout.errors import ServiceUnavailableError, UnauthorizedError
 from turnout.live_updates import Channel
 from turnout.notifications.hub import WS_4401_UNAUTHORIZED, LiveHub, Subscriber, Topic
 from turnout.schemas.common import ApiModel
-from turnout.schemas.notification import AuthenticateMessage, SubscribeMessage
+from turnout.schemas.notifications import AuthenticateMessage, SubscribeMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # The first change is sent at once; those within this interval after it are sent as one.

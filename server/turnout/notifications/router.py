@@ -8,7 +8,7 @@ from turnout.database import DatabaseSession
 from turnout.notifications import service
 from turnout.notifications.live_socket import serve_socket
 from turnout.schemas.common import PageQuery
-from turnout.schemas.notification import NotificationPage, NotificationReadRequest
+from turnout.schemas.notifications import NotificationPage, NotificationReadRequest
 
 router = APIRouter(tags=["notifications"])
 router.add_api_websocket_route("/live", serve_socket)

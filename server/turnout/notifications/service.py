@@ -10,7 +10,7 @@ from sqlalchemy.orm import aliased
 
 from turnout.models.notification import Notification
 from turnout.schemas.common import Cursor, PageQuery
-from turnout.schemas.notification import NotificationPage
+from turnout.schemas.notifications import NotificationPage
 
 
 class NotificationCursor(Cursor):

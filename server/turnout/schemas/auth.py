@@ -4,8 +4,8 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
 from turnout.models.user import UserRole
+from turnout.schemas.accounts import UserResponse
 from turnout.schemas.common import ApiModel, create_validation_error, reject_invalid_characters
-from turnout.schemas.user import UserResponse
 
 MIN_PASSWORD_LENGTH = 8
 # bcrypt ignores everything after this many bytes.

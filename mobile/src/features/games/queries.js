@@ -18,7 +18,7 @@ async function createGame(client, game) {
   return response.data;
 }
 
-/** The catalogue, with the best-known games first. */
+/** The whole catalogue, by name. */
 export function useGamesQuery() {
   const client = useApiClient();
   return useQuery({
@@ -37,7 +37,6 @@ export function useCreateGameMutation({ onCreated }) {
       queryClient.setQueryData(queryKeys.games(), games => [...games, game]);
       onCreated(game);
     },
-    // A conflict means that the saved catalogue lacks a game that another store added.
-    onError: () => queryClient.invalidateQueries({ queryKey: queryKeys.games() }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.games() }),
   });
 }

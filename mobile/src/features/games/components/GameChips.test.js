@@ -4,10 +4,10 @@ import { GameChips } from './GameChips';
 import { buildErrorResponse, buildGame, buildPage, renderScreen } from '../../../../testing';
 
 const cardGames = Array.from({ length: 8 }, (_, index) =>
-  buildGame({ id: `card-${index}`, name: `Card game ${index}` }),
+  buildGame({ id: `card-${index}`, name: `Card game ${index}`, isFeatured: true }),
 );
-const catan = buildGame({ id: 'catan', name: 'Catan', category: 'board' });
-const catalogue = buildPage([...cardGames, catan]);
+const catan = buildGame({ id: 'catan', name: 'Catan', category: 'board', isFeatured: false });
+const catalogue = buildPage([catan, ...cardGames]);
 
 async function renderChips(props, response = catalogue) {
   const onChange = jest.fn();

@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
-
 import { AddGameForm } from './AddGameForm';
 import { OptionPicker, QueryView, Sheet, SkeletonList } from '../../../components';
 import { useTheme } from '../../../theme';
-import { compareText, normalizeText } from '../../../utils/text';
+import { normalizeText } from '../../../utils/text';
 import { filterGames } from '../catalogue';
 import { useGamesQuery } from '../queries';
 
@@ -22,10 +20,7 @@ export function GamePicker({
 }) {
   const theme = useTheme();
   const gamesQuery = useGamesQuery();
-  const games = useMemo(
-    () => gamesQuery.data && [...gamesQuery.data].sort((a, b) => compareText(a.name, b.name)),
-    [gamesQuery.data],
-  );
+  const games = gamesQuery.data;
   const title = multiple ? 'All games' : 'Choose a game';
 
   function selectGame(game) {

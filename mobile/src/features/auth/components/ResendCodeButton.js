@@ -1,18 +1,11 @@
-import { getErrorMessage } from '../../../api';
-import { Button, useToast } from '../../../components';
+import { Button } from '../../../components';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { useToastCallbacks } from '../useToastCallbacks';
 
 /** Mails a new code through `mutation`, which is called with `variables`. */
 export function ResendCodeButton({ mutation, variables }) {
-  const showToast = useToast();
+  const toastCallbacks = useToastCallbacks('A new code is on its way.');
   const isServerReachable = useIsServerReachable();
-
-  function resendCode() {
-    mutation.mutate(variables, {
-      onSuccess: () => showToast('A new code is on its way.'),
-      onError: error => showToast(getErrorMessage(error), { tone: 'danger' }),
-    });
-  }
 
   return (
     <Button
@@ -20,7 +13,7 @@ export function ResendCodeButton({ mutation, variables }) {
       label="Send a new code"
       loading={mutation.isPending}
       disabled={!isServerReachable}
-      onPress={resendCode}
+      onPress={() => mutation.mutate(variables, toastCallbacks)}
     />
   );
 }

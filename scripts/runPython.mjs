@@ -1,0 +1,3 @@
+import { runPython } from './python.mjs';
+
+runPython(process.argv.slice(2));

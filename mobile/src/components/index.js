@@ -1,3 +1,4 @@
+export { BadgeArt, getBadgeScale } from './artwork/BadgeArt';
 export { CategoryCover } from './artwork/CategoryCover';
 export { Logo, StorePin } from './artwork/Logo';
 export { MapArt } from './artwork/MapArt';

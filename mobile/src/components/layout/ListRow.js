@@ -12,6 +12,7 @@ export function ListRow({
   leading,
   title,
   subtitle,
+  numberOfLines,
   value,
   trailing,
   tone,
@@ -27,11 +28,15 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} tone={rowTone ?? 'muted'} color={iconColor} /> : leading}
       <View style={styles.titles}>
-        <Text variant={leading ? 'bodyStrong' : 'body'} tone={rowTone}>
+        <Text
+          variant={leading ? 'bodyStrong' : 'body'}
+          tone={rowTone}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="bodySmall" tone="muted">
+          <Text variant="bodySmall" tone="muted" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,1 +1,5 @@
-export const reportRoutes = [];
+import { ReportScreen } from './screens/ReportScreen';
+
+export const reportRoutes = [
+  { name: 'Report', component: ReportScreen, options: { animation: 'slide_from_bottom' } },
+];

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { findSavedEvent } from './savedEvents';
 import { queryKeys, useApiClient } from '../../api';
 
-/** @returns {Promise<import('../../api/schema').EventDetailResponse>} */
+/** @returns {Promise<import('../../api/schema').EventDetail>} */
 async function fetchEvent(client, eventId) {
   const response = await client.get(`/events/${eventId}`);
   return response.data;

@@ -1,1 +1,3 @@
-export const eventRoutes = [];
+import { EventDetailScreen } from './screens/EventDetailScreen';
+
+export const eventRoutes = [{ name: 'EventDetail', component: EventDetailScreen }];

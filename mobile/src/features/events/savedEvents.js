@@ -9,7 +9,7 @@ function getListItems(data) {
 /**
  * Finds the newest copy of an event in the cached lists of events, registrations and history.
  *
- * @returns {{data: import('../../api/schema').EventResponse, dataUpdatedAt: number} | undefined}
+ * @returns {{data: import('../../api/schema').EventSummary, dataUpdatedAt: number} | undefined}
  */
 export function findSavedEvent(queryClient, eventId) {
   const copies = queryClient

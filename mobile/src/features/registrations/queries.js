@@ -5,7 +5,7 @@ import { queryKeys, useApiClient } from '../../api';
 const MY_REGISTRATIONS_KEY = queryKeys.me('registrations');
 const PERSONAL_CODE_KEY = queryKeys.me('personal-code');
 
-/** @returns {Promise<import('../../api/schema').MyRegistrationResponse[]>} */
+/** @returns {Promise<import('../../api/schema').PlayerRegistration[]>} */
 async function fetchMyRegistrations(client) {
   const response = await client.get('/me/registrations');
   return response.data.items;

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { EventSummary } from './EventSummary';
+import { StoreCard } from './StoreCard';
+import { Button, SectionHeader, Text } from '../../../components';
+import { useStyles } from '../../../theme';
+import { getEventVenue } from '../directions';
+
+export function EventInformation({ event, updatedAt }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  return (
+    <View style={styles.sections}>
+      <EventSummary event={event} updatedAt={updatedAt} />
+      <StoreCard
+        store={getEventVenue(event)}
+        onPress={() => navigation.navigate('StoreDetail', { storeId: event.store.id })}
+      />
+      {event.description ? (
+        <View style={styles.about}>
+          <SectionHeader title="About" />
+          <Text tone="muted" selectable>
+            {event.description}
+          </Text>
+        </View>
+      ) : null}
+      <Button
+        variant="ghost"
+        compact
+        icon="flag-outline"
+        label="Report this event"
+        onPress={() =>
+          navigation.navigate('Report', {
+            targetType: 'event',
+            eventId: event.id,
+            subject: event.title,
+          })
+        }
+        style={styles.report}
+      />
+    </View>
+  );
+}
+
+const createStyles = theme => ({
+  sections: { gap: theme.spacing[3] },
+  about: { gap: theme.spacing[1], marginTop: theme.spacing[2] },
+  report: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { EventInformation } from './EventInformation';
+import { CategoryCover, Header, Screen, ScreenScrollView, Tabs } from '../../../components';
+import { useStyles } from '../../../theme';
+import { formatCount } from '../../../utils/numbers';
+import { joinDetails } from '../../../utils/text';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { Standings } from '../../progression/components/Standings';
+import { useStandingsQuery } from '../../progression/queries';
+import { RegistrationBar } from '../../registrations/components/RegistrationBar';
+
+const TABS = [
+  { value: 'details', label: 'Details' },
+  { value: 'standings', label: 'Standings' },
+];
+
+/** Event detail of a finalized event, with its Standings tab. */
+export function EventResults({ event, updatedAt, onRefresh, initialTab = 'standings' }) {
+  const styles = useStyles(createStyles);
+  const [tab, setTab] = useState(initialTab);
+  const playerCount = useStandingsQuery(event.id).data?.length;
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <Header
+        title={event.title}
+        subtitle={joinDetails('Final results', playerCount && formatCount(playerCount, 'player'))}
+      />
+      <Tabs options={TABS} value={tab} onChange={setTab} />
+      <ConnectionBanner style={styles.banner} />
+      {tab === 'standings' ? (
+        <Standings eventId={event.id} />
+      ) : (
+        <ScreenScrollView onRefresh={onRefresh}>
+          <CategoryCover category={event.game.category} variant="banner" style={styles.cover} />
+          <EventInformation event={event} updatedAt={updatedAt} />
+          <RegistrationBar event={event} />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const createStyles = theme => ({
+  banner: { marginHorizontal: theme.size.screenPadding, marginTop: theme.spacing[3] },
+  cover: {
+    marginTop: theme.spacing[2],
+    marginBottom: -theme.spacing[1],
+    borderRadius: theme.radius.cardLarge,
+  },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { RegistrationTag } from './RegistrationTag';
+import { Button, Card, CategoryCover, IconButton, Tag, Text, Touchable } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { formatDuration } from '../../../utils/durations';
+import { joinDetails } from '../../../utils/text';
+import { useNow } from '../../../utils/useNow';
+import { useTimeFormatter } from '../../../utils/useTimeFormatter';
+import { GameLabel } from '../../events/components/GameLabel';
+import { getEventVenue, useOpenDirections } from '../../events/directions';
+
+function formatStartStatus(event, now) {
+  const remainingMs = Date.parse(event.startsAt) - now;
+  return event.state === 'in_progress' || remainingMs <= 0
+    ? 'Happening now'
+    : `Starts in ${formatDuration(remainingMs)}`;
+}
+
+export function FeaturedRegistrationCard({ registration }) {
+  const { event } = registration;
+  const { size } = useTheme();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const now = useNow();
+  const openDirections = useOpenDirections();
+  const { formatTimeRange } = useTimeFormatter(event.store.timeZone);
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
+        <CategoryCover category={event.game.category} variant="banner" style={styles.cover}>
+          <Tag variant="overlay" label={formatStartStatus(event, now)} />
+        </CategoryCover>
+        <View style={styles.summary}>
+          <View style={styles.row}>
+            <GameLabel game={event.game} style={styles.fill} />
+            <RegistrationTag registration={registration} />
+          </View>
+          <Text variant="headingMedium" numberOfLines={3}>
+            {event.title}
+          </Text>
+          <Text variant="bodySmall" tone="muted" numberOfLines={2}>
+            {joinDetails(formatTimeRange(event.startsAt, event.endsAt), event.store.name)}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={[styles.row, styles.actions]}>
+        <Button
+          label="Show QR"
+          icon="qrcode"
+          variant={registration.status === 'checked_in' ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
+          style={styles.fill}
+        />
+        <IconButton
+          variant="filled"
+          size={size.button}
+          icon="directions"
+          label="Directions"
+          onPress={() => openDirections(getEventVenue(event))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const createStyles = theme => ({
+  card: { borderRadius: theme.radius.cardLarge },
+  cover: { alignItems: 'flex-start', padding: theme.spacing[3] },
+  summary: {
+    gap: theme.spacing[0.5],
+    paddingHorizontal: theme.spacing[4],
+    paddingTop: theme.spacing[3.5],
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
+  fill: { flex: 1 },
+  actions: { padding: theme.spacing[4] },
+});

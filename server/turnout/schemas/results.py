@@ -5,7 +5,9 @@ from typing import Annotated
 from pydantic import Field, StrictInt
 
 from turnout.models.event import MAX_CAPACITY
+from turnout.models.registration import RegistrationStatus
 from turnout.schemas.common import ApiModel, Page, RequiredText
+from turnout.schemas.events import EventSummary
 
 MAX_RECORD_COUNT = 99
 MAX_IMPORTED_NAME_LENGTH = 120
@@ -52,6 +54,20 @@ class Standing(Participant):
 
 class StandingPage(Page[Standing]):
     pass
+
+
+class HistoryEntry(ApiModel):
+    event: EventSummary
+    status: RegistrationStatus
+    placement: int | None
+    xp_awarded: int
+    player_count: int
+
+
+class HistoryPage(Page[HistoryEntry]):
+    """The caller's finalized events, no-shows included, latest first."""
+
+    total_count: int
 
 
 class ImportedResult(ApiModel):

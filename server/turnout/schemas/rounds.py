@@ -129,7 +129,7 @@ class RoundsOverview(ApiModel):
 
     settings: RoundSettingsBody | None = None
     suggested_round_count: int | None = None
-    tiebreakers: list[Tiebreaker] = []
+    tiebreakers: list[Tiebreaker] = Field(default=[], description="In order of priority.")
     players: list[RoundStanding] = Field(default=[], description="In rank order.")
     my_registration_id: uuid.UUID | None = None
     rounds: list[RoundDetail] = Field(default=[], description="A player gets only their matches.")

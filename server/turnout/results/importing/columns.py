@@ -1,0 +1,50 @@
+"""Recognizes the columns of a standings table by their headers."""
+
+import enum
+import re
+
+
+class Column(enum.StrEnum):
+    PLACEMENT = "placement"
+    # Read as the placement when the table has no PLACEMENT column.
+    ROW_NUMBER = "row number"
+    NAME = "name"
+    FIRST_NAME = "first name"
+    LAST_NAME = "last name"
+    USERNAME = "username"
+    RECORD = "record"
+    WINS = "wins"
+    LOSSES = "losses"
+    DRAWS = "draws"
+
+
+PLACEMENT_COLUMNS = frozenset({Column.PLACEMENT, Column.ROW_NUMBER})
+NAME_COLUMNS = frozenset({Column.NAME, Column.FIRST_NAME, Column.LAST_NAME, Column.USERNAME})
+
+HEADER_PATTERNS = {
+    Column.PLACEMENT: r"(final|overall)?(rank(ing)?|plac(e|ing|ement)|pos(ition)?|standing|finish)",
+    Column.ROW_NUMBER: r"#|no|nr",
+    Column.NAME: r"(player|participant|competitor)s?(name)?|(full|teamplayers1)?name",
+    Column.FIRST_NAME: r"(player|teamplayers1)?(first|given|fore)name|first",
+    Column.LAST_NAME: r"(player|teamplayers1)?(last|family|sur)name|last",
+    Column.USERNAME: r"(player|teamplayers1)?(user|display|nick|screen)name|user|handle|alias",
+    Column.RECORD: r"(match)?record(wl[dt]?)?|wl[dt]?",
+    Column.WINS: r"(match(es)?)?(wins?|won)|w",
+    Column.LOSSES: r"(match(es)?)?(loss(es)?|lost)|l",
+    Column.DRAWS: r"(match(es)?)?(draw[sn]?|drew|tie[sd]?)|d|t",
+}
+HEADER_PATTERN = re.compile(
+    "|".join(f"(?P<{column.name}>{pattern})" for column, pattern in HEADER_PATTERNS.items())
+)
+# "%" is kept so that "Win %" is not read as a count of wins.
+IGNORED_HEADER_CHARACTERS = re.compile(r"[^\w#%]|_")
+
+
+def identify_column(header: str) -> Column | None:
+    match = HEADER_PATTERN.fullmatch(IGNORED_HEADER_CHARACTERS.sub("", header.casefold()))
+    return Column[match.lastgroup] if match and match.lastgroup else None
+
+
+def is_header_row(cells: list[str]) -> bool:
+    columns = {identify_column(cell) for cell in cells}
+    return bool(columns & PLACEMENT_COLUMNS and columns & NAME_COLUMNS)

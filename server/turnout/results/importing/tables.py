@@ -1,0 +1,173 @@
+"""Finds the standings table in a workbook, delimited text or a plain-text report."""
+
+import csv
+import io
+import itertools
+import re
+import zipfile
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+import charset_normalizer
+import openpyxl
+from openpyxl.worksheet.worksheet import Worksheet
+
+from turnout.middleware import MAX_STANDINGS_FILE_BYTES, check_file_size
+from turnout.results.errors import UnreadableStandingsError
+from turnout.results.importing.columns import (
+    NAME_COLUMNS,
+    PLACEMENT_COLUMNS,
+    identify_column,
+    is_header_row,
+)
+from turnout.results.importing.spaced_text import SpacedLayout
+
+MAX_UNCOMPRESSED_BYTES = 10 * MAX_STANDINGS_FILE_BYTES
+MAX_ROW_COUNT = 2000
+MAX_SHEET_ROW_NUMBER = 5 * MAX_ROW_COUNT
+MAX_COLUMN_COUNT = 100
+MAX_HEADER_ROW_NUMBER = 100
+DELIMITERS = "\t,;|"
+ZIP_SIGNATURE = b"PK\x03\x04"
+LETTER_OR_DIGIT = re.compile(r"[^\W_]")
+
+
+@dataclass(frozen=True)
+class Table:
+    headers: list[str]
+    # Row numbers count from the top of the file, as the organizer's spreadsheet shows them.
+    cells_by_row_number: dict[int, list[str]]
+
+
+def read_table(content: bytes) -> Table:
+    check_file_size(len(content), MAX_STANDINGS_FILE_BYTES)
+    if content.startswith(ZIP_SIGNATURE):
+        return read_workbook_table(content)
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1
+    ).best()
+    if decoded is None:
+        raise create_file_type_error()
+    return read_text_table(str(decoded))
+
+
+def read_text_table(text: str) -> Table:
+    if "\0" in text:
+        raise create_file_type_error()
+    for delimiter in DELIMITERS:
+        rows = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+        try:
+            if table := find_table(rows):
+                return table
+        except csv.Error as error:
+            raise UnreadableStandingsError(
+                f"Row {rows.line_num} is too long. Look for a missing quotation mark.",
+                row_number=rows.line_num,
+            ) from error
+    if table := find_spaced_table(text.replace("\N{NO-BREAK SPACE}", " ").splitlines()):
+        return table
+    raise create_missing_column_error(text)
+
+
+def read_workbook_table(content: bytes) -> Table:
+    sheets = read_sheets(content)
+    tables = {title: table for title, rows in sheets.items() if (table := find_table(rows))}
+    if len(tables) > 1:
+        raise UnreadableStandingsError(
+            f"Several sheets have standings: {', '.join(tables)}. Paste the one for this event.",
+            sheet_titles=list(tables),
+        )
+    if not tables:
+        cells = (cell for rows in sheets.values() for row in rows for cell in row)
+        raise create_missing_column_error(" ".join(cells))
+    return tables.popitem()[1]
+
+
+def read_sheets(content: bytes) -> dict[str, list[list[str]]]:
+    """Return the rows of each visible sheet, by its title."""
+    try:
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            byte_count = sum(entry.file_size for entry in archive.infolist())
+        if byte_count <= MAX_UNCOMPRESSED_BYTES:
+            workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+            return {
+                sheet.title: read_sheet_rows(sheet)
+                for sheet in workbook.worksheets
+                if sheet.sheet_state == "visible"
+            }
+    # openpyxl has no base exception: a damaged part raises whatever its parser raises.
+    except Exception as error:
+        raise create_file_type_error() from error
+    raise UnreadableStandingsError(
+        "This workbook is too large. Save the standings sheet as CSV.",
+        max_uncompressed_bytes=MAX_UNCOMPRESSED_BYTES,
+    )
+
+
+def read_sheet_rows(sheet: Worksheet) -> list[list[str]]:
+    return [
+        ["" if value is None else str(value) for value in values] if any(values) else []
+        for values in sheet.iter_rows(
+            min_row=1, max_row=MAX_SHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
+        )
+    ]
+
+
+def find_table(rows: Iterable[list[str]]) -> Table | None:
+    numbered_rows = enumerate(rows, start=1)
+    for _, cells in itertools.islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
+        if is_header_row(cells[:MAX_COLUMN_COUNT]):
+            return build_table(cells, numbered_rows)
+    return None
+
+
+def find_spaced_table(lines: list[str]) -> Table | None:
+    numbered_lines = enumerate(lines, start=1)
+    for _, header_line in itertools.islice(numbered_lines, MAX_HEADER_ROW_NUMBER):
+        if len(header_line.split()) > MAX_COLUMN_COUNT:
+            continue
+        layout = SpacedLayout(header_line)
+        if is_header_row(layout.headers):
+            rows = (
+                (row_number, layout.split_line(line, row_number))
+                for row_number, line in numbered_lines
+                if LETTER_OR_DIGIT.search(line) and line != header_line
+            )
+            return build_table(layout.headers, rows)
+    return None
+
+
+def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:
+    """Leave out empty rows, ruled lines and repeated headers."""
+    data_rows = (
+        (row_number, [cell.strip() for cell in cells])
+        for row_number, cells in numbered_rows
+        if LETTER_OR_DIGIT.search("".join(cells)) and cells != headers
+    )
+    cells_by_row_number = dict(itertools.islice(data_rows, MAX_ROW_COUNT + 1))
+    if len(cells_by_row_number) > MAX_ROW_COUNT:
+        raise UnreadableStandingsError(
+            f"Standings can have at most {MAX_ROW_COUNT:,} rows.", max_row_count=MAX_ROW_COUNT
+        )
+    return Table([header.strip() for header in headers], cells_by_row_number)
+
+
+def create_file_type_error() -> UnreadableStandingsError:
+    return UnreadableStandingsError(
+        "This file can't be read. Save it as CSV, text or .xlsx and try again.",
+        supported_types=["csv", "tsv", "txt", "xlsx"],
+    )
+
+
+def create_missing_column_error(text: str) -> UnreadableStandingsError:
+    columns = {identify_column(word) for word in set(re.findall(r"[\w#]+", text))}
+    missing_headers = [
+        header
+        for header, accepted_columns in (("Rank", PLACEMENT_COLUMNS), ("Name", NAME_COLUMNS))
+        if not columns & accepted_columns
+    ] or ["Rank", "Name"]
+    return UnreadableStandingsError(
+        f"No {' or '.join(missing_headers)} column was found. "
+        "Include the row of headings above the players.",
+        missing_columns=missing_headers,
+    )

@@ -1,4 +1,4 @@
-import { compareText, normalizeText } from '../../utils/text';
+import { compareText, joinDetails, normalizeText } from '../../utils/text';
 
 /** Sorts by name and sets `hasDuplicateName` on players who share one. */
 export function prepareRegistrations(registrations) {
@@ -42,11 +42,8 @@ export function countAttendance(registrations) {
   };
 }
 
-/** Returns what distinguishes a player from others of the same name, or null for a unique name. */
-export function describeDuplicate(registration, timeFormatter) {
-  if (!registration.hasDuplicateName) {
-    return null;
-  }
-  const level = registration.userId ? `Level ${registration.level}` : 'Guest';
-  return `${level} · signed up ${timeFormatter.formatDateTime(registration.createdAt)}`;
+/** Level and registration time, which distinguish players of the same name. */
+export function describePlayer({ level, createdAt }, { formatShortDateTime }) {
+  const levelText = level === null ? 'Guest' : `Level ${level}`;
+  return joinDetails(levelText, `Joined ${formatShortDateTime(createdAt)}`);
 }

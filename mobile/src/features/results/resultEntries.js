@@ -1,4 +1,4 @@
-import { formatOrdinal } from '../../utils/numbers';
+import { formatCount, formatOrdinal, selectPlural } from '../../utils/numbers';
 
 /**
  * `entries` maps a registration id to the text of its four inputs. `players`
@@ -8,6 +8,8 @@ import { formatOrdinal } from '../../utils/numbers';
  */
 
 export const EMPTY_ENTRY = { placement: '', wins: '', losses: '', draws: '' };
+
+const MISSING_PLACEMENT = 'Needs a placement';
 
 function parseCount(text) {
   return text === '' ? null : Number(text);
@@ -63,23 +65,48 @@ export function findUnplacedPlayers(entries, players) {
   return players.filter(player => getPlacement(entries, player) === null);
 }
 
-/** Maps each registration id with a duplicate or out-of-range placement to its message. */
-export function findPlacementErrors(entries, players) {
+/** Maps a registration id to the message for its duplicate, out-of-range or missing placement. */
+export function findRowErrors(entries, players, { requiresAllPlacements = false } = {}) {
   const playerCounts = new Map();
   for (const player of players) {
     const placement = getPlacement(entries, player);
     playerCounts.set(placement, (playerCounts.get(placement) ?? 0) + 1);
   }
 
-  const errors = {};
-  for (const { registrationId, placement } of toResults(entries, players)) {
-    if (placement < 1 || placement > players.length) {
-      errors[registrationId] = `Use 1 to ${players.length}`;
-    } else if (playerCounts.get(placement) > 1) {
-      errors[registrationId] = `Someone else is ${formatOrdinal(placement)}`;
+  function getError(placement) {
+    if (placement === null) {
+      return requiresAllPlacements ? MISSING_PLACEMENT : null;
     }
+    if (placement < 1 || placement > players.length) {
+      return `Use 1 to ${players.length}`;
+    }
+    return playerCounts.get(placement) > 1 ? `Someone else is ${formatOrdinal(placement)}` : null;
   }
-  return errors;
+
+  return Object.fromEntries(
+    players
+      .map(player => [player.id, getError(getPlacement(entries, player))])
+      .filter(([, error]) => error !== null),
+  );
+}
+
+/** Summarizes the result of `findRowErrors` in one sentence, or returns null without errors. */
+export function describeErrors(errors) {
+  const messages = Object.values(errors);
+  if (messages.length === 0) {
+    return null;
+  }
+  const verb = selectPlural(messages.length, 'needs', 'need');
+  return messages.every(message => message === MISSING_PLACEMENT)
+    ? `${formatCount(messages.length, 'player')} still ${verb} a placement`
+    : `${formatCount(messages.length, 'placement')} ${verb} fixing`;
+}
+
+/** Tests for a record without a placement, which the server cannot store. */
+export function hasUnplacedRecord(entries) {
+  return Object.values(entries).some(
+    entry => entry.placement === '' && Object.values(entry).some(Boolean),
+  );
 }
 
 /** Sorts by placement. Unplaced players come last, in their given order. */

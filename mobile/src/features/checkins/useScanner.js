@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+
+import { createRepeatFilter } from './createRepeatFilter';
+import { toScanResult } from './scanResults';
+import { submitScan } from './submitScan';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { parseQrPayload } from '../../utils/qrPayload';
+import { useIsServerReachable } from '../connectivity/reachability';
+import { useAddWalkInMutation } from '../eventManagement/queries';
+import { useSeatRequest } from '../eventManagement/useSeatRequest';
+
+const WALK_IN_OFFLINE = {
+  type: 'server_unreachable',
+  reason: 'A personal code needs a connection. Scan their event pass, or try again once online.',
+};
+
+/** Turns camera frames into check-ins. `result` is that of the latest code, or null before any. */
+export function useScanner(event, registrations) {
+  const runtime = useRuntime();
+  const isServerReachable = useIsServerReachable();
+  const addWalkIn = useSeatRequest(useAddWalkInMutation(event.id));
+  const [isNewCode] = useState(createRepeatFilter);
+  const [result, setResult] = useState(null);
+  const scanCountRef = useRef(0);
+
+  async function checkInWalkIn(personalToken) {
+    try {
+      const registration = await addWalkIn({ personalToken });
+      return registration && toScanResult({ registration });
+    } catch (error) {
+      return toScanResult({ error });
+    }
+  }
+
+  async function handleCode(code) {
+    if (!isNewCode(code, Date.now())) {
+      return;
+    }
+    scanCountRef.current += 1;
+    const scanNumber = scanCountRef.current;
+
+    function showResult(nextResult) {
+      // A slow response must not replace the result of the next player.
+      if (scanNumber === scanCountRef.current) {
+        setResult(nextResult && { ...nextResult, scanNumber });
+      }
+    }
+
+    const { type, eventId, token } = parseQrPayload(code);
+    showResult({ type: 'pending' });
+    if (type === 'personal') {
+      showResult(isServerReachable ? await checkInWalkIn(token) : WALK_IN_OFFLINE);
+    } else if (eventId === event.id) {
+      const registration = registrations?.find(({ checkInToken }) => checkInToken === token);
+      await submitScan(runtime, { event, registration, token, isServerReachable }, showResult);
+    } else {
+      showResult({ type: 'invalid_token' });
+    }
+  }
+
+  return { result, handleCode };
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Button, Card, IconLabel, ProgressBar, Text, useConfirm } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { getCheckInOpensAt } from '../../../utils/eventWindows';
+import { useNow } from '../../../utils/useNow';
+import { useTimeFormatter } from '../../../utils/useTimeFormatter';
+import { countAttendance } from '../../checkins/registrationList';
+import { useIsServerReachable } from '../../connectivity/reachability';
+import { useStartEventMutation } from '../queries';
+import { useActionFeedback } from '../useActionFeedback';
+
+/** Counts seats before check-in opens and arrivals after, beside the event's next step. */
+export function AttendanceCard({ event, registrations }) {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  const { navigate } = useNavigation();
+  const { formatDateTime } = useTimeFormatter(event.store.timeZone);
+  const opensAt = getCheckInOpensAt(event);
+  const isEarly = useNow() < opensAt;
+  const { checkedInCount, seatedCount } = countAttendance(registrations);
+  const { count, total, label, color } = isEarly
+    ? {
+        count: seatedCount,
+        total: event.capacity,
+        label: 'seats taken',
+        color: theme.category[event.game.category].fill,
+      }
+    : {
+        count: checkedInCount,
+        total: seatedCount,
+        label: 'checked in',
+        color: theme.color.success.fill,
+      };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View accessible>
+          <Text variant="display">
+            {count}
+            <Text variant="headingSmall" tone="muted">{` of ${total}`}</Text>
+          </Text>
+          <Text variant="bodySmall" tone="muted">
+            {label}
+          </Text>
+        </View>
+        {event.state === 'published' ? (
+          <StartEventButton eventId={event.id} isEarly={isEarly} />
+        ) : (
+          <Button
+            compact
+            variant="secondary"
+            icon="podium"
+            label="Enter results"
+            onPress={() => navigate('ResultsEntry', { eventId: event.id })}
+          />
+        )}
+      </View>
+      <ProgressBar value={count / total} color={color} />
+      {isEarly && (
+        <IconLabel
+          icon="clock-outline"
+          label={`Check in and start from ${formatDateTime(opensAt)}`}
+        />
+      )}
+    </Card>
+  );
+}
+
+function StartEventButton({ eventId, isEarly }) {
+  const isServerReachable = useIsServerReachable();
+  const confirm = useConfirm();
+  const reportOutcome = useActionFeedback();
+  const startMutation = useStartEventMutation(eventId);
+
+  async function startEvent() {
+    const isConfirmed = await confirm({
+      icon: 'play',
+      title: 'Start the event?',
+      message:
+        'Registration in the app closes. You can still check in latecomers and add walk-ins.',
+      confirmLabel: 'Start event',
+      cancelLabel: 'Not yet',
+    });
+    if (isConfirmed) {
+      reportOutcome(startMutation.mutateAsync(), 'The event has started');
+    }
+  }
+
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon={isServerReachable ? 'play' : 'cloud-off-outline'}
+      label="Start event"
+      loading={startMutation.isPending}
+      disabled={isEarly || !isServerReachable}
+      onPress={startEvent}
+    />
+  );
+}
+
+const createStyles = theme => ({
+  card: { gap: theme.spacing[2.5] },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: theme.spacing[2],
+  },
+});

@@ -1,0 +1,107 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Avatar, Button, Icon, Tag, Text, Touchable } from '../../../components';
+import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { describePlayer } from '../../checkins/registrationList';
+
+const ROW_MIN_HEIGHT = 64;
+
+function describeStatus(registration, { formatTime }) {
+  switch (registration.status) {
+    case 'checked_in':
+      return joinDetails(
+        registration.isWalkIn ? 'Walk-in' : 'Checked in',
+        formatTime(registration.checkedInAt),
+        registration.queuedRequestId && 'Queued',
+      );
+    case 'waitlisted':
+      return `Waitlist #${registration.waitlistPosition}`;
+    case 'no_show':
+      return 'No-show';
+    default:
+      return 'Not here yet';
+  }
+}
+
+/** `onCheckIn` and `onAdmit` are undefined while the event does not allow them. */
+export const RegistrationRow = memo(function RegistrationRowContent({
+  registration,
+  timeFormatter,
+  isServerReachable,
+  onOpenMenu,
+  onCheckIn,
+  onAdmit,
+}) {
+  const styles = useStyles(createStyles);
+  const { displayName, status, queuedRequestId } = registration;
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => onOpenMenu(registration)} style={styles.player}>
+        <Avatar name={displayName} avatarUrl={registration.avatarUrl} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="bodySmall" tone={status === 'waitlisted' ? 'warning' : 'muted'}>
+            {describeStatus(registration, timeFormatter)}
+          </Text>
+          {registration.hasDuplicateName && (
+            <Text variant="caption" tone="muted">
+              {describePlayer(registration, timeFormatter)}
+            </Text>
+          )}
+        </View>
+        {registration.feePaid && <Tag label="Paid" />}
+        {status === 'checked_in' && (
+          <Icon
+            name={queuedRequestId ? 'clock-check-outline' : 'check-circle'}
+            tone={queuedRequestId ? 'warning' : 'success'}
+            size={26}
+          />
+        )}
+      </Touchable>
+      {status === 'registered' && onCheckIn && (
+        <Button
+          compact
+          variant="secondary"
+          label="Check in"
+          aria-label={`Check in ${displayName}`}
+          onPress={() => onCheckIn(registration)}
+        />
+      )}
+      {status === 'waitlisted' && onAdmit && (
+        <Button
+          compact
+          variant="secondary"
+          label="Admit"
+          aria-label={`Admit ${displayName}`}
+          icon={isServerReachable ? undefined : 'cloud-off-outline'}
+          disabled={!isServerReachable}
+          onPress={() => onAdmit(registration)}
+        />
+      )}
+    </View>
+  );
+});
+
+const createStyles = theme => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing[2],
+    marginHorizontal: theme.size.screenPadding,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.color.stroke.default,
+  },
+  player: {
+    flex: 1,
+    minHeight: ROW_MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing[3],
+    paddingVertical: theme.spacing[2],
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+
+import { ImportRow } from './ImportRow';
+import { PlayerMatchPicker } from './PlayerMatchPicker';
+import { getErrorMessage } from '../../../api';
+import { Banner, Button, Footer, useConfirm } from '../../../components';
+import { useStyles } from '../../../theme';
+import { formatCount, selectPlural } from '../../../utils/numbers';
+import { filterByStatus } from '../../checkins/registrationList';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
+import {
+  filterByResolution,
+  isUnknownRow,
+  resolveRow,
+  resolveUnknownRowsAsGuests,
+} from '../importRows';
+import { useApplyImportMutation } from '../useApplyImportMutation';
+
+function describeOutcome(rows, players) {
+  const unlistedCount = players.length - rows.filter(row => row.registrationId).length;
+  return unlistedCount > 0
+    ? `${formatCount(unlistedCount, 'checked-in player')} ${selectPlural(unlistedCount, 'has', 'have')} no row yet.`
+    : 'You can still edit the results before you finalize.';
+}
+
+/** Shows how `rows` match the checked-in players, and passes the results to `onApplied`. */
+export function ImportPreview({ event, registrations, rows, onRowsChange, onApplied }) {
+  const styles = useStyles(createStyles);
+  const confirm = useConfirm();
+  const isServerReachable = useIsServerReachable();
+  const applyMutation = useApplyImportMutation(event.id, onRowsChange);
+  const [selectedRow, setSelectedRow] = useState(null);
+
+  const players = useMemo(() => filterByStatus(registrations, 'checked_in'), [registrations]);
+  const playerNames = new Map(players.map(({ id, displayName }) => [id, displayName]));
+  const undecidedRows = filterByResolution(rows, null);
+  const undecidedCount = undecidedRows.length;
+  const unknownCount = rows.filter(isUnknownRow).length;
+
+  async function applyImport() {
+    const seatCount = event.registeredCount + filterByResolution(rows, 'guest').length;
+    const raiseCapacity = seatCount > event.capacity;
+    const canApply =
+      !raiseCapacity ||
+      (await confirm({
+        icon: 'seat-outline',
+        title: 'Not enough seats for the guests',
+        message: `Raise the capacity from ${event.capacity} to ${seatCount}?`,
+        confirmLabel: 'Raise capacity',
+      }));
+    if (canApply) {
+      applyMutation.mutate({ rows, raiseCapacity }, { onSuccess: onApplied });
+    }
+  }
+
+  return (
+    <>
+      <ConnectionBanner message="Offline – importing needs a connection" style={styles.banner} />
+      <Banner
+        tone={undecidedCount > 0 ? 'warning' : 'success'}
+        message={
+          undecidedCount > 0
+            ? `${formatCount(undecidedCount, 'name')} to choose a player for`
+            : 'Every name is matched'
+        }
+        actionLabel={unknownCount > 1 ? `Add ${unknownCount} guests` : undefined}
+        onAction={() => onRowsChange(resolveUnknownRowsAsGuests(rows))}
+        style={styles.banner}
+      />
+      <FlashList
+        data={rows}
+        keyExtractor={row => String(row.index)}
+        renderItem={({ item }) => (
+          <ImportRow
+            row={item}
+            playerName={playerNames.get(item.registrationId)}
+            onPress={setSelectedRow}
+          />
+        )}
+      />
+      <Footer
+        note={
+          applyMutation.isError ? (
+            <Banner tone="danger" message={getErrorMessage(applyMutation.error)} />
+          ) : (
+            describeOutcome(rows, players)
+          )
+        }
+      >
+        <Button
+          label="Use these standings"
+          blocked={undecidedCount > 0}
+          loading={applyMutation.isPending}
+          disabled={!isServerReachable}
+          onPress={() => (undecidedCount > 0 ? setSelectedRow(undecidedRows[0]) : applyImport())}
+        />
+      </Footer>
+      {selectedRow && (
+        <PlayerMatchPicker
+          row={selectedRow}
+          rows={rows}
+          players={players}
+          timeZone={event.store.timeZone}
+          onResolve={(resolution, registrationId) =>
+            onRowsChange(resolveRow(rows, selectedRow.index, resolution, registrationId))
+          }
+          onClose={() => setSelectedRow(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const createStyles = theme => ({
+  banner: { marginVertical: theme.spacing[1], marginHorizontal: theme.size.screenPadding },
+});

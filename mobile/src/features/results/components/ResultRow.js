@@ -1,0 +1,128 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { MAX_CELL_FONT_SCALE, PLACEMENT_CELL_WIDTH, ResultCell } from './ResultCell';
+import { Text, Touchable } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { useStyles } from '../../../theme';
+
+const RECORD_COLUMNS = [
+  { field: 'wins', heading: 'Won', label: 'Wins' },
+  { field: 'losses', heading: 'Lost', label: 'Losses' },
+  { field: 'draws', heading: 'Drew', label: 'Draws' },
+];
+
+/** Every input has its own label, so screen readers skip these headings. */
+export function ResultHeadings({ isStacked }) {
+  const styles = useStyles(createStyles);
+  const textProps = {
+    variant: 'caption',
+    tone: 'muted',
+    maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
+  };
+  return (
+    <View aria-hidden style={styles.row}>
+      <Text {...textProps} align="center" style={styles.placementHeading}>
+        Place
+      </Text>
+      {!isStacked && (
+        <Text {...textProps} style={styles.playerColumn}>
+          Player
+        </Text>
+      )}
+      <View style={styles.record}>
+        {RECORD_COLUMNS.map(({ heading }) => (
+          <Text key={heading} {...textProps} align="center" style={styles.recordHeading}>
+            {heading}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** `isStacked` puts the record below the name, for narrow screens and large text. */
+export const ResultRow = memo(function ResultRowContent({
+  player,
+  entry,
+  detail,
+  error,
+  isStacked,
+  onChangeField,
+  onTogglePlayer,
+}) {
+  const styles = useStyles(createStyles);
+  const { haptics } = useServices();
+  const { id, displayName } = player;
+
+  function handlePress() {
+    haptics.triggerFeedback('selection');
+    onTogglePlayer(id);
+  }
+
+  return (
+    <View style={[styles.row, Boolean(error) && styles.invalidRow]}>
+      {/* Keyed by player, so that a recycled row does not pass the focus to another player. */}
+      <ResultCell
+        key={id}
+        isPlacement
+        label={`Placement of ${displayName}`}
+        hasError={Boolean(error)}
+        value={entry.placement}
+        onChangeText={text => onChangeField(id, 'placement', text)}
+      />
+      <View style={isStacked ? styles.stackedContent : styles.content}>
+        <Touchable
+          accessibilityHint={entry.placement ? 'Clears the placement' : 'Gives the next placement'}
+          onPress={handlePress}
+          style={[styles.player, !isStacked && styles.playerColumn]}
+        >
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {displayName}
+          </Text>
+          {detail && (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          )}
+          {error && (
+            <Text variant="caption" tone="danger">
+              {error}
+            </Text>
+          )}
+        </Touchable>
+        <View key={id} style={styles.record}>
+          {RECORD_COLUMNS.map(({ field, label }) => (
+            <ResultCell
+              key={field}
+              label={`${label} of ${displayName}`}
+              value={entry[field]}
+              onChangeText={text => onChangeField(id, field, text)}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const createStyles = theme => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing[3],
+    marginVertical: 1,
+    marginHorizontal: theme.spacing[2],
+    paddingVertical: theme.spacing[1.5],
+    paddingHorizontal: theme.spacing[2],
+    borderRadius: theme.radius.card,
+  },
+  invalidRow: { backgroundColor: theme.color.danger.subtle },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing[1] },
+  stackedContent: { flex: 1 },
+  player: { minHeight: theme.size.touchTarget, justifyContent: 'center' },
+  record: { flexDirection: 'row', gap: theme.spacing[1] },
+  placementHeading: { width: PLACEMENT_CELL_WIDTH },
+  playerColumn: { flex: 1 },
+  recordHeading: { width: theme.size.touchTarget },
+});

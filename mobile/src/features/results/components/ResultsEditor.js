@@ -1,0 +1,162 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { ResultList } from './ResultList';
+import { ResultsFooter } from './ResultsFooter';
+import { Button, Header, ProgressBar, SearchField, Text, useConfirm } from '../../../components';
+import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
+import { useStyles } from '../../../theme';
+import { matchesSearchText } from '../../../utils/text';
+import { QueueBanner } from '../../checkins/components/QueueBanner';
+import { filterByStatus } from '../../checkins/registrationList';
+import { describeErrors, findRowErrors, findUnplacedPlayers } from '../resultEntries';
+import { useResultDraft } from '../useResultDraft';
+import { useResultSubmission } from '../useResultSubmission';
+
+/** Moves the `importedResults` route parameter, set by the import screen, into the draft. */
+function useImportedResults(replaceResults) {
+  const { setParams } = useNavigation();
+  const { importedResults } = useRoute().params;
+  useEffect(() => {
+    if (importedResults) {
+      replaceResults(importedResults);
+      setParams({ importedResults: undefined });
+    }
+  }, [importedResults, replaceResults, setParams]);
+}
+
+export function ResultsEditor({ event, registrations, savedResults, onRefresh }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const listRef = useRef(null);
+  const [searchText, setSearchText] = useState('');
+  // Missing placements are normal during entry; they become errors once Finalize is pressed.
+  const [requiresAllPlacements, setRequiresAllPlacements] = useState(false);
+  const [shouldRevealError, setShouldRevealError] = useState(false);
+
+  const players = useMemo(() => filterByStatus(registrations, 'checked_in'), [registrations]);
+  const draft = useResultDraft(savedResults, players);
+  const leaveScreen = useDiscardConfirmation(draft.isDirty);
+  useImportedResults(draft.replaceResults);
+
+  const visiblePlayers = useMemo(
+    () =>
+      draft.sortedPlayers.filter(({ displayName }) => matchesSearchText(displayName, searchText)),
+    [draft.sortedPlayers, searchText],
+  );
+  const placedCount = players.length - findUnplacedPlayers(draft.entries, players).length;
+  const errors = findRowErrors(draft.entries, players, { requiresAllPlacements });
+  const errorSummary = describeErrors(errors);
+  const firstErrorIndex = visiblePlayers.findIndex(({ id }) => id in errors);
+  const isComplete = placedCount === players.length && !errorSummary;
+
+  function revealError() {
+    setSearchText('');
+    setShouldRevealError(true);
+  }
+
+  function revealMissingPlacements() {
+    setRequiresAllPlacements(true);
+    revealError();
+  }
+
+  // An effect, because the row is only in the list after the search has been cleared.
+  useEffect(() => {
+    if (shouldRevealError && firstErrorIndex >= 0) {
+      listRef.current.scrollToIndex({ index: firstErrorIndex, viewPosition: 0.3, animated: true });
+      AccessibilityInfo.announceForAccessibility(errorSummary);
+      setShouldRevealError(false);
+    }
+  }, [errorSummary, firstErrorIndex, shouldRevealError]);
+
+  const { saving, finalization } = useResultSubmission(event.id, draft, {
+    onIncomplete: revealMissingPlacements,
+    onFinalized: () =>
+      leaveScreen(() => navigation.popTo('EventManagement', { eventId: event.id })),
+  });
+
+  async function clearResults() {
+    const isConfirmed = await confirm({
+      icon: 'eraser',
+      title: 'Clear all results?',
+      message: 'Every placement and record on this screen is emptied.',
+      confirmLabel: 'Clear results',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      setRequiresAllPlacements(false);
+      draft.replaceResults([]);
+    }
+  }
+
+  return (
+    <>
+      <Header
+        title="Enter results"
+        subtitle={event.title}
+        trailing={
+          <Text variant="bodySmall" tone="muted" maxFontSizeMultiplier={1.2}>
+            <Text variant="label" maxFontSizeMultiplier={1.2}>
+              {placedCount}
+            </Text>{' '}
+            of {players.length} placed
+          </Text>
+        }
+      />
+      <View style={styles.toolbar}>
+        <ProgressBar value={placedCount / players.length} />
+        <QueueBanner offlineMessage="Offline – save when you’re back online" />
+        <View style={styles.tools}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder="Find a player"
+            style={styles.search}
+          />
+          <Button
+            compact
+            variant="secondary"
+            icon="file-import-outline"
+            label="Import"
+            onPress={() => navigation.navigate('StandingsImport', { eventId: event.id })}
+          />
+        </View>
+      </View>
+      <ResultList
+        ref={listRef}
+        players={visiblePlayers}
+        draft={draft}
+        errors={errors}
+        timeZone={event.store.timeZone}
+        emptyTitle={
+          players.length === 0 ? 'Nobody has checked in yet' : 'No checked-in player matches'
+        }
+        onRefresh={onRefresh}
+      />
+      <ResultsFooter
+        errorSummary={errorSummary}
+        isComplete={isComplete}
+        isSaving={saving.isPending}
+        isFinalizing={finalization.isPending}
+        onShowError={revealError}
+        onClear={placedCount > 0 ? clearResults : undefined}
+        onSave={() =>
+          describeErrors(findRowErrors(draft.entries, players)) ? revealError() : saving.mutate()
+        }
+        onFinalize={() => (isComplete ? finalization.mutate() : revealMissingPlacements())}
+      />
+    </>
+  );
+}
+
+const createStyles = theme => ({
+  toolbar: {
+    gap: theme.spacing[3],
+    padding: theme.size.screenPadding,
+    paddingVertical: theme.spacing[2],
+  },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
+  search: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+
+import { Button, Footer, IconLabel } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useIsServerReachable } from '../../connectivity/reachability';
+
+function getNotice(errorSummary, isComplete) {
+  if (errorSummary) {
+    return { icon: 'alert-circle', tone: 'danger', label: errorSummary };
+  }
+  return isComplete
+    ? { icon: 'check-circle', tone: 'success', label: 'Ready to finalize' }
+    : { icon: 'gesture-tap', label: 'Tap players in finishing order' };
+}
+
+/** `onClear` is undefined while there is nothing to clear. */
+export function ResultsFooter({
+  errorSummary,
+  isComplete,
+  isSaving,
+  isFinalizing,
+  onShowError,
+  onClear,
+  onSave,
+  onFinalize,
+}) {
+  const styles = useStyles(createStyles);
+  const isServerReachable = useIsServerReachable();
+  const noticeAction = errorSummary
+    ? { label: 'Show', onPress: onShowError }
+    : { label: 'Clear', onPress: onClear };
+
+  return (
+    <Footer
+      style={styles.footer}
+      note={
+        <View style={styles.notice}>
+          <IconLabel
+            variant="label"
+            {...getNotice(errorSummary, isComplete)}
+            style={styles.label}
+          />
+          {noticeAction.onPress && <Button compact variant="ghost" {...noticeAction} />}
+        </View>
+      }
+    >
+      <Button
+        variant="secondary"
+        label="Save"
+        loading={isSaving}
+        disabled={!isServerReachable || isFinalizing}
+        onPress={onSave}
+      />
+      <Button
+        label="Finalize"
+        icon={isServerReachable ? undefined : 'cloud-off-outline'}
+        blocked={!isComplete}
+        loading={isFinalizing}
+        disabled={!isServerReachable || isSaving}
+        onPress={onFinalize}
+      />
+    </Footer>
+  );
+}
+
+const createStyles = theme => ({
+  footer: { gap: theme.spacing[1], paddingTop: theme.spacing[1] },
+  notice: { minHeight: theme.size.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { filterByResolution, resolveRow, toImportedResults } from './importRows';
+import { saveNameMatches } from './queries';
+import { addGuest } from '../eventManagement/queries';
+import { useEventMutation } from '../eventManagement/useEventMutation';
+
+/**
+ * Remembers the organizer's picks, adds the guests and resolves to the results. `onRowsChange`
+ * receives each added guest, so that a retry after a failure does not add them again.
+ */
+export function useApplyImportMutation(eventId, onRowsChange) {
+  return useEventMutation(eventId, async (client, { rows, raiseCapacity }) => {
+    const matches = filterByResolution(rows, 'picked').map(({ name, registrationId }) => ({
+      name,
+      registrationId,
+    }));
+    if (matches.length > 0) {
+      await saveNameMatches(client, eventId, matches);
+    }
+
+    let resolvedRows = rows;
+    for (const { index, name } of filterByResolution(rows, 'guest')) {
+      const guest = await addGuest(client, eventId, { displayName: name, raiseCapacity });
+      resolvedRows = resolveRow(resolvedRows, index, 'matched', guest.id);
+      onRowsChange(resolvedRows);
+    }
+    return toImportedResults(resolvedRows);
+  });
+}

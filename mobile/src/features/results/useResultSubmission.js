@@ -1,0 +1,107 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useFinalizeEventMutation, useSaveResultsMutation } from './queries';
+import { findUnplacedPlayers, toResults } from './resultEntries';
+import { getErrorMessage, ApiError } from '../../api';
+import { useConfirm, useToast } from '../../components';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { formatCount } from '../../utils/numbers';
+import { selectQueuedEventScans } from '../checkins/checkInQueueSlice';
+import { syncCheckInQueue } from '../checkins/checkInSync';
+import { getEventRegistrationsOptions } from '../checkins/queries';
+import { filterByStatus } from '../checkins/registrationList';
+
+function describeFinalization(registrations) {
+  const playerCount = filterByStatus(registrations, 'checked_in').length;
+  const absentNames = filterByStatus(registrations, 'registered').map(
+    ({ displayName }) => displayName,
+  );
+  const summary = `Standings are published for ${formatCount(playerCount, 'player')}, and XP and badges are awarded.`;
+  return absentNames.length === 0
+    ? summary
+    : `${summary}\n\nMarked as a no-show: ${absentNames.join(', ')}.`;
+}
+
+/**
+ * Saves or finalizes `draft`, a value of `useResultDraft`. `onIncomplete` is called when the current
+ * list has a checked-in player whom the draft does not place.
+ */
+export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized }) {
+  const runtime = useRuntime();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const saveMutation = useSaveResultsMutation(eventId);
+  const finalizeMutation = useFinalizeEventMutation(eventId);
+
+  async function syncQueuedCheckIns() {
+    await syncCheckInQueue(runtime);
+    if (selectQueuedEventScans(runtime.store.getState(), eventId).length > 0) {
+      throw new ApiError({ message: 'Some check-ins haven’t synced yet. Try again in a moment.' });
+    }
+  }
+
+  async function resolveConflict(currentRevision) {
+    const shouldOverwrite = await confirm({
+      icon: 'cellphone-link',
+      title: 'Results changed on another device',
+      message: 'Saving now replaces them. To see them instead, go back and discard your changes.',
+      confirmLabel: 'Replace with mine',
+      cancelLabel: 'Don’t save',
+      destructive: true,
+    });
+    return shouldOverwrite && saveDraft(currentRevision);
+  }
+
+  /** Resolves to whether the draft was saved. */
+  async function saveDraft(revision = draft.revision) {
+    try {
+      const results = toResults(draft.entries, draft.sortedPlayers);
+      const savedResults = await saveMutation.mutateAsync({ results, revision });
+      draft.markSaved(draft.entries, savedResults.revision);
+      return true;
+    } catch (error) {
+      if (error.code !== 'results_conflict') {
+        throw error;
+      }
+      return resolveConflict(error.details.revision);
+    }
+  }
+
+  async function saveResults() {
+    await syncQueuedCheckIns();
+    if (await saveDraft()) {
+      showToast('Results saved');
+    }
+  }
+
+  async function finalizeEvent() {
+    await syncQueuedCheckIns();
+    const registrations = await runtime.queryClient.fetchQuery(
+      getEventRegistrationsOptions(runtime.apiClient, eventId),
+    );
+    if (
+      findUnplacedPlayers(draft.entries, filterByStatus(registrations, 'checked_in')).length > 0
+    ) {
+      onIncomplete();
+      return;
+    }
+    const isConfirmed = await confirm({
+      icon: 'trophy-outline',
+      title: 'Finalize the results?',
+      message: describeFinalization(registrations),
+      confirmLabel: 'Finalize',
+      cancelLabel: 'Not yet',
+    });
+    if (isConfirmed && (await saveDraft())) {
+      await finalizeMutation.mutateAsync();
+      showToast('Results are final and XP is awarded');
+      onFinalized();
+    }
+  }
+
+  const onError = error => showToast(getErrorMessage(error), { tone: 'danger' });
+  return {
+    saving: useMutation({ mutationFn: saveResults, onError }),
+    finalization: useMutation({ mutationFn: finalizeEvent, onError }),
+  };
+}

@@ -1,6 +1,6 @@
 import { useCancelRegistrationMutation, useCreateRegistrationMutation } from './queries';
-import { getErrorMessage, getServerNow } from '../../api';
-import { useConfirm, useToast } from '../../components';
+import { getServerNow } from '../../api';
+import { useConfirm, useErrorToast, useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { isRegistrationOpen } from '../../utils/eventWindows';
 import { useNotificationPermissionRequest } from '../notifications/useNotificationPermissionRequest';
@@ -35,7 +35,7 @@ export function useRegistrationActions(event) {
   const requestNotificationPermission = useNotificationPermissionRequest();
   const creation = useCreateRegistrationMutation(event);
   const cancellation = useCancelRegistrationMutation();
-  const showError = error => showToast(getErrorMessage(error), { tone: 'danger' });
+  const showError = useErrorToast();
 
   function createRegistration() {
     creation.mutate(undefined, {

@@ -7,6 +7,7 @@ import {
   CategoryCover,
   Divider,
   EmptyState,
+  getPaginationProps,
   ListRow,
   QueryView,
   ScreenList,
@@ -39,12 +40,6 @@ export function HistoryList({ query }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   const skeleton = (
     <View style={styles.skeleton}>
       <Skeleton width={120} height={24} style={styles.month} />
@@ -63,8 +58,7 @@ export function HistoryList({ query }) {
               <HistoryRow entry={item} hasMonthHeading={isFirstOfMonth(entries, index)} />
             )}
             onRefresh={query.refetch}
-            onEndReached={loadNextPage}
-            ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={2} /> : null}
+            {...getPaginationProps(query)}
             emptyState={
               <EmptyState
                 icon="trophy-outline"

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../../api';
 import {
   Avatar,
   Button,
@@ -10,6 +9,7 @@ import {
   ScreenScrollView,
   Tag,
   useConfirm,
+  useErrorToast,
   useToast,
 } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -54,6 +54,7 @@ export function PersonalCodeScreen() {
 function ResetButton() {
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isReachable = useIsServerReachable();
   const mutation = useResetPersonalCodeMutation();
 
@@ -68,7 +69,7 @@ function ResetButton() {
     if (isConfirmed) {
       mutation.mutate(undefined, {
         onSuccess: () => showToast('Your new code is ready.'),
-        onError: error => showToast(getErrorMessage(error), { tone: 'danger' }),
+        onError: showError,
       });
     }
   }

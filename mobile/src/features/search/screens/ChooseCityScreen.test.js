@@ -1,0 +1,62 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ChooseCityScreen } from './ChooseCityScreen';
+import { DEFAULT_POSITION } from '../../../../dev/fakes/createFakeServices';
+import { renderScreen } from '../../../../testing';
+import { selectLocation } from '../searchSlice';
+
+// Jest cannot run `import()`.
+jest.mock('../cities/searchCities', () => ({
+  ...jest.requireActual('../cities/searchCities'),
+  loadCities: async () => [['|dublin|', 'Dublin', 'Leinster, Ireland', 53.333, -6.249]],
+}));
+
+function renderWithPermission(location, position) {
+  return renderScreen(ChooseCityScreen, {
+    serviceOptions: { permissions: { location }, position },
+  });
+}
+
+const turnOnLocation = () =>
+  userEvent.press(screen.getByRole('button', { name: 'Turn on location instead' }));
+
+test('choosing a city saves it and closes the screen', async () => {
+  const { navigation, store } = await renderWithPermission('blocked');
+  await userEvent.type(screen.getByLabelText('City'), 'Du');
+
+  await userEvent.press(await screen.findByRole('button', { name: /Dublin/ }));
+
+  expect(selectLocation(store.getState())).toEqual({
+    position: { lat: 53.333, lng: -6.249 },
+    source: 'city',
+    cityName: 'Dublin',
+  });
+  expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
+
+test('granting the permission saves the device’s position', async () => {
+  const { store } = await renderWithPermission('denied');
+
+  await turnOnLocation();
+
+  expect(selectLocation(store.getState())).toEqual({
+    position: DEFAULT_POSITION,
+    source: 'device',
+  });
+});
+
+test('a blocked permission opens the system settings', async () => {
+  const { services } = await renderWithPermission('blocked');
+
+  await turnOnLocation();
+
+  expect(services.controls.getCalls('permissions.openSettings')).toHaveLength(1);
+});
+
+test('a device without a fix says what to check', async () => {
+  await renderWithPermission('granted', null);
+
+  await turnOnLocation();
+
+  expect(await screen.findByText(/Check that location services are on/)).toBeOnTheScreen();
+});

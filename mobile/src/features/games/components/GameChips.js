@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { GamePicker } from './GamePicker';
 import { Banner, Chip, ChipGroup, Skeleton } from '../../../components';
 import { useTheme } from '../../../theme';
+import { useCurrentUser } from '../../accounts/queries';
 import { selectChipGames } from '../catalogue';
 import { useGamesQuery } from '../queries';
 
@@ -13,6 +14,8 @@ export function GameChips({ selectedIds, onChange, categories }) {
   const { radius, size } = useTheme();
   const { data: games, isError, refetch } = useGamesQuery();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  // Read once, so that the chips keep their order while the favourites are being edited.
+  const [favouriteIds] = useState(useCurrentUser().favouriteGames);
 
   function toggleGame(gameId) {
     const otherIds = selectedIds.filter(id => id !== gameId);
@@ -33,7 +36,7 @@ export function GameChips({ selectedIds, onChange, categories }) {
   }
   return (
     <ChipGroup>
-      {selectChipGames(games, selectedIds, categories).map(game => (
+      {selectChipGames(games, { selectedIds, favouriteIds, categories }).map(game => (
         <Chip
           key={game.id}
           label={game.name}

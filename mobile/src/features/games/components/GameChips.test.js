@@ -1,7 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { GameChips } from './GameChips';
-import { buildErrorResponse, buildGame, buildPage, renderScreen } from '../../../../testing';
+import {
+  buildErrorResponse,
+  buildGame,
+  buildPage,
+  buildPlayer,
+  renderScreen,
+} from '../../../../testing';
 
 const cardGames = Array.from({ length: 8 }, (_, index) =>
   buildGame({ id: `card-${index}`, name: `Card game ${index}`, isFeatured: true }),
@@ -57,4 +63,15 @@ test('loads the catalogue again on Retry', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByRole('checkbox', { name: 'Card game 0' })).toBeOnTheScreen();
+});
+
+test('lists a favourite game first', async () => {
+  await renderScreen(() => <GameChips selectedIds={[]} onChange={jest.fn()} />, {
+    user: buildPlayer({ favouriteGames: ['catan'] }),
+    routes: { 'GET /games': catalogue },
+  });
+
+  const [firstChip] = await screen.findAllByRole('checkbox');
+
+  expect(firstChip).toHaveAccessibleName('Catan');
 });

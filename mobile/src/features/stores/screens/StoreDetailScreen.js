@@ -1,0 +1,109 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconLabel,
+  PagedList,
+  QueryView,
+  Screen,
+  SectionHeader,
+  useErrorToast,
+  useToast,
+} from '../../../components';
+import { useStyles } from '../../../theme';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
+import { EventRow } from '../../events/components/EventRow';
+import { StoreCard } from '../../events/components/StoreCard';
+import { StoreBanner } from '../components/StoreBanner';
+import { StoreSkeleton } from '../components/StoreSkeleton';
+import { useFollowMutation, useStoreQuery, useUpcomingEventsQuery } from '../queries';
+
+export function StoreDetailScreen({ navigation, route }) {
+  const { storeId } = route.params;
+  const styles = useStyles(createStyles);
+  const storeQuery = useStoreQuery(storeId);
+  const eventsQuery = useUpcomingEventsQuery(storeId);
+  const openEvent = useCallback(
+    event => navigation.push('EventDetail', { eventId: event.id }),
+    [navigation],
+  );
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <Header title="Store" />
+      <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
+        {store => (
+          <PagedList
+            query={eventsQuery}
+            onRefresh={() => Promise.all([storeQuery.refetch(), eventsQuery.refetch()])}
+            renderItem={({ item }) => (
+              <EventRow event={item} onPress={openEvent} style={styles.row} />
+            )}
+            header={
+              <View style={styles.header}>
+                <ConnectionBanner />
+                <StoreBanner
+                  store={store}
+                  subtitle={<IconLabel icon="clock-outline" label={store.hours} />}
+                >
+                  <FollowButton store={store} />
+                </StoreBanner>
+                <StoreCard store={store} />
+                <SectionHeader title="Upcoming events" style={styles.section} />
+              </View>
+            }
+            empty={
+              <EmptyState
+                icon="calendar-blank-outline"
+                title="Nothing scheduled yet"
+                message={
+                  store.isFollowed
+                    ? 'We’ll tell you when this store publishes an event.'
+                    : 'Follow this store to hear about its next event.'
+                }
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function FollowButton({ store: { id, name, isFollowed } }) {
+  const follow = useFollowMutation(id);
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const isServerReachable = useIsServerReachable();
+
+  function toggleFollow() {
+    const message = isFollowed ? `Unfollowed ${name}` : 'We’ll tell you about new events here';
+    follow.mutate(!isFollowed, { onSuccess: () => showToast(message), onError: showError });
+  }
+
+  return (
+    <Button
+      label={isFollowed ? 'Following' : 'Follow'}
+      accessibilityHint={isFollowed ? 'Stops following this store' : 'Notifies you of new events'}
+      icon={isFollowed ? 'check' : 'bell-plus-outline'}
+      variant={isFollowed ? 'secondary' : 'primary'}
+      disabled={!isServerReachable}
+      loading={follow.isPending}
+      onPress={toggleFollow}
+    />
+  );
+}
+
+const createStyles = theme => ({
+  header: {
+    gap: theme.spacing[3],
+    paddingHorizontal: theme.size.screenPadding,
+    paddingTop: theme.spacing[2],
+  },
+  section: { marginTop: theme.spacing[2] },
+  row: { paddingHorizontal: theme.size.screenPadding },
+});

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { SelectField } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { formatDateWithYear } from '../../../utils/dates';
+import { useTimeFormatter } from '../../../utils/useTimeFormatter';
+
+/** Asks for a date and then a time in `timeZone`. `value` is in epoch milliseconds. */
+export function DateTimeField({ label, value, timeZone, onChange, ...fieldProps }) {
+  const { DateTimePicker } = useServices().pickers;
+  const { formatTime } = useTimeFormatter(timeZone);
+  const [pickerMode, setPickerMode] = useState(null);
+
+  function handleConfirm(date) {
+    onChange(date.getTime());
+    setPickerMode(pickerMode === 'date' ? 'time' : null);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={`${formatDateWithYear(value, 'short', timeZone)}, ${formatTime(value)}`}
+        hasChevron={false}
+        onPress={() => setPickerMode('date')}
+        {...fieldProps}
+      />
+      {pickerMode && (
+        <DateTimePicker
+          key={pickerMode}
+          mode={pickerMode}
+          title={pickerMode === 'date' ? `${label} on` : `${label} at`}
+          value={new Date(value)}
+          timeZone={timeZone}
+          onConfirm={handleConfirm}
+          onCancel={() => setPickerMode(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { getEventChanges, toEventBody } from './eventForm';
+import { useApiClient } from '../../api';
+import { saveRoundSettings } from '../rounds/organizerQueries';
+import { OWN_STORE_KEY } from '../stores/organizerQueries';
+
+/** @typedef {import('../../api/schema').EventDetail} EventDetail */
+
+/**
+ * @param {import('../../api/schema').EventCreate} event
+ * @returns {Promise<EventDetail>}
+ */
+async function createDraft(client, event) {
+  const response = await client.post('/events', event);
+  return response.data;
+}
+
+/**
+ * @param {import('../../api/schema').EventUpdate} changes
+ * @returns {Promise<EventDetail>}
+ */
+async function updateEvent(client, eventId, changes, scope) {
+  const response = await client.patch(`/events/${eventId}`, changes, { params: { scope } });
+  return response.data;
+}
+
+/**
+ * @param {'publish' | 'cancel'} transition
+ * @returns {Promise<EventDetail>}
+ */
+async function changeEventState(client, eventId, transition, scope) {
+  const response = await client.post(`/events/${eventId}/${transition}`, undefined, {
+    params: { scope },
+  });
+  return response.data;
+}
+
+/**
+ * @param {import('../../api/schema').OccurrencesCreate} repetition
+ * @returns {Promise<EventDetail[]>}
+ */
+async function createOccurrences(client, eventId, repetition) {
+  const response = await client.post(`/events/${eventId}/occurrences`, repetition);
+  return response.data.items;
+}
+
+/** Invalidates every event, because a request with the scope `following` changes several. */
+function useSeriesMutation(sendRequests) {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: variables => sendRequests(client, variables),
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: ['events'] });
+      queryClient.invalidateQueries({ queryKey: OWN_STORE_KEY });
+    },
+  });
+}
+
+/** Saves the form's `values` over `event` and its `roundSettings`, or as a new event. */
+export function useSaveEventMutation({ event, roundSettings }) {
+  // Saving takes several requests. A retry continues with the draft that the first one created.
+  const createdDraftRef = useRef(null);
+
+  return useSeriesMutation(async (client, { values, scope, shouldPublish }) => {
+    const savedEvent = event ?? createdDraftRef.current;
+    const savedSettings = event ? roundSettings : null;
+    const isRetry = createdDraftRef.current !== null;
+
+    const result = savedEvent
+      ? await updateEvent(client, savedEvent.id, getEventChanges(savedEvent, values), scope)
+      : await createDraft(client, toEventBody(values));
+    createdDraftRef.current = event ? null : result;
+
+    if (isRetry || !shallowEqual(values.roundSettings, savedSettings)) {
+      await saveRoundSettings(client, result.id, values.roundSettings, scope);
+    }
+    return shouldPublish && result.state === 'draft'
+      ? changeEventState(client, result.id, 'publish', scope)
+      : result;
+  });
+}
+
+export function useCancelEventMutation() {
+  return useSeriesMutation((client, { eventId, scope }) =>
+    changeEventState(client, eventId, 'cancel', scope),
+  );
+}
+
+export function useRepeatEventMutation(eventId) {
+  return useSeriesMutation((client, repetition) => createOccurrences(client, eventId, repetition));
+}

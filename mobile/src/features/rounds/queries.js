@@ -1,0 +1,51 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { queryKeys, useApiClient } from '../../api';
+
+/** @returns {Promise<import('../../api/schema').RoundsOverview>} */
+async function fetchRounds(client, eventId) {
+  const response = await client.get(`/events/${eventId}/rounds`);
+  return response.data;
+}
+
+/** @param {import('../../api/schema').MatchResultUpdate} result */
+async function saveMatchResult(client, matchId, result) {
+  await client.put(`/matches/${matchId}/result`, result);
+}
+
+async function updateDrop(client, { registrationId, isDropped }) {
+  await client.request({
+    method: isDropped ? 'put' : 'delete',
+    url: `/registrations/${registrationId}/drop`,
+  });
+}
+
+export function useRoundsQuery(eventId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.event(eventId, 'rounds'),
+    queryFn: () => fetchRounds(client, eventId),
+    enabled: Boolean(eventId),
+  });
+}
+
+/** Stays pending until the event's queries are current, so that no button acts on an old round. */
+export function useRoundsMutation(eventId, sendRequest) {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const refetchEvent = () => queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) });
+  return useMutation({
+    mutationFn: variables => sendRequest(client, variables),
+    onSuccess: refetchEvent,
+    // A conflict means that another device changed the round first.
+    onError: error => (error.status === 409 ? refetchEvent() : undefined),
+  });
+}
+
+export function useSaveMatchResultMutation(eventId, matchId) {
+  return useRoundsMutation(eventId, (client, result) => saveMatchResult(client, matchId, result));
+}
+
+export function useDropMutation(eventId) {
+  return useRoundsMutation(eventId, updateDrop);
+}

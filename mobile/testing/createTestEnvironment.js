@@ -12,6 +12,8 @@ function createDefaultRoutes(user) {
   const preferences = { remind24h: true, remind2h: true, pushToken: null };
   return {
     'GET /health/ready': {},
+    'POST /auth/session/renewal': {},
+    'DELETE /auth/session': null,
     'GET /me': user,
     'GET /me/notifications': buildPage([], { unreadCount: 0 }),
     'GET /me/registrations': buildPage(),

@@ -1,3 +1,4 @@
+export { setAppState } from './appState';
 export { buildErrorResponse } from './createFakeApi';
 export { createTestEnvironment } from './createTestEnvironment';
 export { FakeWebSocket } from './FakeWebSocket';

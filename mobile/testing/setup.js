@@ -2,6 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { resetAppState } from './appState';
 import { FakeWebSocket } from './FakeWebSocket';
 
 setUpTests();
@@ -12,6 +13,7 @@ global.WebSocket = FakeWebSocket;
 
 beforeEach(() => {
   FakeWebSocket.instances = [];
+  resetAppState();
 });
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -13,10 +13,9 @@ export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
  * @param {string} options.baseUrl
  * @param {() => string | null} options.getToken
  * @param {() => void} options.onUnauthorized Called when the server rejects the current token.
- * @param {() => void} [options.onSuccess]
  * @param {(error: ApiError, request: { method: string, route: string }) => void} [options.onFailure]
  */
-export function createApiClient({ baseUrl, getToken, onUnauthorized, onSuccess, onFailure }) {
+export function createApiClient({ baseUrl, getToken, onUnauthorized, onFailure }) {
   const client = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -34,7 +33,6 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onSuccess, 
 
   function handleResponse(response) {
     recordServerTime(response.headers['x-server-time'], response.config.metadata.sentAt);
-    onSuccess?.();
     return response;
   }
 

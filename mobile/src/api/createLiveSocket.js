@@ -2,6 +2,7 @@ import { createEmitter } from '../services/createEmitter';
 import { SECOND_MS } from '../utils/durations';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
+const MAX_SUBSCRIBED_EVENT_COUNT = 200;
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
 /** Exponential backoff with jitter, so that a server restart is not met by every phone at once. */
@@ -26,8 +27,12 @@ export function createLiveSocket({ url, getToken, onUnauthorized }) {
 
   function sendSubscriptions() {
     if (isReady) {
-      const eventIds = [...subscriptions].flatMap(subscription => subscription.eventIds);
-      socket.send(JSON.stringify({ type: 'subscribe', eventIds: [...new Set(eventIds)] }));
+      // Past the server's limit, the most recently opened screens keep their updates.
+      const requestedIds = [...subscriptions]
+        .reverse()
+        .flatMap(subscription => subscription.eventIds);
+      const eventIds = [...new Set(requestedIds)].slice(0, MAX_SUBSCRIBED_EVENT_COUNT);
+      socket.send(JSON.stringify({ type: 'subscribe', eventIds }));
     }
   }
 
@@ -43,10 +48,11 @@ export function createLiveSocket({ url, getToken, onUnauthorized }) {
 
   function handleClose({ code }) {
     disconnect();
-    reconnectTimeoutId = setTimeout(connect, getReconnectDelay(failureCount));
-    failureCount += 1;
     if (code === SESSION_ENDED_CLOSE_CODE) {
       onUnauthorized();
+    } else {
+      reconnectTimeoutId = setTimeout(connect, getReconnectDelay(failureCount));
+      failureCount += 1;
     }
   }
 

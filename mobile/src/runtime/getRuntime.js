@@ -2,7 +2,6 @@ import { createApiClient } from '../api/createApiClient';
 import { createLiveSocket } from '../api/createLiveSocket';
 import { createQueryClient } from '../api/createQueryClient';
 import { restoreServerClock } from '../api/serverClock';
-import { CURRENT_USER_KEY } from '../features/accounts/queries';
 import { createSessionManager } from '../features/auth/createSessionManager';
 import { markServerUnreachable } from '../features/connectivity/reachability';
 import { createStore } from '../redux/createStore';
@@ -21,7 +20,6 @@ function createRuntime(services, config) {
     baseUrl: config.apiUrl,
     getToken: () => sessionManager.getToken(),
     onUnauthorized: () => sessionManager.expireSession(),
-    onSuccess: () => sessionManager.renewSessionIfDue(),
     onFailure(error, request) {
       services.crashReports.recordFailedRequest({ ...request, status: error.status });
       if (error.isUnreachable) {
@@ -41,8 +39,7 @@ function createRuntime(services, config) {
   const liveSocket = createLiveSocket({
     url: apiClient.getUri({ url: '/live' }).replace(/^http/, 'ws'),
     getToken: sessionManager.getToken,
-    // The token may have been renewed since the socket opened, so a request decides.
-    onUnauthorized: () => queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY }),
+    onUnauthorized: sessionManager.expireSession,
   });
 
   /** Resolves once the saved state is loaded. */

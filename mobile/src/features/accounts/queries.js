@@ -12,7 +12,7 @@ async function fetchCurrentUser(client) {
 }
 
 /**
- * @param {import('../../api/schema').ProfileUpdate} changes
+ * @param {import('../../api/schema').UserUpdate} changes
  * @returns {Promise<import('../../api/schema').UserResponse>}
  */
 async function updateProfile(client, changes) {

@@ -1,27 +1,20 @@
-import { renewSession, revokeSession } from './requests';
+import { revokeSession } from './requests';
 import {
   selectIsSignedIn,
-  selectRenewedAt,
   sessionEnded,
   sessionExpired,
-  sessionRenewed,
   sessionRestored,
   sessionStarted,
 } from './sessionSlice';
 import { getServerNow, ignoreApiError } from '../../api';
 import { createQueryPersistence } from '../../api/createQueryPersistence';
-import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { CURRENT_USER_KEY } from '../accounts/queries';
-
-const RENEWAL_INTERVAL_MS = DAY_MS;
-const RENEWAL_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Owns the session token, and erases an account's data from the device when its session ends. */
 export function createSessionManager({ services, store, persistor, queryClient, apiClient }) {
   const { crashReports, keychain, push, storage } = services;
   const queryPersistence = createQueryPersistence(queryClient, storage);
   let token = null;
-  let renewalAttemptedAt = 0;
 
   /** Resumes the previous launch's session from the device alone, so it needs no network. */
   async function restoreSession() {
@@ -71,33 +64,10 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     }
   }
 
-  async function renewSessionIfDue() {
-    const now = getServerNow();
-    const isDue = now - selectRenewedAt(store.getState()) >= RENEWAL_INTERVAL_MS;
-    if (!token || !isDue || now - renewalAttemptedAt < RENEWAL_RETRY_DELAY_MS) {
-      return;
-    }
-    renewalAttemptedAt = now;
-    const previousToken = token;
-    try {
-      const session = await renewSession(apiClient);
-      // The user may have signed out during the request.
-      if (token === previousToken) {
-        token = session.token;
-        await keychain.setToken(token);
-        store.dispatch(sessionRenewed(now));
-      }
-    } catch (error) {
-      // The previous token stays valid, and a later response starts another attempt.
-      ignoreApiError(error);
-    }
-  }
-
   return {
     getToken: () => token,
     restoreSession,
     startSession,
-    renewSessionIfDue,
     signOut,
     endSession,
     expireSession,

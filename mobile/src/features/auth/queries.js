@@ -35,10 +35,7 @@ export function useSendResetCodeMutation() {
 }
 
 export function useResetPasswordMutation() {
-  return useSessionMutation(async (client, { code, ...credentials }) => {
-    await resetPassword(client, { code, ...credentials });
-    return createSession(client, credentials);
-  });
+  return useSessionMutation(resetPassword);
 }
 
 export function useChangePasswordMutation() {
@@ -55,6 +52,6 @@ export function useConfirmEmailMutation() {
   const { apiClient, queryClient } = useRuntime();
   return useMutation({
     mutationFn: confirmation => confirmEmail(apiClient, confirmation),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY }),
+    onSuccess: user => queryClient.setQueryData(CURRENT_USER_KEY, user),
   });
 }

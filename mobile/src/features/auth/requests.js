@@ -1,5 +1,5 @@
 /**
- * @param {import('../../api/schema').AccountCreate} account
+ * @param {import('../../api/schema').SignUpRequest} account
  * @returns {Promise<import('../../api/schema').SessionResponse>}
  */
 export async function createAccount(client, account) {
@@ -8,7 +8,7 @@ export async function createAccount(client, account) {
 }
 
 /**
- * @param {import('../../api/schema').SessionCreate} credentials
+ * @param {import('../../api/schema').SignInRequest} credentials
  * @returns {Promise<import('../../api/schema').SessionResponse>}
  */
 export async function createSession(client, credentials) {
@@ -16,10 +16,9 @@ export async function createSession(client, credentials) {
   return response.data;
 }
 
-/** @returns {Promise<import('../../api/schema').SessionResponse>} */
+/** @see {import('../../api/schema').paths['/auth/session/renewal']['post']} */
 export async function renewSession(client) {
-  const response = await client.post('/auth/session/renewal');
-  return response.data;
+  await client.post('/auth/session/renewal');
 }
 
 /** @see {import('../../api/schema').paths['/auth/session']['delete']} */
@@ -32,9 +31,13 @@ export async function sendConfirmationCode(client) {
   await client.post('/auth/email-confirmation/code');
 }
 
-/** @param {import('../../api/schema').EmailConfirmation} confirmation */
+/**
+ * @param {import('../../api/schema').EmailConfirmationRequest} confirmation
+ * @returns {Promise<import('../../api/schema').UserResponse>}
+ */
 export async function confirmEmail(client, confirmation) {
-  await client.post('/auth/email-confirmation', confirmation);
+  const response = await client.post('/auth/email-confirmation', confirmation);
+  return response.data;
 }
 
 /** @param {import('../../api/schema').PasswordResetCodeRequest} request */
@@ -42,12 +45,16 @@ export async function sendResetCode(client, request) {
   await client.post('/auth/password-reset/code', request);
 }
 
-/** @param {import('../../api/schema').PasswordReset} reset */
+/**
+ * @param {import('../../api/schema').PasswordResetRequest} reset
+ * @returns {Promise<import('../../api/schema').SessionResponse>}
+ */
 export async function resetPassword(client, reset) {
-  await client.post('/auth/password-reset', reset);
+  const response = await client.post('/auth/password-reset', reset);
+  return response.data;
 }
 
-/** @param {import('../../api/schema').PasswordChange} change */
+/** @param {import('../../api/schema').PasswordChangeRequest} change */
 export async function changePassword(client, change) {
   await client.put('/auth/password', change);
 }

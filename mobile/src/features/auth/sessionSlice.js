@@ -1,10 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+// The session token is not here: it is stored in the keychain only.
 const initialState = {
   /** `active`, `signed_out`, or `expired` when the server ended the session. */
   status: 'signed_out',
-  /** When the token was issued, in epoch milliseconds. The token itself is in the keychain. */
-  renewedAt: 0,
   /** `null` for a session restored from the keychain alone, as after a reinstall on iOS. */
   userId: null,
 };
@@ -17,10 +16,8 @@ export const sessionSlice = createSlice({
     sessionStarted: (state, { payload }) => ({
       status: 'active',
       userId: payload.userId,
-      renewedAt: payload.startedAt,
     }),
     sessionRestored: state => ({ ...state, status: 'active' }),
-    sessionRenewed: (state, action) => ({ ...state, renewedAt: action.payload }),
     /** Payload: `{ userId }`. */
     sessionExpired: () => ({ ...initialState, status: 'expired' }),
     sessionEnded: () => initialState,
@@ -28,10 +25,9 @@ export const sessionSlice = createSlice({
   selectors: {
     selectIsSignedIn: state => state.status === 'active',
     selectIsSessionExpired: state => state.status === 'expired',
-    selectRenewedAt: state => state.renewedAt,
   },
 });
 
-export const { sessionStarted, sessionRestored, sessionRenewed, sessionExpired, sessionEnded } =
+export const { sessionStarted, sessionRestored, sessionExpired, sessionEnded } =
   sessionSlice.actions;
-export const { selectIsSignedIn, selectIsSessionExpired, selectRenewedAt } = sessionSlice.selectors;
+export const { selectIsSignedIn, selectIsSessionExpired } = sessionSlice.selectors;

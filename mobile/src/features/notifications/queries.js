@@ -13,15 +13,15 @@ import { MINUTE_MS } from '../../utils/durations';
 export const NOTIFICATIONS_KEY = queryKeys.me('notifications');
 export const REMINDER_PREFERENCES_KEY = queryKeys.me('reminderPreferences');
 
-/** @returns {Promise<import('../../api/schema').NotificationList>} */
+/** @returns {Promise<import('../../api/schema').NotificationPage>} */
 async function fetchNotifications(client, cursor) {
   const response = await client.get('/me/notifications', { params: { cursor } });
   return response.data;
 }
 
-/** @see {import('../../api/schema').paths['/me/notifications/read']} */
-async function markNotificationsRead(client) {
-  await client.post('/me/notifications/read');
+/** @param {import('../../api/schema').NotificationReadRequest} request */
+async function markNotificationsRead(client, request) {
+  await client.post('/me/notifications/read', request);
 }
 
 /** @returns {Promise<import('../../api/schema').ReminderPreferences>} */
@@ -65,7 +65,7 @@ export function useMarkNotificationsReadMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => markNotificationsRead(client),
+    mutationFn: request => markNotificationsRead(client, request),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
   });
 }

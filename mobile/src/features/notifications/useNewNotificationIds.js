@@ -24,7 +24,7 @@ export function useNewNotificationIds(notifications) {
   const [newestUnreadId] = unreadIds;
   useEffect(() => {
     if (newestUnreadId && isFocused && isForeground && isServerReachable) {
-      markRead();
+      markRead({ latestId: newestUnreadId });
     }
   }, [isFocused, isForeground, isServerReachable, markRead, newestUnreadId]);
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useIsForeground } from '../../../runtime/useIsForeground';
+import { useSessionRenewal } from '../../auth/useSessionRenewal';
 import { useMyRegistrationsQuery } from '../../registrations/queries';
 import { useReminderPreferencesQuery } from '../queries';
 import { reconcileReminders } from '../reconcileReminders';
@@ -21,8 +22,9 @@ function ReminderSync() {
   return null;
 }
 
-/** Runs live updates, notifications and reminders for the signed-in account. Renders nothing. */
+/** Keeps the session, live data, notifications and reminders current. Renders nothing. */
 export function AccountSync({ isPlayer }) {
+  useSessionRenewal();
   useLiveConnection();
   usePushMessages();
   return isPlayer ? <ReminderSync /> : null;

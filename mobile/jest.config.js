@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@reduxjs',
+  '@sentry',
   '@shopify',
   'immer',
   'kdbush',

@@ -1,5 +1,5 @@
 export { useApiClient, useServerUrl } from './ApiContext';
 export { ApiError, getErrorMessage, ignoreApiError } from './ApiError';
-export { cursorPagination, selectPageItems } from './pagination';
+export { cursorPagination, getListItems, selectPageItems } from './pagination';
 export { queryKeys } from './queryKeys';
 export { getServerNow } from './serverClock';

@@ -8,3 +8,9 @@ export const cursorPagination = {
 export function selectPageItems(data) {
   return data.pages.flatMap(page => page.items);
 }
+
+/** Returns the items of any cached list: an array, one page or an infinite query's pages. */
+export function getListItems(data) {
+  const pages = data?.pages ?? [data];
+  return pages.flatMap(page => (Array.isArray(page) ? page : (page?.items ?? [])));
+}

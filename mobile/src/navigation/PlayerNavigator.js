@@ -5,6 +5,7 @@ import { eventRoutes } from '../features/events/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { progressionRoutes } from '../features/progression/routes';
 import { ProfileScreen } from '../features/progression/screens/ProfileScreen';
+import { useProfilePrefetch } from '../features/progression/useProfilePrefetch';
 import { registrationRoutes } from '../features/registrations/routes';
 import { MyEventsScreen } from '../features/registrations/screens/MyEventsScreen';
 import { reportRoutes } from '../features/reports/routes';
@@ -54,5 +55,6 @@ const STACK_ROUTES = [
 ];
 
 export function PlayerNavigator() {
+  useProfilePrefetch();
   return <StackNavigator routes={STACK_ROUTES} />;
 }

@@ -1,7 +1,4 @@
-function getListItems(data) {
-  const pages = data?.pages ?? [data];
-  return pages.flatMap(page => (Array.isArray(page) ? page : (page?.items ?? [])));
-}
+import { getListItems } from '../../api';
 
 /** Tests whether `query` is about one of `eventIds`, or is a list that includes one. */
 function containsEvent({ queryKey, state }, eventIds) {

@@ -29,34 +29,47 @@ const PARK_CLASSES = ['park', 'cemetery', 'grass', 'wood'];
 const STREET_CLASSES = ['street', 'street_limited'];
 const ROAD_CLASSES = ['primary', 'secondary', 'tertiary'];
 const HIGHWAY_CLASSES = ['motorway', 'trunk'];
-const MIN_DETAIL_ZOOM = 11;
+const MIN_LABEL_ZOOM = 11;
 
 const hasClassIn = classes => (zoom, feature) => classes.includes(feature.props.class);
 
-/** Draws Chicago's streets on `map` in the theme's colours, and returns a function that removes them. */
-export function addStreetLayer(map, theme) {
-  const colors = theme.color.map;
-  const { fontFamily, fontSize } = theme.typography.caption;
-  // Leaflet scales a tile to the map's zoom; this keeps lines and labels at their size on screen.
-  const scaleSize = (size, tileZoom) => size * 2 ** (tileZoom - map.getZoom());
-  const isDetailed = () => map.getZoom() >= MIN_DETAIL_ZOOM;
-
-  const createRoadRule = (classes, color, width) => ({
-    dataLayer: 'road',
-    filter: hasClassIn(classes),
-    symbolizer: new LineSymbolizer({
-      color,
-      width: tileZoom => scaleSize(width * 1.5 ** (map.getZoom() - DATA_ZOOM), tileZoom),
-    }),
-  });
-
-  const streets = leafletLayer({
+function createTileLayer(rules) {
+  const layer = leafletLayer({
     url: '/map-tiles/{z}-{x}-{y}.mvt',
     bounds: DATA_BOUNDS,
     levelDiff: 0,
     maxDataZoom: DATA_ZOOM,
     minNativeZoom: DATA_ZOOM,
     pane: 'overlayPane',
+    ...rules,
+  });
+  // This makes Chromium paint on the CPU, which is much faster than its emulated GPU in tests.
+  return layer.on('tileloadstart', ({ tile }) =>
+    tile.getContext('2d', { willReadFrequently: true }),
+  );
+}
+
+function createRoadRule(classes, color, width) {
+  return {
+    dataLayer: 'road',
+    filter: hasClassIn(classes),
+    symbolizer: new LineSymbolizer({ color, width: zoom => width * 1.5 ** (zoom - DATA_ZOOM) }),
+  };
+}
+
+/** Draws Chicago on `map` in the theme's colours, and returns a function that removes it. */
+export function addStreetLayer(map, theme) {
+  const colors = theme.color.map;
+  const { fontFamily, fontSize } = theme.typography.caption;
+
+  const lake = L.polygon(LAKE_OUTLINE, {
+    pane: 'tilePane',
+    interactive: false,
+    stroke: false,
+    fillColor: colors.water,
+    fillOpacity: 1,
+  });
+  const streets = createTileLayer({
     backgroundColor: colors.land,
     paintRules: [
       {
@@ -65,39 +78,36 @@ export function addStreetLayer(map, theme) {
         symbolizer: new PolygonSymbolizer({ fill: colors.park }),
       },
       { dataLayer: 'water', symbolizer: new PolygonSymbolizer({ fill: colors.water }) },
-      createRoadRule(STREET_CLASSES, colors.street, 1.2),
-      createRoadRule(ROAD_CLASSES, colors.road, 2),
+      createRoadRule(STREET_CLASSES, colors.street, 1.4),
+      createRoadRule(ROAD_CLASSES, colors.road, 2.2),
       createRoadRule(HIGHWAY_CLASSES, colors.road, 4),
     ],
+  });
+  const labels = createTileLayer({
+    minZoom: MIN_LABEL_ZOOM,
     labelRules: [
       {
         dataLayer: 'place_label',
-        filter: (zoom, feature) => isDetailed() && feature.props.localrank === 1,
+        filter: (zoom, feature) => feature.props.localrank === 1,
         symbolizer: new CenteredTextSymbolizer({
           labelProps: ['name'],
           fill: colors.label,
-          font: tileZoom => `${scaleSize(fontSize, tileZoom)}px ${fontFamily}`,
+          // Leaflet scales each tile to the map's zoom; this keeps a label's size on screen.
+          font: tileZoom => `${fontSize * 2 ** (tileZoom - map.getZoom())}px ${fontFamily}`,
         }),
       },
     ],
   });
-  const lake = L.polygon(LAKE_OUTLINE, {
-    pane: 'tilePane',
-    interactive: false,
-    stroke: false,
-    fillColor: colors.water,
-    fillOpacity: 1,
-  });
-  const layers = L.layerGroup([lake, streets]).addTo(map);
+  const layers = L.layerGroup([lake, streets, labels]).addTo(map);
 
-  function redrawStreets() {
-    streets.clearLayout();
-    streets.rerenderTiles();
+  function redrawLabels() {
+    labels.clearLayout();
+    labels.rerenderTiles();
   }
 
-  map.on('zoomend', redrawStreets);
+  map.on('zoomend', redrawLabels);
   return () => {
-    map.off('zoomend', redrawStreets);
+    map.off('zoomend', redrawLabels);
     layers.remove();
   };
 }

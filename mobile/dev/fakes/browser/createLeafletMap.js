@@ -186,6 +186,9 @@ const createStyles = theme => ({
     color: theme.color.map.label,
     position: 'absolute',
     bottom: theme.spacing[2],
-    left: theme.spacing[4],
+    left: theme.spacing[3],
+    paddingHorizontal: theme.spacing[1],
+    borderRadius: theme.radius.tag,
+    backgroundColor: theme.color.map.land,
   },
 });

@@ -58,7 +58,8 @@ export function NearestSheet({
     <Animated.View
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
-      style={[StyleSheet.absoluteFill, styles.layer, layerStyle]}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, layerStyle]}
     >
       {!isHidden && !isExpanded && (
         <Animated.View style={[styles.locate, locateStyle]}>
@@ -97,7 +98,6 @@ export function NearestSheet({
 }
 
 const createStyles = ({ color, radius, shadow, size, spacing }) => ({
-  layer: { pointerEvents: 'box-none' },
   locate: { position: 'absolute', top: -size.touchTarget - spacing[3], right: size.screenPadding },
   background: {
     borderTopLeftRadius: radius.sheet,

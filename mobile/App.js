@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { runBackgroundSync } from './src/features/notifications/backgroundSync';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { EventLinkProvider } from './src/navigation/eventLinks';
 import { AppProviders } from './src/runtime/AppProviders';
 import { ErrorBoundary } from './src/runtime/ErrorBoundary';
 import { getRuntime } from './src/runtime/getRuntime';
@@ -18,6 +20,11 @@ export function App({ services, config }) {
     runtime.restoration.then(() => setIsRestored(true));
   }, [runtime]);
 
+  // Never unregistered: Android unmounts the app when it closes, and the task must continue then.
+  useEffect(() => {
+    services.backgroundFetch.registerTask(() => runBackgroundSync({ services, config }));
+  }, [config, services]);
+
   // Waiting for the saved state gives the first screen its theme and data on the first render.
   if (!isRestored) {
     return null;
@@ -25,9 +32,11 @@ export function App({ services, config }) {
 
   return (
     <AppProviders runtime={runtime}>
-      <ErrorBoundary onError={services.crashReports.captureError}>
-        <AppNavigator />
-      </ErrorBoundary>
+      <EventLinkProvider>
+        <ErrorBoundary onError={services.crashReports.captureError}>
+          <AppNavigator />
+        </ErrorBoundary>
+      </EventLinkProvider>
     </AppProviders>
   );
 }

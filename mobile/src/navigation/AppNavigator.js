@@ -9,7 +9,6 @@ import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
 import { selectIsSignedIn } from '../features/auth/sessionSlice';
 import { AccountSync } from '../features/notifications/components/AccountSync';
 import { useTheme } from '../theme';
-import { EventLinkProvider } from './eventLinks';
 import { PlayerNavigator } from './PlayerNavigator';
 import { StackNavigator } from './StackNavigator';
 
@@ -52,11 +51,9 @@ export function AppNavigator() {
   const isSignedIn = useSelector(selectIsSignedIn);
 
   return (
-    <EventLinkProvider>
-      {/* The key discards one account's navigation history before the next signs in. */}
-      <NavigationContainer key={isSignedIn} theme={navigationTheme}>
-        {isSignedIn ? <SignedInNavigator /> : <StackNavigator routes={authRoutes} />}
-      </NavigationContainer>
-    </EventLinkProvider>
+    // The key discards one account's navigation history before the next signs in.
+    <NavigationContainer key={isSignedIn} theme={navigationTheme}>
+      {isSignedIn ? <SignedInNavigator /> : <StackNavigator routes={authRoutes} />}
+    </NavigationContainer>
   );
 }

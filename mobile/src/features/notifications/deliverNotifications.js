@@ -25,7 +25,10 @@ export const deliverNotifications = serializeCalls(
     for (const notification of [...notifications].reverse()) {
       const state = store.getState();
       if (selectIsSignedIn(state) && selectNeedsDelivery(state, notification)) {
-        await services.push.deliverMessage(buildPushMessage(notification));
+        // One that the system rejects stays in the list, and must not block the others.
+        await services.push
+          .deliverMessage(buildPushMessage(notification))
+          .catch(services.crashReports.captureError);
         store.dispatch(notificationDelivered(notification.id));
         await persistor.flush();
       }

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 
 import { deliverNotifications } from './deliverNotifications';
 import { updateReminderPreferences, useNotificationsQuery } from './queries';
-import { syncAccount } from './syncAccount';
 import { queryKeys } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
@@ -19,7 +18,7 @@ function getAffectedKeys({ eventId, storeId } = {}) {
 export function usePushMessages() {
   const runtime = useRuntime();
   const { apiClient, queryClient } = runtime;
-  const { backgroundFetch, push } = runtime.services;
+  const { push } = runtime.services;
 
   // Runs at every launch, which is also how a failed registration is retried.
   const { mutate: registerToken } = useMutation({
@@ -42,9 +41,4 @@ export function usePushMessages() {
   useEffect(() => {
     deliverNotifications(runtime);
   }, [notifications, runtime]);
-
-  useEffect(
-    () => backgroundFetch.registerTask(() => syncAccount(runtime)),
-    [backgroundFetch, runtime],
-  );
 }

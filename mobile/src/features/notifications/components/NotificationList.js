@@ -1,14 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { SectionHeader, SkeletonList, useRefreshControl } from '../../../components';
+import { ScreenList, SectionHeader, SkeletonList } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
 import { useNewNotificationIds } from '../useNewNotificationIds';
 import { NotificationRow } from './NotificationRow';
-
-// By default FlashList would keep a new notification above the visible area.
-const SCROLL_ANCHORING = { disabled: true };
 
 function buildSection(title, notifications) {
   const rows = notifications.map((notification, index) => ({
@@ -20,11 +14,9 @@ function buildSection(title, notifications) {
   return rows.length > 0 ? [{ id: title, type: 'heading', title }, ...rows] : [];
 }
 
-export function NotificationList({ query, userRole }) {
+export function NotificationList({ query, userRole, emptyState }) {
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
   const now = useNow();
-  const refreshControl = useRefreshControl(query.refetch);
   const newIds = useNewNotificationIds(query.data);
   const newNotifications = query.data.filter(({ id }) => newIds.has(id));
   const earlierNotifications = query.data.filter(({ id }) => !newIds.has(id));
@@ -50,7 +42,7 @@ export function NotificationList({ query, userRole }) {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={[
         ...buildSection('New', newNotifications),
         ...buildSection('Earlier', earlierNotifications),
@@ -60,14 +52,12 @@ export function NotificationList({ query, userRole }) {
       renderItem={renderItem}
       onEndReached={loadNextPage}
       ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={2} /> : null}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      onRefresh={query.refetch}
+      emptyState={emptyState}
     />
   );
 }
 
 const createStyles = theme => ({
-  content: { paddingHorizontal: theme.size.screenPadding },
   heading: { paddingTop: theme.spacing[3] },
 });

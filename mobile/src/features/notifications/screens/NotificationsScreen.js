@@ -1,11 +1,4 @@
-import {
-  EmptyState,
-  Header,
-  QueryView,
-  Screen,
-  ScreenScrollView,
-  SkeletonList,
-} from '../../../components';
+import { EmptyState, Header, QueryView, Screen, SkeletonList } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useCurrentUser } from '../../accounts/queries';
 import { ConfirmEmailBanner } from '../../auth/components/ConfirmEmailBanner';
@@ -35,20 +28,18 @@ export function NotificationsScreen({ navigation }) {
   const query = useNotificationsQuery();
 
   return (
-    <Screen>
+    <Screen edges={['top', 'bottom']}>
       <Header title="Notifications" />
       <ConnectionBanner style={styles.inset} />
       <ConfirmEmailBanner style={styles.inset} />
       <QueryView query={query} skeleton={<SkeletonList rowCount={7} style={styles.inset} />}>
-        {notifications =>
-          notifications.length > 0 ? (
-            <NotificationList query={query} userRole={role} />
-          ) : (
-            <ScreenScrollView onRefresh={query.refetch}>
-              <NoNotifications navigation={navigation} userRole={role} />
-            </ScreenScrollView>
-          )
-        }
+        {() => (
+          <NotificationList
+            query={query}
+            userRole={role}
+            emptyState={<NoNotifications navigation={navigation} userRole={role} />}
+          />
+        )}
       </QueryView>
     </Screen>
   );

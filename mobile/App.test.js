@@ -1,0 +1,141 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { enqueueScan, selectQueuedScanCount } from './src/features/checkins/checkInQueueSlice';
+import {
+  buildErrorResponse,
+  buildEvent,
+  buildOrganizer,
+  buildPage,
+  buildPlayer,
+  buildRegistration,
+  FakeWebSocket,
+} from './testing';
+import { renderApp } from './testing/renderApp';
+
+const EVENT = buildEvent();
+const REGISTRATION = buildRegistration({ event: EVENT });
+const ROUTES = { 'GET /me/registrations': buildPage([REGISTRATION]), 'GET /events/:id': EVENT };
+const SCAN = { requestId: 'request-1', eventId: EVENT.id, token: 'scanned-token' };
+
+async function signIn(api, user) {
+  api.setRoutes({ 'POST /auth/session': { token: `token-${user.id}`, user }, 'GET /me': user });
+  await userEvent.paste(await screen.findByLabelText('Email'), user.email);
+  await userEvent.paste(screen.getByLabelText('Password'), 'correct horse');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+/** Renders an organizer's app whose queued scan is answered with a 401. */
+async function renderExpiredOrganizerSession() {
+  const environment = await renderApp({
+    user: buildOrganizer(),
+    actions: [enqueueScan(SCAN)],
+    routes: { 'POST /checkins': buildErrorResponse(401) },
+  });
+  await screen.findByText(/You’ve been signed out/);
+  environment.api.setRoutes({ 'POST /checkins': { ...REGISTRATION, status: 'checked_in' } });
+  return environment;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['a signed-out user', null, 'New to Turnout?'],
+  ['a player without a name', buildPlayer({ displayName: null }), 'Make it yours'],
+  ['a player', buildPlayer(), 'Nearest'],
+  ['an organizer without a store', buildOrganizer({ storeId: null }), 'Store name'],
+  ['an organizer', buildOrganizer(), 'Store'],
+])('opens the first screen of %s', async (description, user, expectedText) => {
+  await renderApp({ user });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows the saved QR code after a cold start with no network', async () => {
+  const { waitForSavedText, closeApp } = await renderApp({ routes: ROUTES });
+  await waitForSavedText(REGISTRATION.checkInToken);
+  await renderApp({ ...(await closeApp()), isOnline: false });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'My events' }));
+  await userEvent.press(await screen.findByRole('button', { name: /Show QR/ }));
+
+  expect(await screen.findByLabelText('Check-in QR code')).toBeOnTheScreen();
+});
+
+test('leaves nothing of an account on the device after sign-out', async () => {
+  const { services, sessionManager, user, waitForSavedText } = await renderApp({ routes: ROUTES });
+  await waitForSavedText(REGISTRATION.checkInToken);
+
+  await act(sessionManager.signOut);
+
+  expect(await services.keychain.getToken()).toBeNull();
+  expect(await services.storage.getItem('queryCache')).toBeNull();
+  expect(await services.storage.getItem('persist:state')).not.toContain(user.id);
+  expect(services.controls.getScheduledNotifications()).toEqual([]);
+  expect(FakeWebSocket.instances.at(-1).isClosed).toBe(true);
+});
+
+test('sends a queued scan when its account signs in again after an expired session', async () => {
+  const { api, store, user } = await renderExpiredOrganizerSession();
+
+  await signIn(api, user);
+
+  await screen.findByRole('tab', { name: 'Store' });
+  expect(api.getRequests('POST /checkins')).toHaveLength(2);
+  expect(selectQueuedScanCount(store.getState())).toBe(0);
+});
+
+test('does not send a queued scan from another account', async () => {
+  const { api } = await renderExpiredOrganizerSession();
+
+  await signIn(api, buildOrganizer());
+
+  await screen.findByRole('tab', { name: 'Store' });
+  expect(api.getRequests('POST /checkins')).toHaveLength(1);
+});
+
+test('retries a failed push token registration at the next launch', async () => {
+  const route = 'PATCH /me/reminder-preferences';
+  const { closeApp } = await renderApp({ routes: { [route]: buildErrorResponse(500) } });
+
+  const { api } = await renderApp(await closeApp());
+
+  await screen.findByText('Nearest');
+  expect(api.getRequests(route)).toMatchObject([{ body: { pushToken: 'fake-installation-id' } }]);
+});
+
+test('keeps the background task registered after the app is closed', async () => {
+  const { api, services, closeApp } = await renderApp();
+  await closeApp();
+  api.setRoutes(ROUTES);
+
+  await services.controls.runBackgroundFetch();
+
+  expect(services.controls.getScheduledNotifications()).toHaveLength(2);
+});
+
+test('opens the event of a pressed notification', async () => {
+  const { services } = await renderApp({ routes: ROUTES });
+
+  await act(async () => services.controls.pressNotification({ eventId: EVENT.id }));
+
+  expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
+});
+
+test('opens the event of the link that launched the app', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`turnout://events/${EVENT.id}`);
+
+  await renderApp({ routes: ROUTES });
+
+  expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
+});
+
+test('opens the event of a link after the user signs in', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`turnout://events/${EVENT.id}`);
+  const { api } = await renderApp({ user: null, routes: ROUTES });
+
+  await signIn(api, buildPlayer());
+
+  expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
+});

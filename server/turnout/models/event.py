@@ -2,8 +2,8 @@ import enum
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, and_, literal_column, text
+from sqlalchemy.orm import Mapped, aliased, mapped_column
 
 from turnout.models.base import Base, UuidPrimaryKey
 from turnout.models.search_text import create_search_text_column
@@ -77,3 +77,10 @@ class Event(Base):
 
 # Literals, not bind parameters: a generic plan cannot use a partial index otherwise.
 IS_EVENT_ACTIVE = Event.state.in_([literal_column(f"'{state}'") for state in ACTIVE_EVENT_STATES])
+
+LaterEvent = aliased(Event)
+IS_LATER_OCCURRENCE = and_(
+    LaterEvent.series_id == Event.series_id,
+    LaterEvent.starts_at > Event.starts_at,
+    LaterEvent.state.in_(UNSTARTED_EVENT_STATES),
+)

@@ -32,6 +32,9 @@ class RegistrationStatus(enum.StrEnum):
     NO_SHOW = "no_show"
 
 
+CANCELLABLE_STATUSES = (RegistrationStatus.REGISTERED, RegistrationStatus.WAITLISTED)
+
+
 class Registration(Base):
     """A player's or a guest's entry in an event. A guest has `guest_name` and no `user_id`."""
 

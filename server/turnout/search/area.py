@@ -41,13 +41,13 @@ def build_box_condition(min_lng_name: str, max_lng_name: str) -> ColumnElement[b
 
 def build_haversine(degrees: ColumnElement[float]) -> ColumnElement[float]:
     # Equal to sin²(x / 2), whose square raises an underflow error in PostgreSQL for a tiny x.
-    return (1.0 - func.cos(func.radians(degrees), type_=Double)) * 0.5
+    return (1.0 - func.cosd(degrees, type_=Double)) * 0.5
 
 
 def build_distance_expression() -> ColumnElement[float]:
     center_lat = bindparam("center_lat", type_=Double)
     center_lng = bindparam("center_lng", type_=Double)
-    lng_weight = func.cos(func.radians(center_lat)) * func.cos(func.radians(Store.lat))
+    lng_weight = func.cosd(center_lat) * func.cosd(Store.lat)
     haversine = (
         build_haversine(Store.lat - center_lat)
         + build_haversine(Store.lng - center_lng) * lng_weight

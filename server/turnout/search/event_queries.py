@@ -1,44 +1,55 @@
 """Reads events in the shape of the API's responses, for every domain that returns one."""
 
 import uuid
+from datetime import datetime
 from typing import Any, TypeVar
 
 from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import Bundle
 
 from turnout.auth.dependencies import AuthenticatedUser
 from turnout.errors import EventNotFoundError
-from turnout.models.event import UNSTARTED_EVENT_STATES, Event, EventState
+from turnout.models.event import (
+    IS_EVENT_ACTIVE,
+    IS_LATER_OCCURRENCE,
+    MAX_EVENT_DURATION,
+    Event,
+    EventState,
+)
 from turnout.models.game import Game
-from turnout.models.registration import IS_REGISTRATION_ACTIVE, Registration, RegistrationStatus
+from turnout.models.registration import Registration, RegistrationStatus
 from turnout.models.store import IS_STORE_APPROVED, Store
 from turnout.schemas.events import EventDetail
 
 Statement = TypeVar("Statement", bound=Select[*tuple[Any, ...]])
 
-LaterEvent = aliased(Event)
 
-EVENT_SUMMARY_COLUMNS: tuple[Any, ...] = (
-    Event.id,
-    Event.store_id,
-    Event.game_id,
-    Event.series_id,
-    Event.title,
-    Event.format,
-    Event.description,
-    Event.starts_at,
-    Event.ends_at,
-    Event.capacity,
-    Event.fee_cents,
-    Event.state,
-    Event.registered_count,
-    Store.currency,
-    Store.lat,
-    Store.lng,
-    Bundle("store", Store.id, Store.name, Store.address, Store.time_zone),
-    Bundle("game", Game.id, Game.name, Game.category),
-)
+def build_summary_columns(event: type[Event], store: type[Store]) -> tuple[Any, ...]:
+    """Return the columns of a row that validates as EventSummary, from the models or aliases."""
+    return (
+        event.id,
+        event.store_id,
+        event.game_id,
+        event.series_id,
+        event.title,
+        event.format,
+        event.description,
+        event.starts_at,
+        event.ends_at,
+        event.capacity,
+        event.fee_cents,
+        event.state,
+        event.registered_count,
+        store.currency,
+        store.lat,
+        store.lng,
+        Bundle("store", store.id, store.name, store.address, store.time_zone),
+        Bundle("game", Game.id, Game.name, Game.category),
+    )
+
+
+EVENT_SUMMARY_COLUMNS = build_summary_columns(Event, Store)
 # A row attribute named `event` that validates as EventSummary.
 EVENT_SUMMARY: Bundle[Any] = Bundle("event", *EVENT_SUMMARY_COLUMNS)
 
@@ -48,13 +59,7 @@ CHECKED_IN_COUNT = (
     .label("checked_in_count")
 )
 LATER_OCCURRENCE_COUNT = (
-    select(func.count())
-    .where(
-        LaterEvent.series_id == Event.series_id,
-        LaterEvent.starts_at > Event.starts_at,
-        LaterEvent.state.in_(UNSTARTED_EVENT_STATES),
-    )
-    .label("later_occurrence_count")
+    select(func.count()).where(IS_LATER_OCCURRENCE).label("later_occurrence_count")
 )
 
 
@@ -69,17 +74,28 @@ SELECT_EVENT_DETAILS = SELECT_EVENT_SUMMARIES.add_columns(
 )
 
 
-def build_visibility_condition(user: AuthenticatedUser) -> ColumnElement[bool]:
-    """Match public events, the events of the user's store and those the user is registered in."""
+def build_upcoming_condition(instant: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Match published and running events that end after `instant`."""
+    # The bound on `starts_at` lets the index skip old events that were never finalized.
+    return and_(
+        IS_EVENT_ACTIVE, Event.starts_at > instant - MAX_EVENT_DURATION, Event.ends_at > instant
+    )
+
+
+def build_player_visibility_condition(user_id: uuid.UUID) -> ColumnElement[bool]:
+    """Match the non-draft events of approved stores, and those the player has registered for."""
     has_approved_store = exists().where(Store.id == Event.store_id, IS_STORE_APPROVED)
     has_registration = exists().where(
-        Registration.event_id == Event.id, Registration.user_id == user.id, IS_REGISTRATION_ACTIVE
+        Registration.event_id == Event.id, Registration.user_id == user_id
     )
     return or_(
         and_(Event.state != EventState.DRAFT, has_approved_store.correlate(Event)),
-        Event.store_id == user.store_id,
         has_registration.correlate(Event),
     )
+
+
+def build_visibility_condition(user: AuthenticatedUser) -> ColumnElement[bool]:
+    return or_(Event.store_id == user.store_id, build_player_visibility_condition(user.id))
 
 
 async def get_event(

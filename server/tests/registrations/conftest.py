@@ -1,0 +1,3 @@
+from tests.events.fixtures import event, owner, player
+
+__all__ = ["event", "owner", "player"]

@@ -1,0 +1,44 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Executable
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from turnout.schemas.events import EventPage
+from turnout.schemas.search import MapStorePage, SearchCursor, SearchFilters, SearchQuery
+from turnout.search.area import build_area_parameters
+from turnout.search.statements import build_event_search, build_map_store_search
+
+OPTIONAL_FILTER_NAMES = ("games", "categories", "range_end", "search_text", "store_id")
+
+
+def build_filter_parameters(filters: SearchFilters, now: datetime) -> dict[str, Any]:
+    """Return the bind parameters of `filters`, leaving out the optional filters that are empty."""
+    return {
+        **build_area_parameters(filters.lat, filters.lng, filters.radius_km),
+        "range_start": max(filters.range_start or now, now),
+        **{name: value for name in OPTIONAL_FILTER_NAMES if (value := getattr(filters, name))},
+    }
+
+
+def prepare_event_search(query: SearchQuery, now: datetime) -> tuple[Executable, dict[str, Any]]:
+    parameters = build_filter_parameters(query, now)
+    parameters |= {"per_store_limit": query.per_store_limit, "row_limit": query.limit + 1}
+    if query.cursor is not None:
+        parameters |= {f"cursor_{name}": value for name, value in SearchCursor.decode(query.cursor)}
+    return build_event_search(frozenset(parameters)), parameters
+
+
+async def search_events(session: AsyncSession, query: SearchQuery, now: datetime) -> EventPage:
+    result = await session.execute(*prepare_event_search(query, now))
+    rows, next_cursor = SearchCursor.split_page(result.all(), query.limit)
+    return EventPage(items=rows, next_cursor=next_cursor)
+
+
+async def search_map_stores(
+    session: AsyncSession, filters: SearchFilters, now: datetime
+) -> MapStorePage:
+    parameters = build_filter_parameters(filters, now)
+    connection = await session.connection()
+    result = await connection.execute(build_map_store_search(frozenset(parameters)), parameters)
+    return MapStorePage(items=result.all())

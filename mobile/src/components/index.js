@@ -11,6 +11,7 @@ export { Icon } from './basic/Icon';
 export { IconButton } from './basic/IconButton';
 export { IconLabel } from './basic/IconLabel';
 export { IconTile } from './basic/IconTile';
+export { NumberTile } from './basic/NumberTile';
 export { Tag } from './basic/Tag';
 export { Text } from './basic/Text';
 export { Touchable } from './basic/Touchable';

@@ -1,10 +1,4 @@
-/** Returns the items of an array, a page or an infinite query, and none for any other data. */
-function getListItems(data) {
-  if (Array.isArray(data)) {
-    return data;
-  }
-  return data?.pages?.flatMap(getListItems) ?? data?.items ?? [];
-}
+import { getListItems } from '../../api';
 
 /**
  * Finds the newest copy of an event in the cached lists of events, registrations and history.

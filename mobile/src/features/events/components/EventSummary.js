@@ -15,6 +15,8 @@ import { joinDetails } from '../../../utils/text';
 import { useNow } from '../../../utils/useNow';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { useRoundsQuery } from '../../rounds/queries';
+import { formatRoundSettings } from '../../rounds/roundSettings';
 
 const MAX_LARGE_TITLE_LENGTH = 40;
 
@@ -23,6 +25,7 @@ export function EventSummary({ event, updatedAt }) {
   const styles = useStyles(createStyles);
   const category = useTheme().category[event.game.category];
   const now = useNow();
+  const roundSettings = useRoundsQuery(event.id).data?.settings;
   const isReachable = useIsServerReachable();
   const { formatTime, formatTimeRange, formatShortDateTime } = useTimeFormatter(
     event.store.timeZone,
@@ -70,7 +73,14 @@ export function EventSummary({ event, updatedAt }) {
           isUpcoming && `check-in from ${formatTime(getCheckInOpensAt(event))}`,
         )}
       />
-      <Fact icon="tournament" title={event.format} detail={`${formatFee(event)} entry`} />
+      <Fact
+        icon="tournament"
+        title={event.format}
+        detail={joinDetails(
+          roundSettings && formatRoundSettings(roundSettings),
+          `${formatFee(event)} entry`,
+        )}
+      />
       {isUpcoming && <SeatMeter event={event} note={getSeatNote()} style={styles.seats} />}
     </Card>
   );

@@ -1,8 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { QrCodeScreen } from './QrCodeScreen';
-import { buildPage, buildRegistration, renderScreen } from '../../../../testing';
+import { buildPage, buildRegistration, renderScreen, setAppState } from '../../../../testing';
 
 async function renderPass(registration = buildRegistration()) {
   const view = await renderScreen(QrCodeScreen, {
@@ -12,14 +11,6 @@ async function renderPass(registration = buildRegistration()) {
   await screen.findByLabelText('Check-in QR code');
   return view;
 }
-
-function emitAppState(appState) {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)),
-  );
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('the pass maximizes the brightness', async () => {
   const { services } = await renderPass();
@@ -38,16 +29,16 @@ test('closing the pass restores the brightness', async () => {
 test('leaving the app restores the brightness', async () => {
   const { services } = await renderPass();
 
-  await emitAppState('background');
+  await setAppState('background');
 
   expect(services.controls.isBrightnessMaximized()).toBe(false);
 });
 
 test('returning to the app maximizes the brightness again', async () => {
   const { services } = await renderPass();
-  await emitAppState('background');
+  await setAppState('background');
 
-  await emitAppState('active');
+  await setAppState('active');
 
   expect(services.controls.isBrightnessMaximized()).toBe(true);
 });

@@ -61,7 +61,9 @@ async def test_marking_read_affects_only_caller(client, session, player):
 async def test_marking_read_skips_notifications_after_latest_id(client, player):
     second_id = (await get_page(client, player))["items"][1]["id"]
 
-    await client.post("/me/notifications/read", json={"latestId": second_id}, headers=player.headers)
+    await client.post(
+        "/me/notifications/read", json={"latestId": second_id}, headers=player.headers
+    )
 
     items = (await get_page(client, player))["items"]
     assert [item["title"] for item in items if item["readAt"] is None] == ["Third"]

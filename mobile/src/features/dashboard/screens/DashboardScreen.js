@@ -1,3 +1,111 @@
-export function DashboardScreen() {
-  return null;
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  Header,
+  PagedList,
+  QueryView,
+  Screen,
+  SectionHeader,
+  Tabs,
+} from '../../../components';
+import { useStyles } from '../../../theme';
+import { useNow } from '../../../utils/useNow';
+import { QueueBanner } from '../../checkins/components/QueueBanner';
+import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
+import { NotificationBell } from '../../notifications/components/NotificationBell';
+import { PendingApprovalCard } from '../../stores/components/PendingApprovalCard';
+import { StoreSkeleton } from '../../stores/components/StoreSkeleton';
+import { StoreStatusLabel } from '../../stores/components/StoreStatusLabel';
+import { useOwnStoreQuery } from '../../stores/organizerQueries';
+import { useStoreAccessMonitor } from '../../stores/storeAccess';
+import { useOwnStoreRefresh } from '../../stores/useOwnStoreRefresh';
+import { StoreEventRow } from '../components/StoreEventRow';
+import { TodayCard } from '../components/TodayCard';
+import { useEventCounts, useStoreEventsQuery } from '../queries';
+import { DASHBOARD_TABS, getTabOptions } from '../tabs';
+import { selectTodayEvent } from '../todayEvent';
+
+export function DashboardScreen({ navigation }) {
+  const styles = useStyles(createStyles);
+  const [tab, setTab] = useState('published');
+  const storeQuery = useOwnStoreQuery();
+  const eventsQuery = useStoreEventsQuery(tab);
+  const { data: publishedEvents = [] } = useStoreEventsQuery('published');
+  const counts = useEventCounts();
+  const refreshStore = useOwnStoreRefresh();
+  const now = useNow();
+  useStoreAccessMonitor();
+
+  const store = storeQuery.data;
+  const isApproved = store?.status === 'approved';
+  const todayEvent = selectTodayEvent(publishedEvents, now);
+  const openEvent = useCallback(
+    ({ id, state }) =>
+      navigation.navigate(state === 'draft' ? 'EventEditor' : 'EventManagement', { eventId: id }),
+    [navigation],
+  );
+
+  const header = (
+    <>
+      <View style={styles.summary}>
+        <QueueBanner />
+        <RejectedScansBanner />
+        {!isApproved && <PendingApprovalCard />}
+        {todayEvent && <TodayCard event={todayEvent} now={now} />}
+        <SectionHeader
+          title="Events"
+          variant="headingMedium"
+          style={styles.sectionHeader}
+          trailing={
+            <Button
+              compact
+              label="New event"
+              icon="plus"
+              variant={todayEvent ? 'secondary' : 'primary'}
+              onPress={() => navigation.navigate('EventEditor')}
+            />
+          }
+        />
+      </View>
+      <Tabs options={getTabOptions(counts, tab)} value={tab} onChange={setTab} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <Header
+        large
+        title={store?.name ?? 'Events'}
+        subtitle={isApproved ? <StoreStatusLabel store={store} /> : store?.address}
+        trailing={<NotificationBell />}
+      />
+      <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
+        {() => (
+          <PagedList
+            query={eventsQuery}
+            header={header}
+            empty={<EmptyState {...DASHBOARD_TABS[tab].empty} style={styles.empty} />}
+            onRefresh={refreshStore}
+            renderItem={({ item }) => (
+              <StoreEventRow event={item} isHidden={!isApproved} onPress={openEvent} />
+            )}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
+
+const createStyles = theme => ({
+  summary: {
+    gap: theme.spacing[3],
+    paddingHorizontal: theme.size.screenPadding,
+    paddingTop: theme.spacing[2],
+    paddingBottom: theme.spacing[1],
+  },
+  sectionHeader: { marginTop: theme.spacing[2] },
+  empty: { paddingTop: theme.spacing[10] },
+});

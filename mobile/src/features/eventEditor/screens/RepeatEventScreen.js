@@ -1,0 +1,138 @@
+import { useState } from 'react';
+
+import {
+  Banner,
+  Button,
+  CategoryCover,
+  ChipGroup,
+  Field,
+  Footer,
+  FormScrollView,
+  FormSkeleton,
+  Header,
+  ListGroup,
+  ListRow,
+  NumberTile,
+  QueryView,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  Stepper,
+  Text,
+  useErrorToast,
+  useToast,
+} from '../../../components';
+import { formatDate } from '../../../utils/dates';
+import { formatCount } from '../../../utils/numbers';
+import { useTimeFormatter } from '../../../utils/useTimeFormatter';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
+import { useEventQuery } from '../../events/queries';
+import { useRepeatEventMutation } from '../queries';
+import { getOccurrenceStarts } from '../schedule';
+
+const INTERVAL_OPTIONS = [1, 2, 3, 4].map(value => ({ value, label: formatCount(value, 'week') }));
+const DEFAULT_OCCURRENCE_COUNT = 8;
+const MAX_OCCURRENCE_COUNT = 26;
+
+export function RepeatEventScreen({ navigation, route }) {
+  const eventQuery = useEventQuery(route.params.eventId);
+  return (
+    <Screen>
+      <Header leading="close" title="Repeat event" />
+      <QueryView query={eventQuery} skeleton={<FormSkeleton fieldCount={3} />}>
+        {event => <RepeatForm event={event} onRepeated={navigation.popToTop} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RepeatForm({ event, onRepeated }) {
+  const { timeZone } = event.store;
+  const { formatSchedule, formatTime } = useTimeFormatter(timeZone);
+  const isServerReachable = useIsServerReachable();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const repeatEvent = useRepeatEventMutation(event.id);
+  const [intervalWeeks, setIntervalWeeks] = useState(1);
+  const [occurrenceCount, setOccurrenceCount] = useState(DEFAULT_OCCURRENCE_COUNT);
+
+  const repetition = { intervalWeeks, occurrenceCount };
+  const isValid = occurrenceCount >= 1 && occurrenceCount <= MAX_OCCURRENCE_COUNT;
+  const isDraft = event.state === 'draft';
+  const countText = formatCount(occurrenceCount, isDraft ? 'draft' : 'event');
+
+  function handleRepeated() {
+    showToast(`${countText} added`);
+    onRepeated();
+  }
+
+  return (
+    <>
+      <FormScrollView>
+        <ListGroup>
+          <ListRow
+            leading={<CategoryCover category={event.game.category} size={52} />}
+            title={event.title}
+            subtitle={formatSchedule(event)}
+          />
+        </ListGroup>
+        {event.laterOccurrenceCount > 0 && (
+          <Banner
+            message={`This event already has ${formatCount(event.laterOccurrenceCount, 'later date')}. To extend the series, repeat its last event.`}
+          />
+        )}
+        <Field label="Repeat every">
+          <SegmentedControl
+            label="Repeat every"
+            options={INTERVAL_OPTIONS}
+            value={intervalWeeks}
+            onChange={setIntervalWeeks}
+          />
+        </Field>
+        <Stepper
+          label="Number of repeats"
+          min={1}
+          max={MAX_OCCURRENCE_COUNT}
+          hint={`Up to ${MAX_OCCURRENCE_COUNT}`}
+          error={isValid ? undefined : `Choose 1 to ${MAX_OCCURRENCE_COUNT} repeats.`}
+          value={occurrenceCount}
+          onChange={setOccurrenceCount}
+        />
+        {isValid && (
+          <>
+            <SectionHeader
+              title="New dates"
+              detail={`${formatDate(event.startsAt, 'weekdayLong', timeZone)}s at ${formatTime(event.startsAt)}`}
+            />
+            <ChipGroup>
+              {getOccurrenceStarts(event, repetition).map(startsAt => (
+                <NumberTile
+                  key={startsAt}
+                  label={formatDate(startsAt, 'monthShort', timeZone)}
+                  value={formatDate(startsAt, 'day', timeZone)}
+                />
+              ))}
+            </ChipGroup>
+            <Text variant="bodySmall" tone="muted">
+              {isDraft
+                ? 'They’re added as drafts, which you can publish together.'
+                : 'They’re published at once, and your followers get one notification.'}{' '}
+              You can edit or cancel each date on its own.
+            </Text>
+          </>
+        )}
+      </FormScrollView>
+      <Footer note={<ConnectionBanner message="Offline – reconnect to save" />}>
+        <Button
+          label={isValid ? `Add ${countText}` : 'Add events'}
+          disabled={!isValid || !isServerReachable}
+          loading={repeatEvent.isPending}
+          onPress={() =>
+            repeatEvent.mutate(repetition, { onSuccess: handleRepeated, onError: showError })
+          }
+        />
+      </Footer>
+    </>
+  );
+}

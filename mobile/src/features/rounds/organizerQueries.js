@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useRoundsMutation } from './queries';
 import { useApiClient } from '../../api';
+import { changeEventState } from '../eventManagement/queries';
 
 /** @returns {Promise<import('../../api/schema').RoundCountSuggestion>} */
 async function fetchRoundCountSuggestion(client, params) {
@@ -35,8 +36,17 @@ export function useSaveRoundSettingsMutation(eventId) {
   );
 }
 
-export function usePairRoundMutation(eventId) {
-  return useRoundsMutation(eventId, (client, request) => pairRound(client, eventId, request));
+/**
+ * Pairs the next round, from the mutation's `tables` if given, and starts `event` if necessary. The
+ * round number makes the request fail when a colleague has already paired that round.
+ */
+export function usePairRoundMutation(event, overview) {
+  return useRoundsMutation(event.id, async (client, tables) => {
+    if (event.state === 'published') {
+      await changeEventState(client, event.id, 'start');
+    }
+    await pairRound(client, event.id, { roundNumber: overview.rounds.length + 1, tables });
+  });
 }
 
 export function useUndoRoundMutation(eventId) {

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { MatchResultSheet } from './MatchResultSheet';
+import { MatchRow } from './MatchRow';
+import { Divider, ScreenList, Tabs, Text } from '../../../components';
+import { useStyles } from '../../../theme';
+import { hasResult, indexPlayers, isBye } from '../overview';
+
+const FILTERS = {
+  all: { label: 'All tables', includesMatch: () => true },
+  disputed: {
+    label: 'Disputed',
+    includesMatch: match => match.status === 'disputed',
+    emptyText: 'Every dispute is settled.',
+  },
+  pending: {
+    label: 'Pending',
+    includesMatch: match => match.status === 'pending',
+    emptyText: 'No table is still playing.',
+  },
+  reported: {
+    label: 'Reported',
+    includesMatch: match => hasResult(match) && !isBye(match),
+    emptyText: 'No results yet.',
+  },
+};
+
+/** "Disputed" is listed only while it has tables or is selected. */
+function getTabOptions(matches, selectedFilter) {
+  const tables = matches.filter(match => !isBye(match));
+  return Object.entries(FILTERS)
+    .map(([value, { label, includesMatch }]) => ({
+      value,
+      label,
+      count: tables.filter(includesMatch).length,
+    }))
+    .filter(({ value, count }) => value !== 'disputed' || count > 0 || value === selectedFilter);
+}
+
+/** The tables of `round`, below `header`. Pressing one opens its result. */
+export function MatchList({ eventId, overview, round, header, onRefresh }) {
+  const styles = useStyles(createStyles);
+  const [filter, setFilter] = useState('all');
+  const [openMatchId, setOpenMatchId] = useState(null);
+  const playersById = useMemo(() => indexPlayers(overview.players), [overview.players]);
+  const openMatch = round.matches.find(match => match.id === openMatchId);
+
+  return (
+    <>
+      <ScreenList
+        data={round.matches.filter(FILTERS[filter].includesMatch)}
+        keyExtractor={match => match.id}
+        renderItem={({ item }) => (
+          <MatchRow match={item} playersById={playersById} onPress={setOpenMatchId} />
+        )}
+        onRefresh={onRefresh}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <Tabs
+              options={getTabOptions(round.matches, filter)}
+              value={filter}
+              onChange={setFilter}
+              style={styles.tabs}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <Text tone="muted" align="center" style={styles.empty}>
+            {FILTERS[filter].emptyText}
+          </Text>
+        }
+      />
+      {openMatch && (
+        <MatchResultSheet
+          eventId={eventId}
+          overview={overview}
+          round={round}
+          match={openMatch}
+          players={openMatch.registrationIds.map(id => playersById.get(id))}
+          onClose={() => setOpenMatchId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const createStyles = theme => ({
+  header: { gap: theme.spacing[4], paddingTop: theme.spacing[2] },
+  tabs: { marginHorizontal: -theme.size.screenPadding, marginTop: -theme.spacing[2] },
+  empty: { paddingVertical: theme.spacing[12] },
+});

@@ -1,0 +1,140 @@
+import { useState } from 'react';
+
+import { OpponentsCard } from './OpponentsCard';
+import { ResultFields } from './ResultFields';
+import { ResultSummary } from './ResultSummary';
+import { RoundProgress } from './RoundProgress';
+import { TableCard } from './TableCard';
+import {
+  Banner,
+  Button,
+  Footer,
+  FormScrollView,
+  SectionHeader,
+  useErrorToast,
+  useToast,
+} from '../../../components';
+import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
+import { useStyles } from '../../../theme';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
+import { isResultComplete, toResult, toResultBody } from '../matchResults';
+import { canDraw, getOwnTable } from '../overview';
+import { useSaveMatchResultMutation } from '../queries';
+import { SCORING_PRESETS } from '../roundSettings';
+
+/** The signed-in player's table in the current round. `children` follow the result. */
+export function OwnMatchView({ event, overview, round, match, onRefresh, children }) {
+  const styles = useStyles(createStyles);
+  const isServerReachable = useIsServerReachable();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const saveResult = useSaveMatchResultMutation(event.id, match.id);
+  const [editedResult, setEditedResult] = useState(null);
+
+  const { scoringPreset } = overview.settings;
+  const { players, names } = getOwnTable(overview, match);
+  const ownReport = match.reports.find(
+    report => report.registrationId === overview.myRegistrationId,
+  );
+  const result = editedResult ?? toResult(ownReport ?? match, players);
+  const isConfirmed = match.status === 'confirmed';
+  const isEditing = match.status === 'pending' || (editedResult !== null && !isConfirmed);
+  useDiscardConfirmation(isEditing && editedResult !== null);
+
+  function handleReported() {
+    setEditedResult(null);
+    showToast('Result sent');
+  }
+
+  function renderSubmitButton(label) {
+    return (
+      <Button
+        key="submit"
+        label={label}
+        disabled={!isServerReachable || !isResultComplete(result)}
+        loading={saveResult.isPending}
+        onPress={() =>
+          saveResult.mutate(toResultBody(result, players), {
+            onSuccess: handleReported,
+            onError: showError,
+          })
+        }
+      />
+    );
+  }
+
+  function renderEditButton(label, nextResult) {
+    return (
+      <Button
+        key="edit"
+        label={label}
+        variant="secondary"
+        onPress={() => setEditedResult(nextResult)}
+      />
+    );
+  }
+
+  function renderActions() {
+    if (isEditing) {
+      const canCancel = match.status !== 'pending';
+      return [canCancel && renderEditButton('Cancel', null), renderSubmitButton('Report result')];
+    }
+    if (ownReport) {
+      return renderEditButton('Change my report', result);
+    }
+    return match.status === 'disputed'
+      ? renderEditButton('Add my report', result)
+      : [renderEditButton('Dispute', result), renderSubmitButton('That’s right')];
+  }
+
+  return (
+    <>
+      <FormScrollView onRefresh={onRefresh} contentContainerStyle={styles.content}>
+        <RoundProgress settings={overview.settings} round={round} />
+        <ConnectionBanner message="Offline – tell the counter your result" />
+        <TableCard tableNumber={match.tableNumber} round={round} timeZone={event.store.timeZone} />
+        <OpponentsCard players={players} names={names} />
+        <SectionHeader
+          title={isEditing ? 'How did it go?' : 'Result'}
+          detail={SCORING_PRESETS[scoringPreset].label}
+          style={styles.sectionHeader}
+        />
+        {match.status === 'disputed' && (
+          <Banner
+            tone="danger"
+            message="The reports don’t match. Agree on one, or ask the staff."
+          />
+        )}
+        {isEditing ? (
+          <ResultFields
+            isOwnMatch
+            scoringPreset={scoringPreset}
+            names={names}
+            canDraw={canDraw(overview.settings, round)}
+            result={result}
+            onChange={setEditedResult}
+          />
+        ) : (
+          <ResultSummary
+            match={match}
+            players={players}
+            names={names}
+            scoringPreset={scoringPreset}
+          />
+        )}
+        {children}
+      </FormScrollView>
+      {isConfirmed ? (
+        <Footer note="Only the staff can change this result now." />
+      ) : (
+        <Footer>{renderActions()}</Footer>
+      )}
+    </>
+  );
+}
+
+const createStyles = theme => ({
+  content: { gap: theme.spacing[3] },
+  sectionHeader: { marginTop: theme.spacing[2] },
+});

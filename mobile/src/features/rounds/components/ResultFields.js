@@ -1,0 +1,126 @@
+import { View } from 'react-native';
+
+import { OutcomeTiles } from './OutcomeTiles';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  ChoiceRow,
+  FieldRow,
+  ListGroup,
+  Stepper,
+  Text,
+} from '../../../components';
+import { useStyles } from '../../../theme';
+import { getOutcome, getScoreOptions } from '../matchResults';
+
+const MAX_VICTORY_POINTS = 9999;
+const MAX_DRAWN_GAME_COUNT = 3;
+
+/** Edits a result of `matchResults.js`. With `isOwnMatch`, `names[0]` is the signed-in player. */
+export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result, onChange }) {
+  const outcome = getOutcome(result);
+
+  function selectOutcome(nextOutcome) {
+    const [scores] = getScoreOptions(scoringPreset, nextOutcome, names.length);
+    onChange({ ...result, scores });
+  }
+
+  function changeScore(playerIndex, score) {
+    const scores = result.scores.map((saved, index) => (index === playerIndex ? score : saved));
+    onChange({ ...result, scores });
+  }
+
+  if (scoringPreset === 'victory_points') {
+    return (
+      <FieldRow>
+        {names.map((name, index) => (
+          <Stepper
+            key={index}
+            label={name}
+            placeholder="–"
+            max={MAX_VICTORY_POINTS}
+            value={result.scores[index]}
+            onChange={score => changeScore(index, score)}
+          />
+        ))}
+      </FieldRow>
+    );
+  }
+  if (names.length > 2) {
+    const choices = [...names.map((name, index) => [index, `${name} won`]), ['draw', 'Draw']];
+    return (
+      <ListGroup>
+        {choices.map(([value, title]) => (
+          <ChoiceRow
+            key={value}
+            title={title}
+            selected={outcome === value}
+            onPress={() => selectOutcome(value)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
+  return (
+    <>
+      <OutcomeTiles
+        names={names}
+        isOwnMatch={isOwnMatch}
+        canDraw={canDraw}
+        outcome={outcome}
+        onChange={selectOutcome}
+      />
+      {scoringPreset === 'best_of_three' && outcome !== null && (
+        <GameCountFields outcome={outcome} result={result} onChange={onChange} />
+      )}
+    </>
+  );
+}
+
+function GameCountFields({ outcome, result, onChange }) {
+  const styles = useStyles(createStyles);
+  const changeDrawnGameCount = count => onChange({ ...result, drawnGameCount: count ?? 0 });
+  return (
+    <View style={styles.fields}>
+      <ChipGroup role="radiogroup" aria-label="Games" style={styles.games}>
+        <Text tone="muted" style={styles.label}>
+          Games
+        </Text>
+        {getScoreOptions('best_of_three', outcome, result.scores.length).map(scores => (
+          <Chip
+            key={scores.join()}
+            role="radio"
+            label={scores.join('–')}
+            selected={scores.join() === result.scores.join()}
+            onPress={() => onChange({ ...result, scores })}
+          />
+        ))}
+      </ChipGroup>
+      {result.drawnGameCount > 0 ? (
+        <Stepper
+          label="Drawn games"
+          max={MAX_DRAWN_GAME_COUNT}
+          value={result.drawnGameCount}
+          onChange={changeDrawnGameCount}
+        />
+      ) : (
+        <Button
+          compact
+          variant="ghost"
+          icon="plus"
+          label="Add a drawn game"
+          onPress={() => changeDrawnGameCount(1)}
+          style={styles.drawnGameButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = theme => ({
+  fields: { gap: theme.spacing[1] },
+  games: { alignItems: 'center' },
+  label: { flexGrow: 1 },
+  drawnGameButton: { alignSelf: 'flex-end', marginBottom: -theme.spacing[2] },
+});

@@ -1,0 +1,21 @@
+import { ScreenScrollView, Skeleton, SkeletonList } from '../../../components';
+import { useTheme } from '../../../theme';
+
+export function RoundSkeleton() {
+  const { radius, size } = useTheme();
+  return (
+    <ScreenScrollView scrollEnabled={false}>
+      <Skeleton height={size.progressBar} />
+      <Skeleton height={size.coverBanner} radius={radius.cardLarge} />
+      <SkeletonList />
+    </ScreenScrollView>
+  );
+}
+
+export function PlayerListSkeleton() {
+  return (
+    <ScreenScrollView scrollEnabled={false}>
+      <SkeletonList rowCount={9} leadingSize={40} round />
+    </ScreenScrollView>
+  );
+}

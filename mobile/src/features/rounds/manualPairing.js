@@ -1,0 +1,47 @@
+import { formatCount } from '../../utils/numbers';
+import { joinDetails } from '../../utils/text';
+
+// `tables` is an array of arrays of registration ids. Its last table is the one being filled.
+
+export const EMPTY_TABLES = [[]];
+
+/** Ends the table that is being filled, also with free seats. A table of one is a bye. */
+export function closeTable(tables) {
+  return tables.at(-1).length > 0 ? [...tables, []] : tables;
+}
+
+/** Seats a free player at the table being filled, or clears the table of a seated player. */
+export function togglePlayer(tables, registrationId, tableSize) {
+  const closedTables = tables.slice(0, -1);
+  const openTable = tables.at(-1);
+  if (openTable.includes(registrationId)) {
+    return [...closedTables, []];
+  }
+  if (closedTables.some(table => table.includes(registrationId))) {
+    return tables.filter(table => !table.includes(registrationId));
+  }
+  const nextTables = [...closedTables, [...openTable, registrationId]];
+  return openTable.length + 1 >= tableSize ? closeTable(nextTables) : nextTables;
+}
+
+/** Maps each seated registration id to "Table 2" or "Bye". */
+export function getSeatLabels(tables) {
+  const playedTables = tables.filter(table => table.length > 1 || table === tables.at(-1));
+  return new Map(
+    tables.flatMap(table => {
+      const tableIndex = playedTables.indexOf(table);
+      return table.map(id => [id, tableIndex < 0 ? 'Bye' : `Table ${tableIndex + 1}`]);
+    }),
+  );
+}
+
+/** "3 tables · 1 bye · 2 sitting out". */
+export function describeTables(tables, playerCount) {
+  const byeCount = tables.filter(table => table.length === 1).length;
+  const unseatedCount = playerCount - tables.flat().length;
+  return joinDetails(
+    formatCount(tables.filter(table => table.length > 1).length, 'table'),
+    byeCount > 0 && formatCount(byeCount, 'bye'),
+    unseatedCount > 0 && `${unseatedCount} sitting out`,
+  );
+}

@@ -1,0 +1,74 @@
+import { formatCount } from '../../utils/numbers';
+
+// A result is `{ scores, drawnGameCount }`, where `scores[index]` belongs to `players[index]` and is
+// null until it is entered.
+
+/** @param source A `MatchDetail` or a `MatchReport`. */
+export function toResult(source, players) {
+  return {
+    scores: players.map(
+      player =>
+        source.scores.find(({ registrationId }) => registrationId === player.registrationId)
+          ?.score ?? null,
+    ),
+    drawnGameCount: source.drawnGameCount,
+  };
+}
+
+/** @returns {import('../../api/schema').MatchResultUpdate} */
+export function toResultBody({ scores, drawnGameCount }, players) {
+  return {
+    scores: players.map(({ registrationId }, index) => ({ registrationId, score: scores[index] })),
+    drawnGameCount,
+  };
+}
+
+export function isResultComplete({ scores }) {
+  return !scores.includes(null);
+}
+
+/** Returns the winner's index, `'draw'` for a shared top score, or null for an incomplete result. */
+export function getOutcome(result) {
+  if (!isResultComplete(result)) {
+    return null;
+  }
+  const topScore = Math.max(...result.scores);
+  const winnerIndex = result.scores.indexOf(topScore);
+  return winnerIndex === result.scores.lastIndexOf(topScore) ? winnerIndex : 'draw';
+}
+
+/** Lists the `scores` that give `outcome`, the most common first. */
+export function getScoreOptions(scoringPreset, outcome, playerCount) {
+  const isBestOfThree = scoringPreset === 'best_of_three';
+  const winningPairs = isBestOfThree
+    ? [
+        [2, 0],
+        [2, 1],
+        [1, 0],
+      ]
+    : [[1, 0]];
+  const drawnPairs = isBestOfThree
+    ? [
+        [1, 1],
+        [0, 0],
+      ]
+    : [[0, 0]];
+  return (outcome === 'draw' ? drawnPairs : winningPairs).map(([winnerScore, otherScore]) =>
+    Array.from({ length: playerCount }, (_, index) =>
+      index === outcome ? winnerScore : otherScore,
+    ),
+  );
+}
+
+/** "You won 2–1", "Quillon won" or "Draw 1–1, 1 drawn game". `names` align with the scores. */
+export function formatResult(result, names, scoringPreset) {
+  const outcome = getOutcome(result);
+  const outcomeText = outcome === 'draw' ? 'Draw' : `${names[outcome]} won`;
+  if (scoringPreset !== 'best_of_three') {
+    return outcomeText;
+  }
+  const resultText = `${outcomeText} ${Math.max(...result.scores)}–${Math.min(...result.scores)}`;
+  return result.drawnGameCount > 0
+    ? `${resultText}, ${formatCount(result.drawnGameCount, 'drawn game')}`
+    : resultText;
+}

@@ -1,0 +1,19 @@
+import { useRoundsQuery } from './queries';
+import { hasUsableData } from '../../components';
+import { useEventQuery } from '../events/queries';
+import { useLiveEvents } from '../notifications/useLiveEvents';
+
+/** One live query for `QueryView`, whose data is `{ event, overview }`. */
+export function useLiveRounds(eventId) {
+  const eventQuery = useEventQuery(eventId);
+  const roundsQuery = useRoundsQuery(eventId);
+  useLiveEvents([eventId]);
+
+  const unloadedQuery = [eventQuery, roundsQuery].find(query => !hasUsableData(query));
+  return {
+    data: unloadedQuery ? undefined : { event: eventQuery.data, overview: roundsQuery.data },
+    error: unloadedQuery?.error,
+    isError: unloadedQuery?.isError,
+    refetch: () => Promise.all([eventQuery.refetch(), roundsQuery.refetch()]),
+  };
+}

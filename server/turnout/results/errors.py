@@ -1,16 +1,6 @@
 from turnout.errors import ConflictError, InvalidInputError
 
 
-class EventNotInProgressError(ConflictError):
-    code = "event_not_in_progress"
-    user_message = "Start the event first."
-
-
-class EventNotFinalizedError(ConflictError):
-    code = "event_not_finalized"
-    user_message = "Only a finished event can be reopened."
-
-
 class ReopenExpiredError(ConflictError):
     code = "reopen_expired"
     user_message = "Results can be corrected for 14 days after an event is finalized."

@@ -15,13 +15,12 @@ from turnout.models.result import Result
 from turnout.notifications.creation import NewNotification, create_notifications
 from turnout.progression.experience import calculate_xp
 from turnout.progression.service import recompute_progression
+from turnout.registrations.errors import check_event_state
 from turnout.results.errors import (
-    EventNotFinalizedError,
     ReopenExpiredError,
     ResultsIncompleteError,
 )
 from turnout.results.queries import list_participants, list_saved_standings
-from turnout.results.service import require_running_event
 from turnout.schemas.results import Participant, Standing
 
 REOPEN_PERIOD = timedelta(days=14)
@@ -32,7 +31,7 @@ async def finalize_event(session: AsyncSession, event: Event, now: datetime) -> 
     """Award XP and badges and mark no-shows. A finalized event is left unchanged."""
     if event.state is EventState.FINALIZED:
         return
-    require_running_event(event)
+    check_event_state(event, EventState.IN_PROGRESS)
     standings = await list_saved_standings(session, event.id)
     require_complete_results(await list_participants(session, event.id), standings)
     await award_xp(session, standings)
@@ -53,11 +52,8 @@ async def finalize_event(session: AsyncSession, event: Event, now: datetime) -> 
 
 async def reopen_event(session: AsyncSession, event: Event, now: datetime) -> None:
     """Return the event to `in_progress`; its XP and badges are withdrawn until it is finalized."""
-    if event.state is not EventState.FINALIZED or event.finalized_at is None:
-        raise EventNotFinalizedError(
-            f"event_id={event.id} has state={event.state}", state=event.state
-        )
-    if now > event.finalized_at + REOPEN_PERIOD:
+    check_event_state(event, EventState.FINALIZED)
+    if event.finalized_at and now > event.finalized_at + REOPEN_PERIOD:
         raise ReopenExpiredError(
             f"finalized_at={event.finalized_at} is more than {REOPEN_PERIOD} before now={now}",
             finalized_at=event.finalized_at,

@@ -10,27 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from turnout.live_updates import publish_event_changes
 from turnout.models.event import Event, EventState
 from turnout.models.result import Result
+from turnout.registrations.errors import check_event_state
 from turnout.results.errors import (
-    EventNotInProgressError,
     InvalidResultsError,
     ResultsConflictError,
 )
 from turnout.results.queries import list_participants
 from turnout.schemas.results import ResultEntry, ResultsUpdate, SavedResults
-
-STATE_MESSAGES = {
-    EventState.FINALIZED: "This event is finished.",
-    EventState.CANCELLED: "This event was cancelled.",
-}
-
-
-def require_running_event(event: Event) -> None:
-    if event.state is not EventState.IN_PROGRESS:
-        raise EventNotInProgressError(
-            f"event_id={event.id} has state={event.state}",
-            user_message=STATE_MESSAGES.get(event.state),
-            state=event.state,
-        )
 
 
 async def get_results(session: AsyncSession, event: Event) -> SavedResults:
@@ -42,7 +28,7 @@ async def get_results(session: AsyncSession, event: Event) -> SavedResults:
 
 
 async def save_results(session: AsyncSession, event: Event, body: ResultsUpdate) -> SavedResults:
-    require_running_event(event)
+    check_event_state(event, EventState.IN_PROGRESS)
     if body.revision not in (None, event.results_revision):
         raise ResultsConflictError(
             f"revision={body.revision} differs from results_revision={event.results_revision}",

@@ -19,10 +19,16 @@ class NameMatch:
     candidate_ids: list[UUID]
 
 
+def fold_name(name: str) -> str:
+    """Return a key that ignores case, accents, spacing and apostrophes."""
+    decomposed_name = unicodedata.normalize("NFKD", name).casefold()
+    return IGNORED_CHARACTERS.sub("", decomposed_name).translate(BASE_LETTERS)
+
+
 def normalize_name(name: str) -> str:
-    """Return a key that ignores case, accents, spacing, apostrophes and "Last, First" order."""
-    last_name, _, first_name = unicodedata.normalize("NFKD", name).casefold().partition(",")
-    return IGNORED_CHARACTERS.sub("", first_name + last_name).translate(BASE_LETTERS)
+    """Return the folded name, with "Last, First" in the order "First Last"."""
+    last_name, _, first_name = fold_name(name).partition(",")
+    return first_name + last_name
 
 
 def match_names(

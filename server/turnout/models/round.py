@@ -108,6 +108,10 @@ class Round(Base):
         lazy="joined", order_by=Match.table_number, cascade="all, delete-orphan"
     )
 
+    @property
+    def is_paused(self) -> bool:
+        return self.ends_at is None
+
 
 class DroppedPlayer(Base):
     """A player who is paired no more, but keeps their record and gets a placement."""

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, delete, exists, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth.sessions import revoke_sessions
+from turnout.models.admin import AdminSession
 from turnout.models.auth import RateLimitCounter, UserSession, VerificationCode
 from turnout.models.base import Base
 from turnout.models.mail import OutboxMail
@@ -37,6 +38,7 @@ async def delete_expired_data(session: AsyncSession, now: datetime) -> None:
         OutboxMail: (OutboxMail.expires_at <= now) | is_recipient_deleted,
         VerificationCode: VerificationCode.expires_at <= now,
         RateLimitCounter: RateLimitCounter.expires_at <= now,
+        AdminSession: AdminSession.expires_at <= now,
         StaffInvitation: StaffInvitation.expires_at <= now,
         Notification: Notification.created_at <= now - NOTIFICATION_RETENTION,
     }

@@ -1,10 +1,10 @@
-"""Converts every failure to the API's error body."""
+"""Converts every failure to the API's error body, or to an error page for a browser."""
 
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel, to_snake
@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from turnout.errors import ApiError, InvalidInputError, NotFoundError
 from turnout.schemas.common import ErrorResponse
+from turnout.templating import render_page
 
 # Keys are Pydantic error types; the placeholders come from the error's `ctx`.
 VALIDATION_MESSAGES = {
@@ -31,7 +32,11 @@ VALIDATION_MESSAGES = {
 }
 
 
-def build_error_response(error: ApiError) -> JSONResponse:
+def build_error_response(request: Request, error: ApiError) -> Response:
+    if request.headers.get("accept", "").startswith("text/html"):
+        response = render_page("error.html", error.status_code, error=error)
+        response.headers.update(error.headers)
+        return response
     body = ErrorResponse(
         code=error.code,
         message=error.user_message,
@@ -47,11 +52,11 @@ def format_validation_message(error: Mapping[str, Any]) -> str:
     return template.format(label=label, **error.get("ctx", {}))
 
 
-async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-    return build_error_response(error)
+async def handle_api_error(request: Request, error: ApiError) -> Response:
+    return build_error_response(request, error)
 
 
-async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
     # The rejected input is not echoed: it can be a password, or text that is not valid UTF-8.
     fields = [
         {
@@ -62,21 +67,21 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
         for field_error in error.errors()
     ]
     return build_error_response(
-        InvalidInputError("validation failed", user_message=fields[0]["message"], fields=fields)
+        request, InvalidInputError("validation failed", user_message=fields[0]["message"], fields=fields)
     )
 
 
-async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+async def handle_http_exception(request: Request, error: HTTPException) -> Response:
     """Handle the framework's own errors: unknown routes and bodies that fail to parse."""
     # FastAPI wraps whatever is raised while it reads the body, including the body limit's error.
     if isinstance(error.__cause__, ApiError):
-        return build_error_response(error.__cause__)
+        return build_error_response(request, error.__cause__)
     if error.status_code == HTTPStatus.BAD_REQUEST:
         return build_error_response(
-            InvalidInputError(error.detail, user_message=VALIDATION_MESSAGES["json_invalid"])
+        request,     InvalidInputError(error.detail, user_message=VALIDATION_MESSAGES["json_invalid"])
         )
     if error.status_code == HTTPStatus.NOT_FOUND:
-        return build_error_response(NotFoundError(error.detail))
+        return build_error_response(request, NotFoundError(error.detail))
     status = HTTPStatus(error.status_code)
     body = ErrorResponse(code=status.name.lower(), message=f"{status.phrase}.", details={})
     return JSONResponse(body.model_dump(), status, error.headers)

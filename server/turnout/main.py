@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from turnout.accounts.router import router as accounts_router
+from turnout.admin.router import router as admin_router
 from turnout.auth.router import router as auth_router
 from turnout.checkins.router import router as checkins_router
 from turnout.clock import Clock, get_system_time
@@ -45,6 +46,7 @@ ROUTERS = (
     stores_router,
     games_router,
     health_router,
+    admin_router,
 )
 
 

@@ -6,6 +6,7 @@ import time
 
 import structlog
 from starlette.datastructures import Headers
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from turnout.clock import Clock
@@ -106,8 +107,8 @@ class RequestContextMiddleware:
         except Exception:
             logger.exception("unhandled_error")
             if status_code is None:
-                response = build_error_response(ApiError("unhandled error", request_id=request_id))
-                await response(scope, receive, send_with_headers)
+                error = ApiError("unhandled error", request_id=request_id)
+                await build_error_response(Request(scope), error)(scope, receive, send_with_headers)
         # Only the route template is logged: a path can hold a token, a query string coordinates.
         logger.info(
             "request",

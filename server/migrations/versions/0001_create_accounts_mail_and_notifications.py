@@ -90,7 +90,7 @@ def upgrade() -> None:
                 "store_suspended",
                 "registration_removed",
                 "announcement",
-                "round_paired",
+                "round_paired", "profile_reset",
                 name="notificationtype",
                 native_enum=False,
                 length=32,

@@ -8,17 +8,7 @@ from turnout.errors import InvalidInputError
 from turnout.models.game import Game
 from turnout.models.user import User
 from turnout.schemas.accounts import ReminderPreferencesUpdate, UserUpdate
-
-
-class UnknownFavouriteGameError(InvalidInputError):
-    code = "unknown_game"
-    user_message = "One of those games isn't in our list."
-
-
-async def check_games_exist(session: AsyncSession, game_ids: list[str]) -> None:
-    known_ids = await session.scalars(select(Game.id).where(Game.id.in_(game_ids)))
-    if unknown_ids := sorted(set(game_ids) - set(known_ids)):
-        raise UnknownFavouriteGameError(f"unknown game_ids={unknown_ids}", game_ids=unknown_ids)
+from turnout.games.service import check_games_exist
 
 
 async def update_profile(session: AsyncSession, user_id: uuid.UUID, changes: UserUpdate) -> User:

@@ -2,7 +2,9 @@ import uuid
 
 from fastapi import APIRouter, Response, UploadFile
 
-from turnout.accounts import avatars, profile
+from turnout.accounts import avatars, deletion, export, profile
+from turnout.stores.staff import is_last_organizer
+from turnout.schemas.accounts import DeletionPreview
 from turnout.auth.dependencies import CurrentUser
 from turnout.auth.users import get_user
 from turnout.clock import Now
@@ -68,3 +70,19 @@ async def get_avatar(avatar_id: uuid.UUID, session: DatabaseSession) -> JpegResp
     """Needs no session, so that an image view can load it. The id is random for each upload."""
     content = await avatars.get_avatar_content(session, avatar_id)
     return JpegResponse(content, headers={"Cache-Control": "private, max-age=604800, immutable"})
+
+
+@router.post("/me/export", status_code=204)
+async def mail_export(user: CurrentUser, session: DatabaseSession, now: Now) -> None:
+    """Mail the caller their data. Needs a confirmed address."""
+    await export.mail_export(session, user.id, now)
+
+
+@router.get("/me/deletion")
+async def preview_deletion(user: CurrentUser, session: DatabaseSession) -> DeletionPreview:
+    return DeletionPreview(closes_store=await is_last_organizer(session, user.id))
+
+
+@router.post("/me/deletion", status_code=204)
+async def delete_account(user: CurrentUser, session: DatabaseSession, now: Now) -> None:
+    await deletion.delete_account(session, user.id, now)

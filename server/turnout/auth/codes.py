@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth import limits
+from turnout.auth.tokens import sign_text
 from turnout.auth.users import find_user_by_email
 from turnout.errors import InvalidInputError
 from turnout.models.auth import CodePurpose, VerificationCode
@@ -45,8 +46,7 @@ class InvalidCodeError(InvalidInputError):
 
 def hash_code(code: str, user_id: uuid.UUID, settings: Settings) -> str:
     """Return a keyed hash; an unkeyed one could be reversed by trying all million codes."""
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{user_id}:{code}".encode(), "sha256").hexdigest()
+    return sign_text(f"code:{user_id}:{code}", settings.secret_key)
 
 
 async def issue_code(

@@ -1,6 +1,7 @@
-"""Session tokens. A token only names a session row; the row holds the expiry."""
+"""Session tokens and signatures. A token only names a session row; the row holds the expiry."""
 
 import functools
+import hmac
 import uuid
 
 import jwt
@@ -26,3 +27,7 @@ def decode_session_token(token: str, secret_key: SecretStr) -> uuid.UUID:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"invalid session token: {type(error).__name__}") from error
     return uuid.UUID(claims["sid"])
+
+
+def sign_text(text: str, secret_key: SecretStr) -> str:
+    return hmac.new(secret_key.get_secret_value().encode(), text.encode(), "sha256").hexdigest()

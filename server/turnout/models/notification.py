@@ -21,6 +21,7 @@ class NotificationType(enum.StrEnum):
     REGISTRATION_REMOVED = "registration_removed"
     ANNOUNCEMENT = "announcement"
     ROUND_PAIRED = "round_paired"
+    PROFILE_RESET = "profile_reset"
 
 
 class Notification(Base):

@@ -1,0 +1,70 @@
+"""The pages that the app stores require. They use no cookie, so they need no CSRF token."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Form, Response
+
+from turnout.accounts import deletion
+from turnout.auth import codes, limits
+from turnout.auth.sessions import SESSION_LIFETIME
+from turnout.clock import Now
+from turnout.database import DatabaseSession
+from turnout.dependencies import AppSettings
+from turnout.mail.outbox import MAIL_LIFETIME
+from turnout.models.auth import CodePurpose
+from turnout.models.notification import NOTIFICATION_RETENTION
+from turnout.rate_limits import limit_by_address
+from turnout.schemas.auth import Code, Email
+from turnout.templating import render_page
+
+router = APIRouter()
+
+
+@router.get("/privacy")
+async def show_privacy_policy() -> Response:
+    return render_page(
+        "public/privacy.html",
+        session_days=SESSION_LIFETIME.days,
+        notification_days=NOTIFICATION_RETENTION.days,
+        mail_days=MAIL_LIFETIME.days,
+    )
+
+
+@router.get("/support")
+async def show_support(settings: AppSettings) -> Response:
+    return render_page("public/support.html", support_email=settings.support_email)
+
+
+@router.get("/delete-account")
+async def show_deletion_form() -> Response:
+    return render_page("public/deletion_request.html")
+
+
+@router.post("/delete-account", dependencies=[limit_by_address(limits.CODE_REQUEST_ADDRESS_LIMIT)])
+async def request_deletion_code(
+    email: Annotated[Email, Form()], session: DatabaseSession, settings: AppSettings, now: Now
+) -> Response:
+    await codes.request_code(session, email, CodePurpose.ACCOUNT_DELETION, settings, now)
+    return render_page("public/deletion_code.html", email=email, error=None)
+
+
+@router.post(
+    "/delete-account/confirm", dependencies=[limit_by_address(limits.CODE_ATTEMPT_ADDRESS_LIMIT)]
+)
+async def confirm_deletion(
+    email: Annotated[Email, Form()],
+    code: Annotated[Code, Form()],
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: Now,
+) -> Response:
+    try:
+        user_id = await codes.consume_code(
+            session, email, CodePurpose.ACCOUNT_DELETION, code, settings, now
+        )
+    except codes.InvalidCodeError as error:
+        return render_page(
+            "public/deletion_code.html", error.status_code, email=email, error=error.user_message
+        )
+    await deletion.delete_account(session, user_id, now)
+    return render_page("public/deletion_complete.html")

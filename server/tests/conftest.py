@@ -40,6 +40,7 @@ def settings(database_url):
         database_url=database_url,
         secret_key=SECRET_KEY,
         bcrypt_rounds=BCRYPT_ROUNDS,
+        log_level="debug",
         support_email="support@example.com",
     )
 

@@ -67,7 +67,8 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
         for field_error in error.errors()
     ]
     return build_error_response(
-        request, InvalidInputError("validation failed", user_message=fields[0]["message"], fields=fields)
+        request,
+        InvalidInputError("validation failed", user_message=fields[0]["message"], fields=fields),
     )
 
 
@@ -78,7 +79,8 @@ async def handle_http_exception(request: Request, error: HTTPException) -> Respo
         return build_error_response(request, error.__cause__)
     if error.status_code == HTTPStatus.BAD_REQUEST:
         return build_error_response(
-        request,     InvalidInputError(error.detail, user_message=VALIDATION_MESSAGES["json_invalid"])
+            request,
+            InvalidInputError(error.detail, user_message=VALIDATION_MESSAGES["json_invalid"]),
         )
     if error.status_code == HTTPStatus.NOT_FOUND:
         return build_error_response(request, NotFoundError(error.detail))

@@ -23,11 +23,17 @@ def format_exception(exc_info: ExcInfo) -> str:
 
 
 def configure_logging(log_level: str) -> None:
+    """Only the "debug" level logs the text of exceptions, which can hold personal data."""
+    exception_renderer = (
+        structlog.processors.format_exc_info
+        if log_level == "debug"
+        else structlog.processors.ExceptionRenderer(format_exception)
+    )
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.ExceptionRenderer(format_exception),
+        exception_renderer,
         structlog.processors.JSONRenderer(),
     ]
     structlog.configure(

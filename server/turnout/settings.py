@@ -15,7 +15,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
-    log_level: Literal["info", "warning", "error"] = "info"
+    log_level: Literal["debug", "info", "warning", "error"] = "info"
 
 
 class Settings(DatabaseSettings):

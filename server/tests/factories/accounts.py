@@ -3,12 +3,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from passlib.hash import bcrypt
-from sqlalchemy import insert
+from sqlalchemy import insert, update
 
 from tests.support import BCRYPT_ROUNDS, NOW, SECRET_KEY
 from turnout.auth.tokens import encode_session_token
 from turnout.models.auth import UserSession
-from turnout.models.user import User, UserRole
+from turnout.models.user import Avatar, User, UserRole
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = bcrypt.using(rounds=BCRYPT_ROUNDS).hash(PASSWORD)
@@ -94,3 +94,9 @@ async def create_organizer(session, **columns):
     """Create an organizer, who has no store unless `store_id` is given."""
     [account] = await insert_accounts(session, [build_user_row(UserRole.ORGANIZER, **columns)])
     return account
+
+
+async def create_avatar(session, user, content=b"image"):
+    avatar_id = uuid.uuid4()
+    await session.execute(insert(Avatar).values(id=avatar_id, user_id=user.id, content=content))
+    await session.execute(update(User).filter_by(id=user.id).values(avatar_id=avatar_id))

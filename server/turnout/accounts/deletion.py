@@ -13,7 +13,7 @@ from turnout.progression.service import erase_progression
 from turnout.results.importing.service import erase_remembered_names
 from turnout.stores.account_removal import remove_user
 
-ERASED_USER_COLUMNS = {
+ERASED_USER_COLUMNS: dict[str, object] = {
     "email": None,
     "email_confirmed_at": None,
     "password_hash": None,

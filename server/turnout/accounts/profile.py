@@ -1,14 +1,11 @@
 import uuid
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth.users import lock_user
-from turnout.errors import InvalidInputError
-from turnout.models.game import Game
+from turnout.games.service import check_games_exist
 from turnout.models.user import User
 from turnout.schemas.accounts import ReminderPreferencesUpdate, UserUpdate
-from turnout.games.service import check_games_exist
 
 
 async def update_profile(session: AsyncSession, user_id: uuid.UUID, changes: UserUpdate) -> User:

@@ -3,18 +3,18 @@ import uuid
 from fastapi import APIRouter, Response, UploadFile
 
 from turnout.accounts import avatars, deletion, export, profile
-from turnout.stores.staff import is_last_organizer
-from turnout.schemas.accounts import DeletionPreview
 from turnout.auth.dependencies import CurrentUser
 from turnout.auth.users import get_user
 from turnout.clock import Now
 from turnout.database import DatabaseSession
 from turnout.schemas.accounts import (
+    DeletionPreview,
     ReminderPreferences,
     ReminderPreferencesUpdate,
     UserResponse,
     UserUpdate,
 )
+from turnout.stores.staff import is_last_organizer
 
 router = APIRouter(tags=["accounts"])
 

@@ -28,7 +28,9 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-async def create_admin(session: AsyncSession, email: str, password: str, bcrypt_rounds: int) -> None:
+async def create_admin(
+    session: AsyncSession, email: str, password: str, bcrypt_rounds: int
+) -> None:
     """Create the account, or replace its password and end its sessions."""
     password_hash = await hash_password(password, bcrypt_rounds)
     admin_id = await session.scalar(

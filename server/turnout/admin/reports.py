@@ -4,7 +4,7 @@ import uuid
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, exists, func, select
-from sqlalchemy.dialects.postgresql import array_agg, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.accounts.avatars import remove_avatar
@@ -62,7 +62,7 @@ async def create_report(
 
 async def list_reported_targets(session: AsyncSession, page_number: int) -> NumberedPage:
     """List one row per target, longest waiting first, with its latest reasons."""
-    reasons = array_agg(Report.reason).aggregate_order_by(Report.created_at.desc())
+    reasons = func.array_agg(Report.reason).aggregate_order_by(Report.created_at.desc())
     targets = (
         select(
             Report.target_type,
@@ -102,6 +102,25 @@ async def close_reports(
     record_action(session, context, action, target_id, event_title or f"Player {target_id}")
 
 
+async def cancel_reported_event(session: AsyncSession, event_id: uuid.UUID, now: datetime) -> None:
+    event = await lock_event(session, event_id)
+    check_event_state(event, *ACTIVE_EVENT_STATES)
+    await cancel_events(session, [event], now)
+    organizer_ids = await session.scalars(select(User.id).filter_by(store_id=event.store_id))
+    notifications = [
+        NewNotification(
+            user_id=organizer_id,
+            type=NotificationType.EVENT_CANCELLED,
+            title="Turnout cancelled your event",
+            body=f"{event.title} was reported, and we cancelled it after a review.",
+            event_id=event.id,
+            is_mailed=True,
+        )
+        for organizer_id in organizer_ids
+    ]
+    await create_notifications(session, notifications, now)
+
+
 async def reset_profile_field(
     session: AsyncSession, target_type: ReportTargetType, user_id: uuid.UUID, now: datetime
 ) -> None:
@@ -129,11 +148,9 @@ async def uphold_reports(
 ) -> AuditAction:
     """Cancel the reported event, or reset the reported name or photo."""
     action = AUDIT_ACTIONS_BY_TARGET_TYPE[target_type]
-    await close_reports(session, target_type, target_id, action, context)
     if target_type is ReportTargetType.EVENT:
-        event = await lock_event(session, target_id)
-        check_event_state(event, *ACTIVE_EVENT_STATES)
-        await cancel_events(session, [event], context.now)
+        await cancel_reported_event(session, target_id, context.now)
     else:
         await reset_profile_field(session, target_type, target_id, context.now)
+    await close_reports(session, target_type, target_id, action, context)
     return action

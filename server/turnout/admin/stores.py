@@ -7,13 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.admin.audit import AuditContext, record_action
 from turnout.admin.paging import NumberedPage, fetch_page
-from turnout.errors import NotFoundError
 from turnout.models.admin import AuditAction
 from turnout.models.event import IS_EVENT_ACTIVE, Event
 from turnout.models.store import Store, StoreStatus
 from turnout.models.user import User
 from turnout.schemas.admin import StoreListQuery
 from turnout.stores import moderation
+from turnout.stores.errors import StoreNotFoundError
 
 UPCOMING_EVENT_COUNT = 5
 
@@ -41,7 +41,7 @@ async def count_stores_by_status(session: AsyncSession) -> dict[StoreStatus, int
 async def get_store(session: AsyncSession, store_id: uuid.UUID) -> Store:
     store = await session.get(Store, store_id)
     if store is None:
-        raise NotFoundError(f"store_id={store_id} does not exist")
+        raise StoreNotFoundError(f"store_id={store_id} does not exist")
     return store
 
 

@@ -1,6 +1,5 @@
 """Mailed 6-digit codes that prove access to an account's address."""
 
-import hmac
 import secrets
 import uuid
 from datetime import datetime, timedelta

@@ -3,9 +3,9 @@
 from typing import Annotated
 
 from pydantic import ConfigDict, Field
-from turnout.schemas.auth import Email, Password
 
 from turnout.models.store import StoreStatus
+from turnout.schemas.auth import Email, Password
 from turnout.schemas.common import ApiModel, RequiredText, SingleLineText
 from turnout.schemas.games import GameCreate
 

@@ -2,7 +2,7 @@
 {% import "admin/macros.html" as macros %}
 {% set section = "reports" %}
 {% set actions_by_target_type = {
-  "event": ("Cancel event", "Cancel this event?", "Its players are told. This can't be undone."),
+  "event": ("Cancel event", "Cancel this event?", "Its players and its store are told. This can't be undone."),
   "player_name": ("Reset name", "Reset this name?", "The player is told and asked to choose another."),
   "player_photo": ("Remove photo", "Remove this photo?", "The photo is deleted and the player is told."),
 } %}

@@ -26,7 +26,6 @@ from turnout.registrations.errors import check_event_state
 from turnout.schemas.reports import ReportCreate
 
 REPORT_LIMIT = RateLimit("report", 20, timedelta(days=1), "You've sent a lot of reports today.")
-SHOWN_REASON_COUNT = 5
 
 AUDIT_ACTIONS_BY_TARGET_TYPE = {
     ReportTargetType.EVENT: AuditAction.EVENT_CANCELLED,
@@ -61,7 +60,7 @@ async def create_report(
 
 
 async def list_reported_targets(session: AsyncSession, page_number: int) -> NumberedPage:
-    """List one row per target, longest waiting first, with its latest reasons."""
+    """List one row per target, longest waiting first, with its reasons newest first."""
     reasons = func.array_agg(Report.reason).aggregate_order_by(Report.created_at.desc())
     targets = (
         select(
@@ -69,7 +68,7 @@ async def list_reported_targets(session: AsyncSession, page_number: int) -> Numb
             Report.target_id,
             func.count().label("report_count"),
             func.min(Report.created_at).label("first_reported_at"),
-            reasons[1:SHOWN_REASON_COUNT].label("reasons"),
+            reasons.label("reasons"),
         )
         .group_by(Report.target_id, Report.target_type)
         .subquery()

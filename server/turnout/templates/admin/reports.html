@@ -35,7 +35,7 @@
       <strong>{{ target.report_count }} {{ "report" if target.report_count == 1 else "reports" }}</strong>
       since {{ macros.render_time(target.first_reported_at) }}
     </p>
-    {% for reason in target.reasons %}
+    {% for reason in target.reasons[:5] %}
     <blockquote class="multiline">{{ reason }}</blockquote>
     {% endfor %}
     <div class="cluster">

@@ -46,6 +46,17 @@ def settings(database_url):
 
 
 @pytest.fixture(scope="session")
+def api_environment(database_url):
+    """The environment of a child API process on the test database."""
+    return {
+        "DATABASE_URL": database_url,
+        "SECRET_KEY": SECRET_KEY.get_secret_value(),
+        "BCRYPT_ROUNDS": str(BCRYPT_ROUNDS),
+        "LOG_LEVEL": "info",
+    }
+
+
+@pytest.fixture(scope="session")
 async def running_app(settings):
     app = create_app(settings, FakeClock(), FakeIpLocator())
     async with app.router.lifespan_context(app):

@@ -6,9 +6,9 @@ import json
 import pytest
 from sqlalchemy import func, select, text
 
+from dev.processes import API_ARGUMENTS, TIMEOUT_SECONDS, run_api_process, run_module, wait_until
 from tests.auth.requests import sign_in
 from tests.factories.accounts import PASSWORD, create_player
-from tests.servers import API_ARGUMENTS, TIMEOUT_SECONDS, run_api_process, run_module, wait_until
 from turnout.auth.limits import SIGN_IN_ADDRESS_LIMIT
 from turnout.auth.users import lock_user
 from turnout.models.auth import RateLimitCounter
@@ -25,8 +25,8 @@ async def player(session):
 
 
 @pytest.fixture
-async def api(database_url, tmp_path):
-    async with run_api_process(database_url, tmp_path) as api:
+async def api(api_environment, tmp_path):
+    async with run_api_process(api_environment, tmp_path) as api:
         yield api
 
 
@@ -104,9 +104,10 @@ async def test_shutdown_completes_request_in_progress(api, database, session, pl
     ("trusted_proxies", "expected_address_count"), [("127.0.0.1", 2), ("192.0.2.1", 1)]
 )
 async def test_forwarded_address_counts_only_from_trusted_proxy(
-    database_url, tmp_path, session, trusted_proxies, expected_address_count
+    api_environment, tmp_path, session, trusted_proxies, expected_address_count
 ):
-    async with run_api_process(database_url, tmp_path, FORWARDED_ALLOW_IPS=trusted_proxies) as api:
+    environment = {**api_environment, "FORWARDED_ALLOW_IPS": trusted_proxies}
+    async with run_api_process(environment, tmp_path) as api:
         for address in ("203.0.113.1", "203.0.113.2"):
             api.client.headers["X-Forwarded-For"] = address
             await sign_in(api.client, "mira@example.com")

@@ -4,9 +4,9 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import select, text
 
+from dev.processes import find_free_port
 from tests.auth.requests import sign_in
 from tests.factories.accounts import create_player, create_players
-from tests.servers import find_free_port
 from turnout import database as database_module
 from turnout.auth.users import lock_user
 from turnout.database import Database

@@ -4,7 +4,7 @@ import email.policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.servers import find_free_port
+from dev.processes import find_free_port
 
 
 class RecordingSmtpServer:

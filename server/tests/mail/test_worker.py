@@ -6,8 +6,8 @@ import uuid
 import pytest
 from redis import Redis
 
+from dev.processes import find_free_port, run_module, wait_until
 from tests.auth.requests import sign_up
-from tests.servers import find_free_port, run_module, wait_until
 from turnout.clock import get_system_time
 
 REDIS_URL = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"

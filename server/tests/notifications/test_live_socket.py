@@ -8,12 +8,12 @@ import uvicorn
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 
+from dev.processes import TIMEOUT_SECONDS, find_free_port, run_api_process, wait_until
 from tests.factories.accounts import create_player, create_players
 from tests.factories.events import create_event
 from tests.factories.notifications import list_notification_types, notify_users
 from tests.factories.registrations import create_registration, create_registrations
 from tests.factories.stores import create_store_owner
-from tests.servers import TIMEOUT_SECONDS, find_free_port, run_api_process, wait_until
 from turnout.live_updates import Channel, publish_event_changes
 from turnout.models.registration import RegistrationStatus
 from turnout.notifications import live_socket
@@ -189,7 +189,7 @@ async def test_clients_reconnect_after_listener_loses_its_connection(socket, por
 
 
 async def test_cancellation_reaches_promoted_player_on_another_api_process(
-    client, session, database_url, tmp_path, player
+    client, session, api_environment, tmp_path, player
 ):
     event = await create_event(session, await create_store_owner(session), capacity=2)
     seated_players = await create_players(session, 2)
@@ -197,7 +197,7 @@ async def test_cancellation_reaches_promoted_player_on_another_api_process(
     await create_registration(session, event, player, RegistrationStatus.WAITLISTED)
 
     async with (
-        run_api_process(database_url, tmp_path) as other_api,
+        run_api_process(api_environment, tmp_path) as other_api,
         open_authenticated_socket(other_api.port, player) as socket,
     ):
         await client.delete(f"/registrations/{registration.id}", headers=seated_players[0].headers)

@@ -118,6 +118,7 @@ def upgrade() -> None:
         "ix_events_active",
         "events",
         ["store_id", "starts_at", "id"],
+        postgresql_include=["ends_at", "game_id"],
         postgresql_where=sa.text("state IN ('published', 'in_progress')"),
     )
     op.create_index(

@@ -9,6 +9,7 @@ from tests.search.support import POSITION, search_titles, send_search
 from tests.support import NOW
 from turnout.models.event import EventState
 from turnout.models.store import StoreStatus
+from turnout.schemas.events import EventSummary
 
 
 async def create_store_events(session, titles, **store_columns):
@@ -41,12 +42,17 @@ async def test_search_orders_by_distance_then_start(client, session, player):
     assert await search_titles(client, player) == ["Near 1", "Near 2", "Far 1", "Far 2"]
 
 
-async def test_search_item_matches_the_event_detail(client, player, event):
+@pytest.mark.parametrize("microsecond", [0, 500_000])
+async def test_search_item_equals_the_serialized_schema(
+    client, session, owner, player, microsecond
+):
+    starts_at = NOW.replace(hour=20, microsecond=microsecond)
+    event = await create_event(session, owner, starts_at, description='"遊戯王" \\ 🎲\n')
     detail = (await client.get(f"/events/{event.id}", headers=player.headers)).json()
 
     [item] = (await send_search(client, player)).json()["items"]
 
-    assert item == {key: detail[key] for key in item}
+    assert item == EventSummary.model_validate(detail).model_dump(mode="json")
 
 
 @pytest.mark.parametrize("sign", [1, -1])

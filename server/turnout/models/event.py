@@ -43,6 +43,8 @@ class Event(Base):
             "store_id",
             "starts_at",
             "id",
+            # Lets the map count a store's events without reading the table.
+            postgresql_include=["ends_at", "game_id"],
             postgresql_where=text("state IN ('published', 'in_progress')"),
         ),
         Index(None, "store_id", "state", "starts_at", "id"),

@@ -25,31 +25,26 @@ from turnout.schemas.events import EventDetail
 Statement = TypeVar("Statement", bound=Select[*tuple[Any, ...]])
 
 
-def build_summary_columns(event: type[Event], store: type[Store]) -> tuple[Any, ...]:
-    """Return the columns of a row that validates as EventSummary, from the models or aliases."""
-    return (
-        event.id,
-        event.store_id,
-        event.game_id,
-        event.series_id,
-        event.title,
-        event.format,
-        event.description,
-        event.starts_at,
-        event.ends_at,
-        event.capacity,
-        event.fee_cents,
-        event.state,
-        event.registered_count,
-        store.currency,
-        store.lat,
-        store.lng,
-        Bundle("store", store.id, store.name, store.address, store.time_zone),
-        Bundle("game", Game.id, Game.name, Game.category),
-    )
-
-
-EVENT_SUMMARY_COLUMNS = build_summary_columns(Event, Store)
+EVENT_SUMMARY_COLUMNS: tuple[Any, ...] = (
+    Event.id,
+    Event.store_id,
+    Event.game_id,
+    Event.series_id,
+    Event.title,
+    Event.format,
+    Event.description,
+    Event.starts_at,
+    Event.ends_at,
+    Event.capacity,
+    Event.fee_cents,
+    Event.state,
+    Event.registered_count,
+    Store.currency,
+    Store.lat,
+    Store.lng,
+    Bundle("store", Store.id, Store.name, Store.address, Store.time_zone),
+    Bundle("game", Game.id, Game.name, Game.category),
+)
 # A row attribute named `event` that validates as EventSummary.
 EVENT_SUMMARY: Bundle[Any] = Bundle("event", *EVENT_SUMMARY_COLUMNS)
 

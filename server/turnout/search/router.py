@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request
+from fastapi import APIRouter, Depends, Query, Request, Response
 
 from turnout.auth.dependencies import require_user
 from turnout.clock import Now
@@ -14,19 +14,21 @@ from turnout.search.ip_location import IpLocator
 router = APIRouter(tags=["search"], dependencies=[Depends(require_user)])
 
 
-@router.get("/events")
+@router.get("/events", response_model=EventPage)
 async def search_events(
     query: Annotated[SearchQuery, Query()], session: DatabaseSession, now: Now
-) -> EventPage:
+) -> Response:
     """List the matching events of approved stores, by distance and then by start time."""
-    return await service.search_events(session, query, now)
+    content = await service.search_events(session, query, now)
+    return Response(content, media_type="application/json")
 
 
-@router.get("/map/stores")
+@router.get("/map/stores", response_model=MapStorePage)
 async def search_map_stores(
     filters: Annotated[SearchFilters, Query()], session: DatabaseSession, now: Now
-) -> MapStorePage:
-    return await service.search_map_stores(session, filters, now)
+) -> Response:
+    content = await service.search_map_stores(session, filters, now)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/location")

@@ -4,9 +4,9 @@ from typing import Any
 from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from turnout.schemas.events import EventPage
-from turnout.schemas.search import MapStorePage, SearchCursor, SearchFilters, SearchQuery
+from turnout.schemas.search import SearchCursor, SearchFilters, SearchQuery
 from turnout.search.area import build_area_parameters
+from turnout.search.json_rendering import render_page
 from turnout.search.statements import build_event_search, build_map_store_search
 
 OPTIONAL_FILTER_NAMES = ("games", "categories", "range_end", "search_text", "store_id")
@@ -29,16 +29,16 @@ def prepare_event_search(query: SearchQuery, now: datetime) -> tuple[Executable,
     return build_event_search(frozenset(parameters)), parameters
 
 
-async def search_events(session: AsyncSession, query: SearchQuery, now: datetime) -> EventPage:
-    result = await session.execute(*prepare_event_search(query, now))
-    rows, next_cursor = SearchCursor.split_page(result.all(), query.limit)
-    return EventPage(items=rows, next_cursor=next_cursor)
+async def search_events(session: AsyncSession, query: SearchQuery, now: datetime) -> str:
+    """Return the JSON of an EventPage."""
+    connection = await session.connection()
+    result = await connection.execute(*prepare_event_search(query, now))
+    return render_page(*SearchCursor.split_page(result.all(), query.limit))
 
 
-async def search_map_stores(
-    session: AsyncSession, filters: SearchFilters, now: datetime
-) -> MapStorePage:
+async def search_map_stores(session: AsyncSession, filters: SearchFilters, now: datetime) -> str:
+    """Return the JSON of a MapStorePage."""
     parameters = build_filter_parameters(filters, now)
     connection = await session.connection()
     result = await connection.execute(build_map_store_search(frozenset(parameters)), parameters)
-    return MapStorePage(items=result.all())
+    return render_page(result.all())

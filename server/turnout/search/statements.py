@@ -13,6 +13,7 @@ from sqlalchemy import (
     Double,
     Integer,
     Select,
+    SQLColumnExpression,
     Subquery,
     Text,
     Uuid,
@@ -26,14 +27,18 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
 
 from turnout.models.event import Event
 from turnout.models.game import Game
 from turnout.models.search_text import normalize_search_text
 from turnout.models.store import IS_STORE_APPROVED, Store
+from turnout.schemas.events import EventSummary
+from turnout.schemas.games import GameSummary
+from turnout.schemas.search import MapStore
+from turnout.schemas.stores import StoreSummary
 from turnout.search.area import IS_STORE_IN_AREA, STORE_DISTANCE_KM
-from turnout.search.event_queries import build_summary_columns, build_upcoming_condition
+from turnout.search.event_queries import build_upcoming_condition
+from turnout.search.json_rendering import build_item_column, build_json_object
 
 INSTANT_TYPE = DateTime(timezone=True)
 
@@ -44,6 +49,13 @@ def build_nearby_stores(parameter_names: frozenset[str]) -> Subquery:
     if "store_id" in parameter_names:
         statement = statement.where(Store.id == bindparam("store_id"))
     return statement.order_by(distance_km).subquery("nearby_stores")
+
+
+def select_game_value(
+    value: SQLColumnExpression[Any], game_id: ColumnElement[str]
+) -> ColumnElement[Any]:
+    # A subquery, because a hash join would lose the distance order and read every store's events.
+    return select(value).where(Game.id == game_id).correlate_except(Game).scalar_subquery()
 
 
 def build_game_condition(condition: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -90,13 +102,20 @@ def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ..
         .limit(bindparam("per_store_limit", type_=Integer))
         .lateral("store_events")
     )
-    store = aliased(Store, stores)
-    event = aliased(Event, store_events)
-    sort_key = (stores.c.distance_km, event.starts_at, event.id)
+    store, event = stores.c, store_events.c
+    item = build_json_object(
+        EventSummary,
+        event,
+        currency=store.currency,
+        lat=store.lat,
+        lng=store.lng,
+        store=build_json_object(StoreSummary, store),
+        game=select_game_value(build_json_object(GameSummary, Game), event.game_id),
+    )
+    sort_key = (store.distance_km, event.starts_at, event.id)
     statement = (
-        select(*build_summary_columns(event, store), stores.c.distance_km)
-        .join_from(store, event, true())
-        .join(Game, Game.id == event.game_id)
+        select(build_item_column(item), *sort_key)
+        .join_from(stores, store_events, true())
         .order_by(*sort_key)
         .limit(bindparam("row_limit", type_=Integer))
     )
@@ -108,7 +127,7 @@ def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ..
         )
         statement = statement.where(
             # Skips the stores of earlier pages without reading their events.
-            stores.c.distance_km >= bindparam("cursor_distance_km"),
+            store.distance_km >= bindparam("cursor_distance_km"),
             tuple_(*sort_key) > cursor_key,
         )
     return statement
@@ -118,7 +137,7 @@ def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ..
 def build_map_store_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]:
     stores = build_nearby_stores(parameter_names)
     conditions = build_event_conditions(stores, parameter_names)
-    event_count = select(func.count()).select_from(Event).where(*conditions).label("event_count")
+    event_count = select(func.count()).select_from(Event).where(*conditions).scalar_subquery()
     next_event = (
         select(Event.game_id)
         .where(*conditions)
@@ -126,16 +145,15 @@ def build_map_store_search(parameter_names: frozenset[str]) -> Select[*tuple[Any
         .limit(literal_column("1"))
         .lateral("next_event")
     )
+    item = build_json_object(
+        MapStore,
+        stores.c,
+        store_id=stores.c.id,
+        event_count=event_count,
+        category=select_game_value(Game.category, next_event.c.game_id),
+    )
     return (
-        select(
-            stores.c.id.label("store_id"),
-            stores.c.name,
-            stores.c.lat,
-            stores.c.lng,
-            event_count,
-            Game.category,
-        )
+        select(build_item_column(item))
         .join_from(stores, next_event, true())
-        .join(Game, Game.id == next_event.c.game_id)
         .order_by(stores.c.distance_km, stores.c.id)
     )

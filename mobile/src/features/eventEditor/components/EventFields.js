@@ -12,12 +12,12 @@ import { MAX_CAPACITY, MIN_CAPACITY } from '../eventForm';
 // The height of a labelled input.
 const COVER_SIZE = 76;
 
-export function EventFields({ control, store, savedGame, registeredCount }) {
+export function EventFields({ control, store, event, savedGame }) {
   const styles = useStyles(createStyles);
   const gameId = useWatch({ control, name: 'gameId' });
   const { data: games = [] } = useGamesQuery();
   const game = gameId === savedGame?.id ? savedGame : games.find(({ id }) => id === gameId);
-  const minCapacity = Math.max(MIN_CAPACITY, registeredCount);
+  const minCapacity = Math.max(MIN_CAPACITY, event?.registeredCount ?? 0);
 
   return (
     <>
@@ -45,7 +45,11 @@ export function EventFields({ control, store, savedGame, registeredCount }) {
         placeholder="Draft, sealed, base game…"
         returnKeyType="done"
       />
-      <ScheduleFields control={control} timeZone={store.timeZone} />
+      <ScheduleFields
+        control={control}
+        timeZone={store.timeZone}
+        hasStarted={event?.state === 'in_progress'}
+      />
       <FieldRow>
         <Controller
           control={control}

@@ -44,13 +44,12 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds 
   const scrollRef = useRef(null);
   const [shouldRepeat, setShouldRepeat] = useState(false);
   const isDraft = !event || event.state === 'draft';
-  const registeredCount = event?.registeredCount ?? 0;
   const { control, formState, handleSubmit, setError } = useForm({
     // A refetch of the event updates the fields that the organizer has not edited.
     values: initialValues,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     resolver: yupResolver(eventSchema),
-    context: { registeredCount },
+    context: { registeredCount: event?.registeredCount ?? 0 },
   });
   const leaveScreen = useDiscardConfirmation(formState.isDirty);
   const save = useSaveEventMutation({ event, roundSettings: initialValues.roundSettings });
@@ -95,12 +94,7 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds 
   return (
     <>
       <FormScrollView ref={scrollRef}>
-        <EventFields
-          control={control}
-          store={store}
-          savedGame={initialGame}
-          registeredCount={registeredCount}
-        />
+        <EventFields control={control} store={store} savedGame={initialGame} event={event} />
         <RoundSettingsFields control={control} hasRounds={hasRounds} />
         {event ? (
           <EventActions event={event} isDirty={formState.isDirty} leaveScreen={leaveScreen} />

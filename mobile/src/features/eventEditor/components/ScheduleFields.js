@@ -4,7 +4,7 @@ import { DateTimeField } from './DateTimeField';
 import { FieldRow } from '../../../components';
 import { moveSchedule } from '../schedule';
 
-export function ScheduleFields({ control, timeZone }) {
+export function ScheduleFields({ control, timeZone, hasStarted }) {
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });
 
@@ -18,6 +18,8 @@ export function ScheduleFields({ control, timeZone }) {
     <FieldRow>
       <DateTimeField
         label="Starts"
+        disabled={hasStarted}
+        hint={hasStarted ? 'Already started' : undefined}
         timeZone={timeZone}
         value={start.field.value}
         error={start.fieldState.error?.message}

@@ -1,0 +1,116 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { LiveRoundScreen } from './LiveRoundScreen';
+import { buildEvent, renderScreen } from '../../../../testing';
+import {
+  buildMatch,
+  buildReportedMatch,
+  buildResult,
+  buildRound,
+  buildRoundSettings,
+  buildRoundsOverview,
+} from '../../../../testing/roundFixtures';
+import { queryKeys } from '../../../api';
+
+const event = buildEvent({ state: 'in_progress' });
+const POD = buildMatch({ registrationIds: ['Ana', 'Ben', 'Cyd'] });
+
+/** The signed-in player is Ben. */
+function renderRound({ match = buildMatch(), round, settings, isOnline } = {}) {
+  const overview = buildRoundsOverview({
+    myRegistrationId: 'Ben',
+    settings: buildRoundSettings(settings),
+    rounds: [buildRound({ matches: [match], ...round })],
+  });
+  return renderScreen(LiveRoundScreen, {
+    params: { eventId: event.id },
+    isOnline,
+    queryData: [
+      [queryKeys.event(event.id), event],
+      [queryKeys.event(event.id, 'rounds'), overview],
+    ],
+    routes: {
+      'GET /events/:id': event,
+      'GET /events/:id/rounds': overview,
+      'PUT /matches/:id/result': match,
+    },
+  });
+}
+
+async function selectOption(name) {
+  await userEvent.press(screen.getByRole('radio', { name }));
+}
+
+async function submitResult(api, name = 'Report result') {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await screen.findByText('Result sent');
+  return api.getRequests('PUT /matches/:id/result')[0].body;
+}
+
+test('reports the games from the point of view of the second seat', async () => {
+  const { api } = await renderRound();
+  await selectOption('I won');
+  await selectOption('2–1');
+
+  expect(await submitResult(api)).toEqual(buildResult({ Ben: 2, Ana: 1 }));
+});
+
+test('reports a drawn game', async () => {
+  const { api } = await renderRound();
+  await selectOption('Draw');
+  await userEvent.press(screen.getByRole('button', { name: 'Add a drawn game' }));
+
+  expect(await submitResult(api)).toEqual(buildResult({ Ben: 1, Ana: 1 }, 1));
+});
+
+test('reports the winner of a single-game pod', async () => {
+  const { api } = await renderRound({ match: POD, settings: { scoringPreset: 'single_game' } });
+  await selectOption('Cyd won');
+
+  expect(await submitResult(api)).toEqual(buildResult({ Ben: 0, Ana: 0, Cyd: 1 }));
+});
+
+test('requires the victory points of every player', async () => {
+  await renderRound({ match: POD, settings: { scoringPreset: 'victory_points' } });
+
+  await userEvent.paste(screen.getByLabelText('You'), '10');
+
+  expect(screen.getByRole('button', { name: 'Report result' })).toBeDisabled();
+});
+
+test('confirming repeats the opponent’s report', async () => {
+  const { api } = await renderRound({ match: buildReportedMatch({ Ana: { Ana: 2, Ben: 0 } }) });
+
+  expect(await submitResult(api, 'That’s right')).toEqual(buildResult({ Ben: 0, Ana: 2 }));
+});
+
+test('offers no change to a result that staff entered', async () => {
+  await renderRound({
+    match: buildMatch({ status: 'confirmed', ...buildResult({ Ana: 2, Ben: 0 }) }),
+  });
+
+  expect(screen.getByText('Ana won 2–0')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /report|dispute/i })).toBeNull();
+});
+
+test('offers no draw in an elimination match', async () => {
+  await renderRound({ round: { stage: 'top_cut' } });
+
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+test('shows the saved table while offline', async () => {
+  await renderRound({ match: buildMatch({ tableNumber: 7 }), isOnline: false });
+
+  expect(screen.getByRole('heading', { name: 'Your table: 7' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['You have a bye', { matches: [buildMatch({ registrationIds: ['Ben'], status: 'confirmed' })] }],
+  ['You’re not in this round', { matches: [] }],
+  ['Your rounds are done', { matches: [], stage: 'top_cut' }],
+])('explains "%s"', async (expectedTitle, round) => {
+  await renderRound({ round });
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});

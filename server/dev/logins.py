@@ -1,0 +1,14 @@
+"""The test logins of the development seed."""
+
+PASSWORD = "turnout-dev-login"
+PLAYER_EMAIL = "player@example.com"
+ORGANIZER_EMAIL = "organizer@example.com"
+PENDING_ORGANIZER_EMAIL = "pending@example.com"
+
+
+def format_test_logins() -> str:
+    return f"""
+Test logins, all with the password {PASSWORD}
+  Player         {PLAYER_EMAIL}
+  Organizer      {ORGANIZER_EMAIL}
+  Pending store  {PENDING_ORGANIZER_EMAIL}"""

@@ -26,7 +26,12 @@ export function EmptyState({
     <View style={[styles.container, style]}>
       {plain ? <IconTile icon={icon} size={80} /> : <CoverFan icon={icon} />}
       <View style={styles.texts}>
-        <Text role="heading" variant={plain ? 'headingMedium' : 'headingSmall'} align="center">
+        <Text
+          role="heading"
+          variant={plain ? 'headingMedium' : 'headingSmall'}
+          align="center"
+          style={!plain && styles.title}
+        >
           {title}
         </Text>
         {message ? (
@@ -74,7 +79,8 @@ const createStyles = theme => ({
     gap: theme.spacing[4],
     padding: theme.spacing[6],
   },
-  texts: { maxWidth: theme.size.dialog, gap: theme.spacing[1.5] },
+  texts: { maxWidth: theme.size.dialog, alignItems: 'center', gap: theme.spacing[1.5] },
+  title: { maxWidth: 250 },
   actions: { minWidth: 240, gap: theme.spacing[1] },
   fan: { flexDirection: 'row', alignItems: 'center' },
   leftCover: { transform: [{ translateY: 4 }, { rotate: '-12deg' }] },

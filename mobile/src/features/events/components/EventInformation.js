@@ -5,6 +5,7 @@ import { EventSummary } from './EventSummary';
 import { StoreCard } from './StoreCard';
 import { Button, SectionHeader, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { LiveRoundCard } from '../../rounds/components/LiveRoundCard';
 import { getEventVenue } from '../directions';
 
 export function EventInformation({ event, updatedAt }) {
@@ -13,6 +14,7 @@ export function EventInformation({ event, updatedAt }) {
   return (
     <View style={styles.sections}>
       <EventSummary event={event} updatedAt={updatedAt} />
+      <LiveRoundCard event={event} />
       <StoreCard
         store={getEventVenue(event)}
         onPress={() => navigation.navigate('StoreDetail', { storeId: event.store.id })}

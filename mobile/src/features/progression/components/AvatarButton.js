@@ -40,7 +40,7 @@ export function AvatarButton({ user }) {
     showActionSheet({
       title: 'Profile photo',
       message: isReachable
-        ? 'Stores and other players see it next to your name.'
+        ? 'Stores and other players can see it.'
         : 'Reconnect to change your photo.',
       actions: actions.map(action => ({ ...action, disabled: !isReachable })),
     });

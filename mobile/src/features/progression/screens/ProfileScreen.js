@@ -1,4 +1,12 @@
-import { ErrorState, Header, IconButton, Screen, ScreenScrollView } from '../../../components';
+import {
+  ErrorState,
+  Header,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenScrollView,
+} from '../../../components';
 import { ThemeProvider } from '../../../theme';
 import { useCurrentUserQuery } from '../../accounts/queries';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
@@ -55,6 +63,13 @@ export function ProfileScreen({ navigation }) {
             </ThemeProvider>
             {badgesQuery.data ? <BadgeList badges={badgesQuery.data} /> : <BadgeListSkeleton />}
             <RankList query={ranksQuery} />
+            <ListGroup>
+              <ListRow
+                icon="storefront-outline"
+                title="Followed stores"
+                onPress={() => navigation.navigate('FollowedStores')}
+              />
+            </ListGroup>
           </>
         )}
       </ScreenScrollView>

@@ -10,6 +10,7 @@ import { useNow } from '../../../utils/useNow';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { GameLabel } from '../../events/components/GameLabel';
 import { getEventVenue, useOpenDirections } from '../../events/directions';
+import { LiveRoundButton } from '../../rounds/components/LiveRoundButton';
 
 function formatStartStatus(event, now) {
   const remainingMs = Date.parse(event.startsAt) - now;
@@ -20,6 +21,7 @@ function formatStartStatus(event, now) {
 
 export function FeaturedRegistrationCard({ registration }) {
   const { event } = registration;
+  const isCheckedIn = registration.status === 'checked_in';
   const { size } = useTheme();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -45,21 +47,24 @@ export function FeaturedRegistrationCard({ registration }) {
           </Text>
         </View>
       </Touchable>
-      <View style={[styles.row, styles.actions]}>
-        <Button
-          label="Show QR"
-          icon="qrcode"
-          variant={registration.status === 'checked_in' ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
-          style={styles.fill}
-        />
-        <IconButton
-          variant="filled"
-          size={size.button}
-          icon="directions"
-          label="Directions"
-          onPress={() => openDirections(getEventVenue(event))}
-        />
+      <View style={styles.actions}>
+        {isCheckedIn && <LiveRoundButton event={event} />}
+        <View style={styles.row}>
+          <Button
+            label="Show QR"
+            icon="qrcode"
+            variant={isCheckedIn ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
+            style={styles.fill}
+          />
+          <IconButton
+            variant="filled"
+            size={size.button}
+            icon="directions"
+            label="Directions"
+            onPress={() => openDirections(getEventVenue(event))}
+          />
+        </View>
       </View>
     </Card>
   );
@@ -75,5 +80,5 @@ const createStyles = theme => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
   fill: { flex: 1 },
-  actions: { padding: theme.spacing[4] },
+  actions: { gap: theme.spacing[2], padding: theme.spacing[4] },
 });

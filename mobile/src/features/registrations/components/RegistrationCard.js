@@ -7,6 +7,7 @@ import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { GameLabel } from '../../events/components/GameLabel';
+import { LiveRoundButton } from '../../rounds/components/LiveRoundButton';
 
 export function RegistrationCard({ registration }) {
   const { event } = registration;
@@ -30,6 +31,7 @@ export function RegistrationCard({ registration }) {
           </Text>
         </View>
       </Touchable>
+      {registration.status === 'checked_in' && <LiveRoundButton event={event} />}
       <Divider />
       <View style={styles.status}>
         <RegistrationTag registration={registration} />

@@ -10,11 +10,15 @@ const FONT_URLS = {
   ...import.meta.glob('../../src/assets/fonts/*.ttf', { eager: true, import: 'default' }),
 };
 
+const FALLBACK_FONT_SOURCE = "local('Noto Sans Regular'), local('DejaVu Sans'), local('Arial')";
+
 /** Registers each font under its file name, as the native projects do. */
 function loadFonts() {
   return Promise.all(
     Object.entries(FONT_URLS).map(async ([path, url]) => {
       const [, family] = path.match(/([^/]+)\.ttf$/);
+      // A phone draws the characters that a font lacks in sans-serif; a browser would use serif.
+      document.fonts.add(new FontFace(family, FALLBACK_FONT_SOURCE));
       document.fonts.add(await new FontFace(family, `url(${url})`).load());
     }),
   );

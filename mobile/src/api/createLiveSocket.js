@@ -13,7 +13,7 @@ function getReconnectDelay(failureCount) {
 
 /**
  * Creates the client of the `/live` WebSocket. Between `connect` and `disconnect` it reconnects by
- * itself, and each new connection starts with a `ready` message.
+ * itself, and reports `connection_lost` and then `ready` to the `onMessage` listeners.
  *
  * @param {{ url: string, getToken: () => string | null, onUnauthorized: () => void }} options
  */
@@ -53,6 +53,7 @@ export function createLiveSocket({ url, getToken, onUnauthorized }) {
     } else {
       reconnectTimeoutId = setTimeout(connect, getReconnectDelay(failureCount));
       failureCount += 1;
+      messages.emit({ type: 'connection_lost' });
     }
   }
 

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { EmptyState, Screen } from '../components';
+import { EmptyState, Screen, ScreenScrollView } from '../components';
 import { selectIsSignedIn } from '../features/auth/sessionSlice';
 import { useSignOut } from '../features/auth/useSignOut';
 
@@ -17,15 +17,17 @@ export function CrashScreen({ onRetry }) {
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <EmptyState
-        icon="dice-1-outline"
-        title="Something went wrong"
-        message="Turnout hit a problem on this screen. Your registrations and check-ins are safe."
-        actionLabel="Try again"
-        onAction={onRetry}
-        secondaryLabel={isSignedIn ? 'Sign out' : undefined}
-        onSecondaryAction={handleSignOut}
-      />
+      <ScreenScrollView>
+        <EmptyState
+          icon="dice-1-outline"
+          title="Something went wrong"
+          message="Turnout hit a problem on this screen. Your registrations and check-ins are safe."
+          actionLabel="Try again"
+          onAction={onRetry}
+          secondaryLabel={isSignedIn ? 'Sign out' : undefined}
+          onSecondaryAction={handleSignOut}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

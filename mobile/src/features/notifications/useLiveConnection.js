@@ -4,11 +4,11 @@ import { createEventInvalidator } from './createEventInvalidator';
 import { NOTIFICATIONS_KEY } from './queries';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsForeground } from '../../runtime/useIsForeground';
-import { useIsServerReachable } from '../connectivity/reachability';
+import { probeServer, useIsServerReachable } from '../connectivity/reachability';
 
 /** Holds the socket open in the foreground, and refetches what its messages name. */
 export function useLiveConnection() {
-  const { liveSocket, queryClient } = useRuntime();
+  const { apiClient, liveSocket, queryClient } = useRuntime();
   const isForeground = useIsForeground();
   const isServerReachable = useIsServerReachable();
 
@@ -25,11 +25,14 @@ export function useLiveConnection() {
       if (message.type === 'ready') {
         // Anything may have changed while the socket was closed.
         queryClient.invalidateQueries({}, { cancelRefetch: false });
+      } else if (message.type === 'connection_lost') {
+        // An idle screen sends no request that would reveal an outage.
+        probeServer(apiClient);
       } else if (message.type === 'event_changed') {
         invalidateEvent(message.eventId);
       } else if (message.type === 'notification_created') {
         queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
       }
     });
-  }, [liveSocket, queryClient]);
+  }, [apiClient, liveSocket, queryClient]);
 }

@@ -15,7 +15,7 @@ export function ConfirmEmailBanner({ style }) {
     <Banner
       tone="brand"
       icon="email-alert-outline"
-      message="Confirm your email to get important updates there too."
+      message="Confirm your email so that updates reach your inbox."
       actionLabel="Confirm"
       onAction={() => navigation.navigate('ConfirmEmail')}
       style={style}

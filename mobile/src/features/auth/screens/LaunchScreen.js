@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorState, Logo, Screen } from '../../../components';
+import { Button, ErrorState, Logo, Screen, ScreenScrollView } from '../../../components';
 import { useSignOut } from '../useSignOut';
 
 /** Shown while a session has no saved profile or its navigator is loading. */
@@ -10,8 +10,10 @@ export function LaunchScreen({ error, onRetry }) {
   if (error) {
     return (
       <Screen edges={['top', 'bottom']}>
-        <ErrorState error={error} onRetry={onRetry} />
-        <Button variant="ghost" label="Sign out" onPress={signOut} />
+        <ScreenScrollView>
+          <ErrorState error={error} onRetry={onRetry} />
+          <Button variant="ghost" label="Sign out" onPress={signOut} />
+        </ScreenScrollView>
       </Screen>
     );
   }

@@ -21,7 +21,7 @@ const ROLE_OPTIONS = [
 ];
 
 // The covers shrink on a short screen, so that both roles are in view.
-const COVER_HEIGHTS = { regular: 124, short: 44 };
+const COVER_HEIGHTS = { regular: 124, short: 36 };
 const MIN_REGULAR_SCREEN_HEIGHT = 720;
 
 function RoleCard({ option, isSelected, onPress }) {

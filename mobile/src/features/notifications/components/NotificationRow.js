@@ -12,6 +12,7 @@ const TILES_BY_TYPE = {
   event_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
   event_changed: { icon: 'clock-edit-outline', tone: 'warning' },
   event_published: { icon: 'calendar-star', tone: 'default' },
+  profile_reset: { icon: 'account-alert-outline', tone: 'warning' },
   registration_removed: { icon: 'account-remove-outline', tone: 'danger' },
   results_published: { icon: 'trophy-outline', tone: 'brand' },
   round_paired: { icon: 'sword-cross', tone: 'brand' },

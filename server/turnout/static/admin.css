@@ -16,6 +16,10 @@
   white-space: pre-line;
 }
 
+time {
+  white-space: nowrap;
+}
+
 .account {
   margin-left: auto;
 }
@@ -168,6 +172,7 @@ label .caption {
 
 .report .cluster {
   justify-content: end;
+  gap: 8px;
   margin-top: auto;
   padding-top: 8px;
 }

@@ -10,7 +10,7 @@
   align-items: center;
   justify-content: center;
   min-height: 44px;
-  padding: 0 22px;
+  padding: 0 20px;
   border: 0;
   border-radius: 999px;
   background: var(--bg-control);
@@ -59,6 +59,7 @@ select {
   background: var(--bg-input);
   color: inherit;
   font: inherit;
+  outline-offset: -1px;
 }
 
 input[type='checkbox'] {

@@ -2,7 +2,7 @@
 {% import "admin/macros.html" as macros %}
 {% set section = "stores" %}
 {% block title %}Stores{% endblock %}
-{% block actions %}{{ macros.render_search("Name, address or owner", query.search, status=query.status) }}{% endblock %}
+{% block actions %}{{ macros.render_search("Store or owner", query.search, status=query.status) }}{% endblock %}
 {% block content %}
 <nav class="tabs underlined" aria-label="Status">
   {% for status, store_count in counts_by_status.items() %}

@@ -14,4 +14,4 @@ class DevSettings(Settings, WorkerSettings):
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     support_email: str | None = "support@example.com"
     worker_queue_name: str = "turnout_dev"
-    log_level: Literal["info", "warning", "error"] = "warning"
+    log_level: Literal["debug", "info", "warning", "error"] = "warning"

@@ -3,7 +3,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.logins import PASSWORD
+from dev.logins import BCRYPT_ROUNDS, PASSWORD
 from dev.seed.catalogue import StoreTemplate
 from dev.settings import DevSettings
 from turnout.accounts.profile import update_profile
@@ -20,7 +20,7 @@ async def seed_account(
     session: AsyncSession, email: str, role: UserRole, now: datetime
 ) -> uuid.UUID:
     request = SignUpRequest(email=email, password=PASSWORD, role=role)
-    response = await sign_up(session, request, DevSettings(bcrypt_rounds=4), now)
+    response = await sign_up(session, request, DevSettings(bcrypt_rounds=BCRYPT_ROUNDS), now)
     user = await get_user(session, response.user.id)
     user.email_confirmed_at = now
     return user.id

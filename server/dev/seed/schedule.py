@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev import logins
 from dev.seed import catalogue, events
 from dev.seed.accounts import seed_player, seed_store
+from turnout.admin.accounts import create_admin
 from turnout.database import create_engine
 from turnout.events.lifecycle import cancel_event
 from turnout.models.event import Event
@@ -132,6 +133,7 @@ async def seed_all_data(session: AsyncSession, now: datetime) -> None:
         event = await context.seed_random_draft(pending_store_id, day_offset)
         await events.publish_and_register(session, event, [])
 
+    await create_admin(session, logins.ADMIN_EMAIL, logins.PASSWORD, logins.BCRYPT_ROUNDS)
     # Without this the worker would start by printing months of mail.
     await session.execute(delete(OutboxMail))
 

@@ -23,7 +23,7 @@ export function describeScanResult(result, event, { formatTime, formatDateTime }
         tone: 'warning',
         icon: 'history',
         title: 'Already checked in',
-        subtitle: `${result.displayName} at ${formatTime(result.checkedInAt)}`,
+        subtitle: `${result.displayName ?? 'This player'} at ${formatTime(result.checkedInAt)}`,
         message: 'The first check-in still counts.',
       };
     case 'not_verified':

@@ -39,7 +39,11 @@ export function useRegistrationActions(event) {
         runtime.services.haptics.triggerFeedback('success');
         return;
       }
-      const { title, subtitle, message, tone } = describeScanResult(result, event, timeFormatter);
+      const { title, subtitle, message, tone } = describeScanResult(
+        { displayName: registration.displayName, ...result },
+        event,
+        timeFormatter,
+      );
       showToast(`${title}. ${subtitle ?? message}`, { tone: tone === 'danger' ? tone : 'default' });
     });
   }

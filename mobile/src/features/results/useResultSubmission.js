@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useFinalizeEventMutation, useSaveResultsMutation } from './queries';
 import { findUnplacedPlayers, toResults } from './resultEntries';
-import { getErrorMessage, ApiError } from '../../api';
+import { ApiError } from '../../api';
+import { useActionFeedback } from '../eventManagement/useActionFeedback';
 import { useConfirm, useToast } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatCount } from '../../utils/numbers';
@@ -30,6 +31,8 @@ export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized 
   const runtime = useRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
+  const reportOutcome = useActionFeedback();
+  const [pendingAction, setPendingAction] = useState(null);
   const saveMutation = useSaveResultsMutation(eventId);
   const finalizeMutation = useFinalizeEventMutation(eventId);
 
@@ -99,9 +102,16 @@ export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized 
     }
   }
 
-  const onError = error => showToast(getErrorMessage(error), { tone: 'danger' });
+  async function runAction(name, action) {
+    setPendingAction(name);
+    await reportOutcome(action());
+    setPendingAction(null);
+  }
+
   return {
-    saving: useMutation({ mutationFn: saveResults, onError }),
-    finalization: useMutation({ mutationFn: finalizeEvent, onError }),
+    isSaving: pendingAction === 'save',
+    isFinalizing: pendingAction === 'finalize',
+    saveResults: () => runAction('save', saveResults),
+    finalizeEvent: () => runAction('finalize', finalizeEvent),
   };
 }

@@ -19,7 +19,15 @@ export function Viewfinder({ event, registrations, onCheckInByName, ...cameraPro
   const timeFormatter = useTimeFormatter(event.store.timeZone);
   const { result, handleCode } = useScanner(event, registrations);
   const isPending = result?.type === 'pending';
-  const content = result && !isPending ? describeScanResult(result, event, timeFormatter) : null;
+  const registration = registrations?.find(({ id }) => id === result?.registrationId);
+  const content =
+    result && !isPending
+      ? describeScanResult(
+          { displayName: registration?.displayName, ...result },
+          event,
+          timeFormatter,
+        )
+      : null;
 
   return (
     <>
@@ -39,7 +47,7 @@ export function Viewfinder({ event, registrations, onCheckInByName, ...cameraPro
                 <FeeReminder
                   event={event}
                   registrationId={result.registrationId}
-                  isPaid={registrations?.find(({ id }) => id === result.registrationId)?.feePaid}
+                  isPaid={registration?.feePaid}
                 />
               )}
             </ScanPanel>

@@ -6,6 +6,7 @@ import { RegistrationList } from './RegistrationList';
 import { WalkInSheet } from './WalkInSheet';
 import { Button, Footer } from '../../../components';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { RoundManagementEntry } from '../../rounds/components/RoundManagementEntry';
 import { useRegistrationActions } from '../useRegistrationActions';
 
 /** The counter's view of a published or running event. */
@@ -27,7 +28,12 @@ export function ActiveEventView({ event, registrations, onRefresh }) {
         event={event}
         registrations={registrations}
         actions={actions}
-        summary={<AttendanceCard event={event} registrations={registrations} />}
+        summary={
+          <>
+            <AttendanceCard event={event} registrations={registrations} />
+            <RoundManagementEntry event={event} />
+          </>
+        }
         onAddWalkIn={isServerReachable ? setWalkInName : undefined}
         onRefresh={onRefresh}
       />

@@ -71,7 +71,7 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
     }
   }, [errorSummary, firstErrorIndex, shouldRevealError]);
 
-  const { saving, finalization } = useResultSubmission(event.id, draft, {
+  const submission = useResultSubmission(event.id, draft, {
     onIncomplete: revealMissingPlacements,
     onFinalized: () =>
       leaveScreen(() => navigation.popTo('EventManagement', { eventId: event.id })),
@@ -138,14 +138,16 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
       <ResultsFooter
         errorSummary={errorSummary}
         isComplete={isComplete}
-        isSaving={saving.isPending}
-        isFinalizing={finalization.isPending}
+        isSaving={submission.isSaving}
+        isFinalizing={submission.isFinalizing}
         onShowError={revealError}
         onClear={placedCount > 0 ? clearResults : undefined}
         onSave={() =>
-          describeErrors(findRowErrors(draft.entries, players)) ? revealError() : saving.mutate()
+          describeErrors(findRowErrors(draft.entries, players))
+            ? revealError()
+            : submission.saveResults()
         }
-        onFinalize={() => (isComplete ? finalization.mutate() : revealMissingPlacements())}
+        onFinalize={() => (isComplete ? submission.finalizeEvent() : revealMissingPlacements())}
       />
     </>
   );

@@ -1,0 +1,151 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { EventManagementScreen } from './EventManagementScreen';
+import { buildErrorResponse, buildInstant, buildPage } from '../../../../testing';
+import {
+  buildNumberedPlayers,
+  buildOpenEvent,
+  buildOrganizerRegistration,
+  renderEventScreen,
+} from '../../../../testing/counterFixtures';
+import { DAY_MS } from '../../../utils/durations';
+
+const players = ['Zoë Quill', 'Bramblejack'].map(displayName =>
+  buildOrganizerRegistration({ displayName }),
+);
+
+function renderManagement(options) {
+  return renderEventScreen(EventManagementScreen, {
+    event: buildOpenEvent(),
+    registrations: players,
+    ...options,
+  });
+}
+
+async function renderOfflineManagement() {
+  const { setOnline } = await renderManagement();
+  await screen.findByText('Zoë Quill');
+  await setOnline(false);
+}
+
+test('the name search ignores case and accents', async () => {
+  await renderManagement();
+
+  fireEvent.changeText(await screen.findByLabelText('Check in by name'), 'ZOE');
+
+  expect(screen.getByText('Zoë Quill')).toBeOnTheScreen();
+  expect(screen.queryByText('Bramblejack')).toBeNull();
+});
+
+test('a search without a match offers that name as a walk-in', async () => {
+  await renderManagement();
+  fireEvent.changeText(await screen.findByLabelText('Check in by name'), 'Ada Lovelace');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add as a walk-in' }));
+
+  expect(screen.getByLabelText('Guest’s name')).toHaveDisplayValue('Ada Lovelace');
+});
+
+test('players of the same name are distinguished by level', async () => {
+  const registrations = [2, 7].map(level =>
+    buildOrganizerRegistration({ displayName: 'Sam', level }),
+  );
+
+  await renderManagement({ registrations });
+
+  expect(await screen.findByText(/^Level 2 · Joined/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Level 7 · Joined/)).toBeOnTheScreen();
+});
+
+test('the waitlist is in waitlist order, not name order', async () => {
+  const registrations = players.map((player, index) => ({
+    ...player,
+    status: 'waitlisted',
+    waitlistPosition: index + 1,
+  }));
+
+  await renderManagement({ registrations });
+
+  const [firstButton] = await screen.findAllByRole('button', { name: /^Admit/ });
+  expect(firstButton).toHaveAccessibleName('Admit Zoë Quill');
+});
+
+test('Start event is disabled, with the time, before check-in opens', async () => {
+  await renderManagement({ event: buildOpenEvent({ startsAt: buildInstant(DAY_MS) }) });
+
+  expect(await screen.findByRole('button', { name: 'Start event' })).toBeDisabled();
+  expect(screen.getByText(/^Check in and start from/)).toBeOnTheScreen();
+});
+
+test.each([
+  [13, 1],
+  [15, 0],
+])('%i days after finalizing there are %i Reopen buttons', async (ageDays, expectedCount) => {
+  await renderManagement({
+    event: buildOpenEvent({ state: 'finalized', finalizedAt: buildInstant(-ageDays * DAY_MS) }),
+    routes: { 'GET /events/:id/standings': buildPage() },
+  });
+
+  await screen.findByText('No results yet');
+  expect(screen.queryAllByRole('button', { name: 'Reopen event' })).toHaveLength(expectedCount);
+});
+
+test("a rejected guest shows the server's message and keeps the name", async () => {
+  const message = 'This event has been finalized.';
+  await renderManagement({
+    routes: { 'POST /events/:id/guests': buildErrorResponse(409, { message }) },
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Add walk-in' }));
+  await userEvent.paste(screen.getByLabelText('Guest’s name'), 'Ada');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add guest' }));
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Guest’s name')).toHaveDisplayValue('Ada');
+});
+
+describe('offline', () => {
+  test('a check-in by name is queued', async () => {
+    await renderOfflineManagement();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Check in Zoë Quill' }));
+
+    expect(screen.getByText('1 check-in queued')).toBeOnTheScreen();
+    expect(screen.getByText(/^Checked in · .* · Queued$/)).toBeOnTheScreen();
+  });
+
+  test('undoing a queued check-in removes it from the queue', async () => {
+    await renderOfflineManagement();
+    await userEvent.press(screen.getByRole('button', { name: 'Check in Zoë Quill' }));
+    await userEvent.press(screen.getByText('Zoë Quill'));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Undo check-in' }));
+
+    expect(screen.queryByText('1 check-in queued')).toBeNull();
+  });
+
+  test.each(['Start event', 'Add walk-in'])('%s is disabled', async name => {
+    await renderOfflineManagement();
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+});
+
+describe('with 512 players', () => {
+  const registrations = buildNumberedPlayers(512, buildOrganizerRegistration);
+
+  test('only the visible rows render', async () => {
+    await renderManagement({ registrations });
+
+    expect((await screen.findAllByText(/^Player \d+$/)).length).toBeLessThan(30);
+  });
+
+  test('a search with over 100 matches renders only the visible rows', async () => {
+    await renderManagement({ registrations });
+
+    fireEvent.changeText(await screen.findByLabelText('Check in by name'), 'player 4');
+
+    expect(screen.getByText('Player 40')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Player \d+$/).length).toBeLessThan(30);
+  });
+});

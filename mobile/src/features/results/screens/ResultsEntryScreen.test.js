@@ -1,0 +1,178 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { ResultsEntryScreen } from './ResultsEntryScreen';
+import { buildErrorResponse, buildPage } from '../../../../testing';
+import {
+  buildCheckedInRegistration,
+  buildNumberedPlayers,
+  buildOpenEvent,
+  buildOrganizerRegistration,
+  renderEventScreen,
+} from '../../../../testing/counterFixtures';
+import { enqueueScan } from '../../checkins/checkInQueueSlice';
+import { ResultCell } from '../components/ResultCell';
+
+// Records each render of a cell, which happens whenever its row renders.
+jest.mock('../components/ResultCell', () => {
+  const original = jest.requireActual('../components/ResultCell');
+  return { ...original, ResultCell: jest.fn(original.ResultCell) };
+});
+
+const event = buildOpenEvent({ state: 'in_progress' });
+const players = buildNumberedPlayers(2, buildCheckedInRegistration);
+const completeResults = players.map(({ id }, index) => ({
+  registrationId: id,
+  placement: index + 1,
+}));
+
+async function renderResults({ results = [], routes, ...options } = {}) {
+  const environment = await renderEventScreen(ResultsEntryScreen, {
+    event,
+    registrations: players,
+    routeNames: ['EventManagement'],
+    routes: {
+      'GET /events/:id/results': { results, revision: 4 },
+      'PUT /events/:id/results': ({ body }) => ({ ...body, revision: body.revision + 1 }),
+      ...routes,
+    },
+    ...options,
+  });
+  await screen.findByText('Player 1');
+  return environment;
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('tapping players in finishing order fills their placements', async () => {
+  await renderResults();
+
+  await pressButton('Player 2');
+  await pressButton('Player 1');
+
+  expect(screen.getByLabelText('Placement of Player 2')).toHaveDisplayValue('1');
+  expect(screen.getByLabelText('Placement of Player 1')).toHaveDisplayValue('2');
+});
+
+test('partial results are saved with the revision that they started from', async () => {
+  const { api } = await renderResults();
+  await pressButton('Player 2');
+
+  await pressButton('Save');
+
+  await screen.findByText('Results saved');
+  expect(api.getRequests('PUT /events/:id/results')[0].body).toMatchObject({
+    revision: 4,
+    results: [{ registrationId: players[1].id, placement: 1 }],
+  });
+});
+
+test('a record without a placement stays on screen after a save', async () => {
+  await renderResults();
+  fireEvent.changeText(screen.getByLabelText('Wins of Player 1'), '3');
+
+  await pressButton('Save');
+
+  await screen.findByText('Results saved');
+  expect(screen.getByLabelText('Wins of Player 1')).toHaveDisplayValue('3');
+});
+
+test('a duplicate placement is marked and blocks the save', async () => {
+  const { api } = await renderResults({ results: completeResults });
+  fireEvent.changeText(screen.getByLabelText('Placement of Player 2'), '1');
+
+  await pressButton('Save');
+
+  expect(screen.getAllByText('Someone else is 1st')).toHaveLength(2);
+  expect(api.getRequests('PUT /events/:id/results')).toEqual([]);
+});
+
+test("another device's save does not overwrite unsaved edits", async () => {
+  const { api, queryClient } = await renderResults();
+  await pressButton('Player 2');
+  api.setRoutes({ 'GET /events/:id/results': { results: completeResults, revision: 5 } });
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(screen.getByLabelText('Placement of Player 2')).toHaveDisplayValue('1');
+});
+
+test('a conflict is overwritten only after confirmation', async () => {
+  const conflict = buildErrorResponse(409, { code: 'results_conflict', details: { revision: 9 } });
+  const { api } = await renderResults({
+    routes: { 'PUT /events/:id/results': ({ body }) => (body.revision === 9 ? body : conflict) },
+  });
+  await pressButton('Player 1');
+  await pressButton('Save');
+
+  await pressButton('Replace with mine');
+
+  await screen.findByText('Results saved');
+  const requests = api.getRequests('PUT /events/:id/results');
+  expect(requests.map(({ body }) => body.revision)).toEqual([4, 9]);
+});
+
+describe('Finalize', () => {
+  test('lists who will be marked as a no-show', async () => {
+    const absentPlayer = buildOrganizerRegistration({ displayName: 'Emberwick' });
+    await renderResults({ results: completeResults, registrations: [...players, absentPlayer] });
+
+    await pressButton('Finalize');
+
+    expect(await screen.findByText(/Marked as a no-show: Emberwick\./)).toBeOnTheScreen();
+  });
+
+  test('marks a player whom another device has just checked in', async () => {
+    const { api } = await renderResults({ results: completeResults });
+    api.setRoutes({
+      'GET /events/:id/registrations': buildPage([...players, buildCheckedInRegistration()]),
+    });
+
+    await pressButton('Finalize');
+
+    expect(await screen.findByText('Needs a placement')).toBeOnTheScreen();
+  });
+
+  test('stops while a queued check-in cannot be synced', async () => {
+    await renderResults({
+      results: completeResults,
+      actions: [enqueueScan({ requestId: 'queued', eventId: event.id, token: 'unknown' })],
+      routes: { 'POST /checkins': buildErrorResponse(500) },
+    });
+
+    await pressButton('Finalize');
+
+    expect(await screen.findByText(/check-ins haven’t synced yet/)).toBeOnTheScreen();
+  });
+
+  test('is disabled offline', async () => {
+    const { setOnline } = await renderResults({ results: completeResults });
+
+    await setOnline(false);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Finalize' })).toBeDisabled());
+  });
+});
+
+describe('with 512 players', () => {
+  const registrations = buildNumberedPlayers(512, buildCheckedInRegistration);
+
+  test('only the visible rows render', async () => {
+    await renderResults({ registrations });
+
+    expect(screen.getAllByLabelText(/^Placement of/).length).toBeLessThan(30);
+  });
+
+  test.each(['Placement', 'Wins'])('typing in a %s input re-renders its row only', async label => {
+    await renderResults({ registrations });
+    // FlashList mounts the rows below the viewport a frame later.
+    await screen.findByText('Player 15');
+    ResultCell.mockClear();
+
+    fireEvent.changeText(screen.getByLabelText(`${label} of Player 3`), '7');
+
+    const renderedNames = ResultCell.mock.calls.map(([props]) => props.label.split(' of ')[1]);
+    expect(new Set(renderedNames)).toEqual(new Set(['Player 3']));
+  });
+});

@@ -1,0 +1,64 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { StandingsImportScreen } from './StandingsImportScreen';
+import { buildErrorResponse, buildPage } from '../../../../testing';
+import { buildOpenEvent, renderEventScreen } from '../../../../testing/counterFixtures';
+
+const STANDINGS_TEXT = 'Rank,Name\n1,Ada\n2,Bo';
+const unmatchedRows = ['Ada', 'Bo'].map((name, index) => ({
+  name,
+  placement: index + 1,
+  registrationId: null,
+  candidates: [],
+}));
+
+async function previewStandings(routes) {
+  const environment = await renderEventScreen(StandingsImportScreen, {
+    event: buildOpenEvent({ state: 'in_progress' }),
+    registrations: [],
+    routeNames: ['ResultsEntry'],
+    routes: { 'POST /events/:id/results/import': buildPage(unmatchedRows), ...routes },
+  });
+  await userEvent.paste(await screen.findByLabelText('Or paste the standings'), STANDINGS_TEXT);
+  await userEvent.press(screen.getByRole('button', { name: 'Preview standings' }));
+  return environment;
+}
+
+test("unreadable standings show the server's message and keep the text", async () => {
+  const message = 'Row 3 has no rank.';
+
+  await previewStandings({
+    'POST /events/:id/results/import': buildErrorResponse(422, { message }),
+  });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Or paste the standings')).toHaveDisplayValue(STANDINGS_TEXT);
+});
+
+test('applying with an undecided row asks about that row', async () => {
+  await previewStandings();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use these standings' }));
+
+  expect(screen.getByText('Who is “Ada”?')).toBeOnTheScreen();
+});
+
+test('a retry after a partial failure does not add a guest twice', async () => {
+  const responses = [
+    { id: 'ada' },
+    buildErrorResponse(500, { message: 'Try again.' }),
+    { id: 'bo' },
+  ];
+  const { api, navigation } = await previewStandings({
+    'POST /events/:id/guests': () => responses.shift(),
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Add 2 guests' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Use these standings' }));
+  await screen.findByText('Try again.');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Use these standings' }));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('ResultsEntry'));
+  const guestRequests = api.getRequests('POST /events/:id/guests');
+  expect(guestRequests.map(({ body }) => body.displayName)).toEqual(['Ada', 'Bo', 'Bo']);
+});

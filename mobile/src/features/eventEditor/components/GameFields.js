@@ -31,6 +31,7 @@ export function GameFields({ control, game, canAddGame }) {
           label="Game"
           value={game?.name}
           error={fieldState.error?.message}
+          hint={game || canAddGame ? undefined : 'Not listed? Search for “Other”.'}
           onPress={() => setIsPickerVisible(true)}
         />
         <OptionField

@@ -55,7 +55,7 @@ const createStyles = theme => ({
     backgroundColor: theme.color.brand.fill,
   },
   title: { flex: 1 },
-  steps: { flexDirection: 'row', gap: theme.spacing[1], marginTop: theme.spacing[1] },
-  step: { flex: 1, gap: theme.spacing[2] },
+  steps: { flexDirection: 'row', gap: theme.spacing[1.5], marginTop: theme.spacing[1] },
+  step: { flexGrow: 1, flexShrink: 1, gap: theme.spacing[2] },
   track: { backgroundColor: theme.color.stroke.strong },
 });

@@ -74,7 +74,7 @@ export function PositionField({ value, error, onChange }) {
         </MapView>
         <IconLabel
           icon={pinPosition ? 'cursor-move' : 'magnify'}
-          label={pinPosition ? 'Drag the pin to your door' : 'Find your city to place the pin'}
+          label={pinPosition ? 'Tap your door or drag the pin' : 'Find your city to place the pin'}
           variant="label"
           color={color.fg.inverse}
           style={styles.instruction}

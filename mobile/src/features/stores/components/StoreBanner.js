@@ -1,18 +1,31 @@
 import { View } from 'react-native';
 
-import { Card, MapArt, StatRow, StorePin, Text } from '../../../components';
+import { Card, StatRow, StorePin, Text } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
 import { useStyles } from '../../../theme';
 import { formatNumber, selectPlural } from '../../../utils/numbers';
+
+const MAP_ZOOM = 13;
 
 /** The top card of a store's page. `subtitle` follows the name and `children` the figures. */
 export function StoreBanner({ store, subtitle, children }) {
   const styles = useStyles(createStyles);
-  const { followerCount, upcomingEventCount } = store;
+  const { MapView, Marker } = useServices().map;
+  const { lat, lng, followerCount, upcomingEventCount } = store;
   return (
     <Card padded={false}>
-      <MapArt style={styles.map}>
-        <StorePin />
-      </MapArt>
+      <View style={styles.mapFrame}>
+        <MapView
+          key={`${lat},${lng}`}
+          isInteractive={false}
+          initialCamera={{ center: { lat, lng }, zoom: MAP_ZOOM }}
+          style={styles.map}
+        >
+          <Marker position={{ lat, lng }} anchor="bottom">
+            <StorePin size={48} />
+          </Marker>
+        </MapView>
+      </View>
       <View style={styles.content}>
         <View style={styles.titles}>
           <Text role="heading" variant="headingMedium" align="center">
@@ -36,7 +49,8 @@ export function StoreBanner({ store, subtitle, children }) {
 }
 
 const createStyles = theme => ({
-  map: { height: theme.size.coverBanner },
+  mapFrame: { height: theme.size.coverBanner, backgroundColor: theme.color.map.land },
+  map: { flex: 1 },
   content: { gap: theme.spacing[4], padding: theme.spacing[4] },
   titles: { alignItems: 'center', gap: theme.spacing[1] },
 });

@@ -39,8 +39,8 @@ export function StoreForm({ defaultValues, mutation, submitLabel, header, footer
   }
 
   // The map cannot take the focus, so its error may be scrolled out of view.
-  function showPositionError({ position }) {
-    if (position) {
+  function showPositionError({ name, address, position }) {
+    if (position && !name && !address) {
       showToast('Your store isn’t on the map yet.', { tone: 'danger' });
     }
   }
@@ -84,14 +84,6 @@ export function StoreForm({ defaultValues, mutation, submitLabel, header, footer
             />
           )}
         />
-        <FormTextField
-          control={control}
-          name="hours"
-          label="Contact hours"
-          icon="clock-outline"
-          placeholder="Tue–Sun, 11:00–22:00"
-          returnKeyType="done"
-        />
         <FieldRow>
           <Controller
             control={control}
@@ -120,6 +112,14 @@ export function StoreForm({ defaultValues, mutation, submitLabel, header, footer
             )}
           />
         </FieldRow>
+        <FormTextField
+          control={control}
+          name="hours"
+          label="Contact hours"
+          icon="clock-outline"
+          placeholder="Tue–Sun, 11:00–22:00"
+          returnKeyType="done"
+        />
         {footer}
       </FormScrollView>
       <Footer note={<ConnectionBanner message="Offline – reconnect to save" />}>

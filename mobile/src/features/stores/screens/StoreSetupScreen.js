@@ -21,6 +21,7 @@ export function StoreSetupScreen({ navigation }) {
     <Screen>
       <Header
         title="Set up your store"
+        subtitle={formerStore ? undefined : 'Step 3 of 3'}
         leading={null}
         trailing={
           <IconButton

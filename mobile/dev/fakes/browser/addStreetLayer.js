@@ -29,6 +29,8 @@ const PARK_CLASSES = ['park', 'cemetery', 'grass', 'wood'];
 const STREET_CLASSES = ['street', 'street_limited'];
 const ROAD_CLASSES = ['primary', 'secondary', 'tertiary'];
 const HIGHWAY_CLASSES = ['motorway', 'trunk'];
+// Further out, Leaflet would iterate over millions of tile positions at `DATA_ZOOM`.
+const MIN_STREET_ZOOM = 10;
 const MIN_LABEL_ZOOM = 11;
 
 const hasClassIn = classes => (zoom, feature) => classes.includes(feature.props.class);
@@ -40,6 +42,7 @@ function createTileLayer(rules) {
     levelDiff: 0,
     maxDataZoom: DATA_ZOOM,
     minNativeZoom: DATA_ZOOM,
+    minZoom: MIN_STREET_ZOOM,
     pane: 'overlayPane',
     ...rules,
   });

@@ -13,6 +13,7 @@ import {
 import { createPortal } from 'react-dom';
 import { Text, View } from 'react-native';
 
+import './leafletOverrides.css';
 import { addStreetLayer } from './addStreetLayer';
 import { createEmitter } from '../../../src/services/createEmitter';
 import { useStyles, useTheme } from '../../../src/theme';
@@ -78,7 +79,7 @@ function RadiusCircle({ center, radiusKm }) {
 }
 
 /** The map service on Leaflet, with sample tiles of Chicago and no network. */
-export function createLeafletMap() {
+export function createLeafletMap({ hasStreets }) {
   const movements = createEmitter();
   const presses = createEmitter();
   const drags = createEmitter();
@@ -141,7 +142,7 @@ export function createLeafletMap() {
         newMap.remove();
       };
     }, []);
-    useEffect(() => (map ? addStreetLayer(map, theme) : undefined), [map, theme]);
+    useEffect(() => (map && hasStreets ? addStreetLayer(map, theme) : undefined), [map, theme]);
     useImperativeHandle(
       ref,
       () => ({

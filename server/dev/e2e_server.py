@@ -16,6 +16,8 @@ from fastapi import APIRouter, Body
 from dev.database_snapshot import create_database_snapshot
 from dev.databases import create_temporary_database
 from dev.fake_mailer import FakeMailer
+from dev.logins import ORGANIZER_EMAIL, PASSWORD, PLAYER_EMAIL
+from dev.seed.schedule import seed_all_data
 from dev.settings import DevSettings
 from turnout.clock import Now, get_system_time
 from turnout.database import DatabaseSession
@@ -33,6 +35,11 @@ def create_control_router(restore_snapshot: Callable[[], object]) -> APIRouter:
     def reset_database() -> None:
         restore_snapshot()
         mailer.sent_mails.clear()
+
+    @router.post("/seed")
+    async def create_seed_data(session: DatabaseSession, now: Now) -> dict[str, str]:
+        await seed_all_data(session, now)
+        return {"player": PLAYER_EMAIL, "organizer": ORGANIZER_EMAIL, "password": PASSWORD}
 
     @router.post("/stores/{store_id}/approval", status_code=204)
     async def create_approval(store_id: uuid.UUID, session: DatabaseSession, now: Now) -> None:

@@ -129,6 +129,13 @@ export function createTestApi(apiUrl) {
     return sendRequest(organizer, `POST /events/${event.id}/finalize`);
   }
 
+  /** Loads the development seed and signs its test logins in. */
+  async function seedDatabase() {
+    const { player, organizer, password } = await sendRequest(null, 'POST /e2e/seed');
+    const createSession = email => sendRequest(null, 'POST /auth/session', { email, password });
+    return { player: await createSession(player), organizer: await createSession(organizer) };
+  }
+
   return {
     approveStore,
     checkInRegistration,
@@ -139,6 +146,7 @@ export function createTestApi(apiUrl) {
     createPlayer,
     createRegisteredPlayers,
     registerPlayer,
+    seedDatabase,
     sendRequest,
     startEvent,
     /** Sends the outbox and returns the mail to `email`, oldest first. */

@@ -1,3 +1,6 @@
+// Painting the map's streets is slow, and no assertion depends on them.
+const IS_SAVING_SCREENSHOTS = Boolean(process.env.SCREENSHOT_DIRECTORY);
+
 /** Opens the app in `page`, signed in as `account` unless that is `null`. */
 export async function openApp(page, account = null, serviceOptions = {}) {
   await page.addInitScript(
@@ -11,7 +14,7 @@ export async function openApp(page, account = null, serviceOptions = {}) {
         window.turnoutServiceOptions = { ...options, isOnline: false };
       }
     },
-    { token: account?.token, options: serviceOptions },
+    { token: account?.token, options: { hasStreets: IS_SAVING_SCREENSHOTS, ...serviceOptions } },
   );
   await page.goto('/');
 }

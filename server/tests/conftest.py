@@ -1,15 +1,19 @@
 """Each pytest process has one migrated database, which is reset before every test that uses it."""
 
+import os
+import uuid
 from contextlib import contextmanager
 
 import hypothesis
 import psycopg
 import pytest
 from httpx2 import ASGITransport, AsyncClient
+from redis import Redis
 from sqlalchemy import event
 
 from dev.database_snapshot import create_database_snapshot
 from dev.databases import create_temporary_database, get_database_name
+from tests.smtp_server import RecordingSmtpServer
 from tests.support import BCRYPT_ROUNDS, NOW, SECRET_KEY, FakeClock, FakeIpLocator
 from turnout.main import create_app
 from turnout.settings import Settings
@@ -119,3 +123,28 @@ def record_statements(database):
             event.remove(database.engine.sync_engine, "before_cursor_execute", append_statement)
 
     return record
+
+
+@pytest.fixture
+def smtp_server():
+    server = RecordingSmtpServer()
+    server.start()
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def worker_environment(database_url, smtp_server):
+    """The environment of a child worker, with a Redis queue of its own."""
+    redis_url = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
+    queue_name = f"turnout-test-{uuid.uuid4().hex}"
+    with Redis.from_url(redis_url) as redis:
+        redis.ping()
+        yield {
+            "DATABASE_URL": database_url,
+            "REDIS_URL": redis_url,
+            "WORKER_QUEUE_NAME": queue_name,
+            "SMTP_URL": smtp_server.url,
+            "MAIL_FROM": "Turnout <hello@example.com>",
+        }
+        redis.delete(queue_name, f"_kombu.binding.{queue_name}")

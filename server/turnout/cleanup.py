@@ -1,11 +1,11 @@
 """The scheduled job that enforces the retention periods on the privacy page."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, delete, exists, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from turnout.auth.sessions import revoke_sessions
+from turnout.accounts.deletion import delete_account
 from turnout.models.admin import AdminSession
 from turnout.models.auth import RateLimitCounter, UserSession, VerificationCode
 from turnout.models.base import Base
@@ -15,6 +15,7 @@ from turnout.models.store import StaffInvitation
 from turnout.models.user import User
 
 BATCH_SIZE = 5000
+DELETION_REPEAT_PERIOD = timedelta(hours=1)
 
 
 async def delete_in_batches(
@@ -30,6 +31,16 @@ async def delete_in_batches(
         await session.commit()
 
 
+async def repeat_recent_deletions(session: AsyncSession, now: datetime) -> None:
+    """Erase rows from requests that were already authenticated when their account was deleted."""
+    user_ids = await session.scalars(
+        select(User.id).where(User.deletion_requested_at > now - DELETION_REPEAT_PERIOD)
+    )
+    for user_id in user_ids.all():
+        await delete_account(session, user_id, now)
+        await session.commit()
+
+
 async def delete_expired_data(session: AsyncSession, now: datetime) -> None:
     is_recipient_deleted = exists().where(
         User.id == OutboxMail.user_id, User.deletion_requested_at.is_not(None)
@@ -38,10 +49,11 @@ async def delete_expired_data(session: AsyncSession, now: datetime) -> None:
         OutboxMail: (OutboxMail.expires_at <= now) | is_recipient_deleted,
         VerificationCode: VerificationCode.expires_at <= now,
         RateLimitCounter: RateLimitCounter.expires_at <= now,
+        UserSession: UserSession.expires_at <= now,
         AdminSession: AdminSession.expires_at <= now,
         StaffInvitation: StaffInvitation.expires_at <= now,
         Notification: Notification.created_at <= now - NOTIFICATION_RETENTION,
     }
     for model, condition in conditions_by_model.items():
         await delete_in_batches(session, model, condition)
-    await revoke_sessions(session, UserSession.expires_at <= now)
+    await repeat_recent_deletions(session, now)

@@ -136,6 +136,17 @@ async def test_seat_goes_to_first_waitlisted_player(client, session, owner, play
     assert await list_notification_types(session, waitlisted_player) == ["waitlist_promoted"]
 
 
+async def test_cleanup_cancels_registration_that_raced_with_deletion(client, session, owner, player):
+    await delete_account(client, player)
+    registration = await create_registration(session, await create_event(session, owner), player)
+
+    await delete_expired_data(session, NOW + timedelta(minutes=10))
+
+    await session.refresh(registration)
+    assert registration.status == "cancelled"
+    assert (await session.get(User, player.id)).deletion_requested_at == NOW
+
+
 async def test_only_organizer_closes_store_and_cancels_future_event(client, session, owner, player):
     event = await create_event(session, owner)
     await create_registration(session, event, player)

@@ -1,34 +1,17 @@
 """Runs the production worker against Redis, on a queue name of its own."""
 
-import os
-import uuid
-
 import pytest
-from redis import Redis
 
 from dev.processes import find_free_port, run_module, wait_until
 from tests.auth.requests import sign_up
 from turnout.clock import get_system_time
 
-REDIS_URL = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
 WORKER_ARGUMENTS = ["turnout.worker", "worker", "--beat", "--concurrency", "1"]
 
 
-@pytest.fixture
-def worker_environment(database_url, smtp_server, clock):
-    # The worker process reads the system clock.
+@pytest.fixture(autouse=True)
+def match_worker_clock(clock):
     clock.now = get_system_time()
-    queue_name = f"turnout-test-{uuid.uuid4().hex}"
-    with Redis.from_url(REDIS_URL) as redis:
-        redis.ping()
-        yield {
-            "DATABASE_URL": database_url,
-            "REDIS_URL": REDIS_URL,
-            "WORKER_QUEUE_NAME": queue_name,
-            "SMTP_URL": smtp_server.url,
-            "MAIL_FROM": "Turnout <hello@example.com>",
-        }
-        redis.delete(queue_name, f"_kombu.binding.{queue_name}")
 
 
 async def test_mail_queued_while_worker_was_down_is_sent_afterwards(

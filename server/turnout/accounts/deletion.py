@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth.sessions import revoke_sessions
@@ -38,7 +38,7 @@ async def delete_account(session: AsyncSession, user_id: uuid.UUID, now: datetim
     await session.execute(
         update(User)
         .where(User.id == user_id)
-        .values(deletion_requested_at=now, **ERASED_USER_COLUMNS)
+        .values(deletion_requested_at=func.coalesce(User.deletion_requested_at, now), **ERASED_USER_COLUMNS)
     )
     await revoke_sessions(session, UserSession.user_id == user_id)
     await erase_progression(session, user_id)

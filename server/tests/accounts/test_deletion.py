@@ -136,7 +136,9 @@ async def test_seat_goes_to_first_waitlisted_player(client, session, owner, play
     assert await list_notification_types(session, waitlisted_player) == ["waitlist_promoted"]
 
 
-async def test_cleanup_cancels_registration_that_raced_with_deletion(client, session, owner, player):
+async def test_cleanup_cancels_registration_that_raced_with_deletion(
+    client, session, owner, player
+):
     await delete_account(client, player)
     registration = await create_registration(session, await create_event(session, owner), player)
 

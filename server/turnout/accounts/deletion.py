@@ -38,7 +38,10 @@ async def delete_account(session: AsyncSession, user_id: uuid.UUID, now: datetim
     await session.execute(
         update(User)
         .where(User.id == user_id)
-        .values(deletion_requested_at=func.coalesce(User.deletion_requested_at, now), **ERASED_USER_COLUMNS)
+        .values(
+            deletion_requested_at=func.coalesce(User.deletion_requested_at, now),
+            **ERASED_USER_COLUMNS,
+        )
     )
     await revoke_sessions(session, UserSession.user_id == user_id)
     await erase_progression(session, user_id)

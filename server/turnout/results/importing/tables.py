@@ -3,6 +3,7 @@
 import csv
 import io
 import itertools
+import math
 import re
 import zipfile
 from collections.abc import Iterable
@@ -27,8 +28,11 @@ MAX_ROW_COUNT = 2000
 MAX_SHEET_ROW_NUMBER = 5 * MAX_ROW_COUNT
 MAX_COLUMN_COUNT = 100
 MAX_HEADER_ROW_NUMBER = 100
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t,;|"
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Tells a title such as "Players by rank" or "Event # 12, 8 players" from a header line.
+TITLE_WORD = re.compile(r"\b(?:by|\d+)\b", re.IGNORECASE)
 LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 
 
@@ -43,9 +47,9 @@ def read_table(content: bytes) -> Table:
     check_file_size(len(content), MAX_STANDINGS_FILE_BYTES)
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook_table(content)
-    decoded = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1
-    ).best()
+    decodings = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    # Not `.best()`: it scores text as prose, and reads some valid UTF-8 names as Windows-1252.
+    decoded = min(decodings, key=lambda item: ENCODINGS.index(item.encoding), default=None)
     if decoded is None:
         raise create_file_type_error()
     return read_text_table(str(decoded))
@@ -54,16 +58,11 @@ def read_table(content: bytes) -> Table:
 def read_text_table(text: str) -> Table:
     if "\0" in text:
         raise create_file_type_error()
+    if not LETTER_OR_DIGIT.search(text):
+        raise UnreadableStandingsError("These standings are empty.", row_count=0)
     for delimiter in DELIMITERS:
-        rows = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-        try:
-            if table := find_table(rows):
-                return table
-        except csv.Error as error:
-            raise UnreadableStandingsError(
-                f"Row {rows.line_num} is too long. Look for a missing quotation mark.",
-                row_number=rows.line_num,
-            ) from error
+        if table := find_delimited_table(text, delimiter):
+            return table
     if table := find_spaced_table(text.replace("\N{NO-BREAK SPACE}", " ").splitlines()):
         return table
     raise create_missing_column_error(text)
@@ -121,10 +120,26 @@ def find_table(rows: Iterable[list[str]]) -> Table | None:
     return None
 
 
+def find_delimited_table(text: str, delimiter: str) -> Table | None:
+    reader = csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    try:
+        table = find_table(reader)
+    except csv.Error as error:
+        raise create_quotation_error(reader.line_num) from error
+    if table is None:
+        return None
+    for row_number, cells in table.cells_by_row_number.items():
+        # An unclosed quotation mark makes the rows below it part of one cell.
+        continuations = (cell.partition("\n")[2] for cell in cells)
+        if any(lines.count(delimiter) >= len(table.headers) // 2 for lines in continuations):
+            raise create_quotation_error(row_number)
+    return table
+
+
 def find_spaced_table(lines: list[str]) -> Table | None:
     numbered_lines = enumerate(lines, start=1)
     for _, header_line in itertools.islice(numbered_lines, MAX_HEADER_ROW_NUMBER):
-        if len(header_line.split()) > MAX_COLUMN_COUNT:
+        if len(header_line.split()) > MAX_COLUMN_COUNT or TITLE_WORD.search(header_line):
             continue
         layout = SpacedLayout(header_line)
         if is_header_row(layout.headers):
@@ -150,6 +165,12 @@ def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]
             f"Standings can have at most {MAX_ROW_COUNT:,} rows.", max_row_count=MAX_ROW_COUNT
         )
     return Table([header.strip() for header in headers], cells_by_row_number)
+
+
+def create_quotation_error(row_number: int) -> UnreadableStandingsError:
+    return UnreadableStandingsError(
+        f"Row {row_number} is too long. Look for a missing quotation mark.", row_number=row_number
+    )
 
 
 def create_file_type_error() -> UnreadableStandingsError:

@@ -18,15 +18,13 @@ function isRejection(error) {
   return REJECTION_STATUSES.includes(error.status) && error.code !== 'unexpected_response';
 }
 
-async function completeScan({ apiClient, queryClient, store }, scan, registrationId, checkedInAt) {
+async function completeScan({ apiClient, queryClient, store }, scan, changes) {
   const { queryKey } = getEventRegistrationsOptions(apiClient, scan.eventId);
   // A list request from before the check-in would show the player as absent again.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, registrations =>
     registrations?.map(registration =>
-      registration.id === registrationId
-        ? { ...registration, status: 'checked_in', checkedInAt }
-        : registration,
+      registration.id === changes.id ? { ...registration, ...changes } : registration,
     ),
   );
   store.dispatch(removeScan(scan.requestId));
@@ -40,9 +38,10 @@ async function requestCheckIn(runtime, scan) {
   );
 
   if (registration) {
-    await completeScan(runtime, scan, registration.id, registration.checkedInAt);
+    await completeScan(runtime, scan, registration);
   } else if (error.code === 'already_checked_in') {
-    await completeScan(runtime, scan, error.details.registrationId, error.details.checkedInAt);
+    const { registrationId: id, checkedInAt } = error.details;
+    await completeScan(runtime, scan, { id, status: 'checked_in', checkedInAt });
   } else if (isRejection(error)) {
     const { code, message, details } = error;
     store.dispatch(rejectScan({ requestId: scan.requestId, error: { code, message, details } }));

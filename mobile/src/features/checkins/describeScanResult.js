@@ -47,7 +47,7 @@ export function describeScanResult(result, event, { formatTime, formatDateTime }
     case 'check_in_closed':
       return describeFailure(
         'Check-in has closed',
-        `This event ended ${formatDateTime(event.endsAt)}.`,
+        `This event ended ${formatDateTime(event.endsAt)}. You can still admit them from the list.`,
       );
     case 'event_finalized':
       return describeFailure('Results are final', 'Reopen the event to check this player in.');

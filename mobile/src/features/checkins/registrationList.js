@@ -43,7 +43,7 @@ export function countAttendance(registrations) {
 }
 
 /** Level and registration time, which distinguish players of the same name. */
-export function describePlayer({ level, createdAt }, { formatShortDateTime }) {
+export function describePlayer({ level, createdAt }, { formatDateTime }) {
   const levelText = level === null ? 'Guest' : `Level ${level}`;
-  return joinDetails(levelText, `Joined ${formatShortDateTime(createdAt)}`);
+  return joinDetails(levelText, `Joined ${formatDateTime(createdAt)}`);
 }

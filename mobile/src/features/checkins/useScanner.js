@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { createRepeatFilter } from './createRepeatFilter';
 import { toScanResult } from './scanResults';
 import { submitScan } from './submitScan';
+import { getErrorMessage } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { parseQrPayload } from '../../utils/qrPayload';
 import { useIsServerReachable } from '../connectivity/reachability';
@@ -28,7 +29,7 @@ export function useScanner(event, registrations) {
       const registration = await addWalkIn({ personalToken });
       return registration && toScanResult({ registration });
     } catch (error) {
-      return toScanResult({ error });
+      return { ...toScanResult({ error }), reason: getErrorMessage(error) };
     }
   }
 

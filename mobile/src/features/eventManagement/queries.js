@@ -36,7 +36,7 @@ async function addWalkIn(client, eventId, walkIn) {
  * @param {{registrationId: string} & import('../../api/schema').AdmissionCreate} admission
  * @returns {Promise<OrganizerRegistration>}
  */
-async function admitPlayer(client, { registrationId, ...admission }) {
+export async function admitPlayer(client, { registrationId, ...admission }) {
   const response = await client.post(`/registrations/${registrationId}/admission`, admission);
   return response.data;
 }

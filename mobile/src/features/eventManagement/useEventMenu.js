@@ -53,7 +53,8 @@ export function useEventMenu(event) {
           label: 'Repeat',
           onPress: () => navigate('RepeatEvent', { eventId }),
         },
-        createExportAction('Email the registration list', 'registrations'),
+        event.state !== 'draft' &&
+          createExportAction('Email the registration list', 'registrations'),
         event.state === 'finalized' && createExportAction('Email the standings', 'standings'),
         canReopenEvent(event) && {
           icon: 'lock-open-variant-outline',

@@ -50,7 +50,7 @@ export function useRegistrationActions(event) {
 
   async function admitPlayer({ id, displayName }) {
     if (await requestAdmission({ registrationId: id })) {
-      showToast(`${displayName} has a seat and is checked in`);
+      showToast(`${displayName} is checked in`);
     }
   }
 

@@ -11,7 +11,7 @@ export function useSeatRequest({ mutateAsync }) {
     try {
       return await mutateAsync(variables);
     } catch (error) {
-      if (error.code !== 'event_full') {
+      if (error.code !== 'event_full' || error.details.capacity >= error.details.maxCapacity) {
         throw error;
       }
     }

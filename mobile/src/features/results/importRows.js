@@ -1,3 +1,6 @@
+import { normalizeText } from '../../utils/text';
+import { filterByStatus } from '../checkins/registrationList';
+
 /**
  * A row of imported standings with the organizer's decision. `resolution` is `matched` by the
  * server, `picked` by the organizer, `guest`, `skipped`, or null while undecided.
@@ -5,10 +8,26 @@
  * @typedef {import('../../api/schema').ImportedResult & {index: number, resolution: string | null}} ImportRow
  */
 
-export function createImportRows(importedResults) {
+function filterAbsentPlayers(registrations) {
+  return filterByStatus(registrations, 'registered', 'waitlisted');
+}
+
+/**
+ * The server matches checked-in players only. An absent player of the same name becomes a
+ * candidate, so that someone who missed the check-in is not added again as a guest without XP.
+ */
+export function createImportRows(importedResults, registrations) {
+  const absentPlayers = filterAbsentPlayers(registrations).map(({ id, displayName }) => ({
+    id,
+    name: normalizeText(displayName),
+  }));
+  const findAbsentIds = name =>
+    absentPlayers.filter(player => player.name === name).map(player => player.id);
+
   return importedResults.map((result, index) => ({
     ...result,
     index,
+    candidates: [...result.candidates, ...findAbsentIds(normalizeText(result.name))],
     resolution: result.registrationId ? 'matched' : null,
   }));
 }
@@ -36,6 +55,12 @@ export function resolveUnknownRowsAsGuests(rows) {
 
 export function filterByResolution(rows, resolution) {
   return rows.filter(row => row.resolution === resolution);
+}
+
+/** Returns the players who have a row but are not checked in. */
+export function findPlayersToAdmit(rows, registrations) {
+  const matchedIds = new Set(rows.map(row => row.registrationId));
+  return filterAbsentPlayers(registrations).filter(({ id }) => matchedIds.has(id));
 }
 
 /** Converts fully resolved `rows`. Each skipped row moves the players below it up by one. */

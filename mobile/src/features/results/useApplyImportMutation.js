@@ -1,20 +1,24 @@
 import { filterByResolution, resolveRow, toImportedResults } from './importRows';
 import { saveNameMatches } from './queries';
-import { addGuest } from '../eventManagement/queries';
+import { addGuest, admitPlayer } from '../eventManagement/queries';
 import { useEventMutation } from '../eventManagement/useEventMutation';
 
 /**
- * Remembers the organizer's picks, adds the guests and resolves to the results. `onRowsChange`
- * receives each added guest, so that a retry after a failure does not add them again.
+ * Remembers the organizer's picks, checks in `playersToAdmit` and the guests, and resolves to the
+ * results. `onRowsChange` receives each added guest, so that a retry does not add them again.
  */
 export function useApplyImportMutation(eventId, onRowsChange) {
-  return useEventMutation(eventId, async (client, { rows, raiseCapacity }) => {
+  return useEventMutation(eventId, async (client, { rows, playersToAdmit, raiseCapacity }) => {
     const matches = filterByResolution(rows, 'picked').map(({ name, registrationId }) => ({
       name,
       registrationId,
     }));
     if (matches.length > 0) {
       await saveNameMatches(client, eventId, matches);
+    }
+
+    for (const { id } of playersToAdmit) {
+      await admitPlayer(client, { registrationId: id, raiseCapacity });
     }
 
     let resolvedRows = rows;

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useFinalizeEventMutation, useSaveResultsMutation } from './queries';
 import { findUnplacedPlayers, toResults } from './resultEntries';
 import { ApiError } from '../../api';
-import { useActionFeedback } from '../eventManagement/useActionFeedback';
 import { useConfirm, useToast } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatCount } from '../../utils/numbers';
@@ -11,6 +10,7 @@ import { selectQueuedEventScans } from '../checkins/checkInQueueSlice';
 import { syncCheckInQueue } from '../checkins/checkInSync';
 import { getEventRegistrationsOptions } from '../checkins/queries';
 import { filterByStatus } from '../checkins/registrationList';
+import { useActionFeedback } from '../eventManagement/useActionFeedback';
 
 function describeFinalization(registrations) {
   const playerCount = filterByStatus(registrations, 'checked_in').length;

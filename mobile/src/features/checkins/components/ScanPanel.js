@@ -28,7 +28,7 @@ export function ScanPrompt({ isPending }) {
       </Text>
       {!isPending && (
         <Text variant="bodySmall" tone="muted" align="center">
-          Scan one after another, with no tap between.
+          No need to tap between players.
         </Text>
       )}
     </View>

@@ -38,10 +38,12 @@ export function AttendanceCard({ event, registrations }) {
     <Card style={styles.card}>
       <View style={styles.row}>
         <View accessible>
-          <Text variant="display">
-            {count}
-            <Text variant="headingSmall" tone="muted">{` of ${total}`}</Text>
-          </Text>
+          <View style={styles.counts}>
+            <Text variant="display">{count}</Text>
+            <Text variant="headingSmall" tone="muted">
+              of {total}
+            </Text>
+          </View>
           <Text variant="bodySmall" tone="muted">
             {label}
           </Text>
@@ -104,6 +106,7 @@ function StartEventButton({ eventId, isEarly }) {
 
 const createStyles = theme => ({
   card: { gap: theme.spacing[2.5] },
+  counts: { flexDirection: 'row', alignItems: 'baseline', gap: theme.spacing[2] },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

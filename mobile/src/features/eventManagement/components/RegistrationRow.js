@@ -25,7 +25,10 @@ function describeStatus(registration, { formatTime }) {
   }
 }
 
-/** `onCheckIn` and `onAdmit` are undefined while the event does not allow them. */
+/**
+ * `onCheckIn` and `onAdmit` are undefined while the event does not allow them. Admission is for the
+ * waitlist, and for a registered player once the check-in window has closed.
+ */
 export const RegistrationRow = memo(function RegistrationRowContent({
   registration,
   timeFormatter,
@@ -36,6 +39,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
 }) {
   const styles = useStyles(createStyles);
   const { displayName, status, queuedRequestId } = registration;
+  const needsAdmission = status === 'waitlisted' || (status === 'registered' && !onCheckIn);
   return (
     <View style={styles.row}>
       <Touchable onPress={() => onOpenMenu(registration)} style={styles.player}>
@@ -71,7 +75,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
           onPress={() => onCheckIn(registration)}
         />
       )}
-      {status === 'waitlisted' && onAdmit && (
+      {needsAdmission && onAdmit && (
         <Button
           compact
           variant="secondary"

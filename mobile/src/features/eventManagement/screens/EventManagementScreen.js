@@ -6,9 +6,11 @@ import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
 import { useManagedEvent } from '../../checkins/useManagedEvent';
+import { canReopenEvent } from '../../results/useReopenEvent';
 import { ActiveEventView } from '../components/ActiveEventView';
 import { FinalizedEventView } from '../components/FinalizedEventView';
 import { InactiveEventView } from '../components/InactiveEventView';
+import { isEventActive } from '../eventStates';
 import { useEventMenu } from '../useEventMenu';
 
 const VIEWS_BY_STATE = {
@@ -24,9 +26,10 @@ export function EventManagementScreen({ route }) {
   const { event, registrations, query } = useManagedEvent(route.params.eventId);
   const { formatSchedule } = useTimeFormatter(event?.store.timeZone);
   const EventView = VIEWS_BY_STATE[event?.state];
+  const hasFooter = event && (isEventActive(event) || canReopenEvent(event));
 
   return (
-    <Screen>
+    <Screen edges={hasFooter ? ['top'] : ['top', 'bottom']}>
       <Header
         title={event?.title ?? 'Event'}
         subtitle={event && formatSchedule(event)}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { ImportRow } from './ImportRow';
 import { PlayerMatchPicker } from './PlayerMatchPicker';
@@ -12,20 +12,24 @@ import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner
 import { useIsServerReachable } from '../../connectivity/reachability';
 import {
   filterByResolution,
+  findPlayersToAdmit,
   isUnknownRow,
   resolveRow,
   resolveUnknownRowsAsGuests,
 } from '../importRows';
 import { useApplyImportMutation } from '../useApplyImportMutation';
 
-function describeOutcome(rows, players) {
-  const unlistedCount = players.length - rows.filter(row => row.registrationId).length;
+function describeOutcome(rows, registrations) {
+  const matchedIds = new Set(rows.map(row => row.registrationId));
+  const unlistedCount = filterByStatus(registrations, 'checked_in').filter(
+    ({ id }) => !matchedIds.has(id),
+  ).length;
   return unlistedCount > 0
     ? `${formatCount(unlistedCount, 'checked-in player')} ${selectPlural(unlistedCount, 'has', 'have')} no row yet.`
     : 'You can still edit the results before you finalize.';
 }
 
-/** Shows how `rows` match the checked-in players, and passes the results to `onApplied`. */
+/** Shows how `rows` match the event's players, and passes the results to `onApplied`. */
 export function ImportPreview({ event, registrations, rows, onRowsChange, onApplied }) {
   const styles = useStyles(createStyles);
   const confirm = useConfirm();
@@ -33,25 +37,28 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
   const applyMutation = useApplyImportMutation(event.id, onRowsChange);
   const [selectedRow, setSelectedRow] = useState(null);
 
-  const players = useMemo(() => filterByStatus(registrations, 'checked_in'), [registrations]);
-  const playerNames = new Map(players.map(({ id, displayName }) => [id, displayName]));
+  const playerNames = new Map(registrations.map(({ id, displayName }) => [id, displayName]));
   const undecidedRows = filterByResolution(rows, null);
   const undecidedCount = undecidedRows.length;
   const unknownCount = rows.filter(isUnknownRow).length;
 
   async function applyImport() {
-    const seatCount = event.registeredCount + filterByResolution(rows, 'guest').length;
+    const playersToAdmit = findPlayersToAdmit(rows, registrations);
+    const seatCount =
+      event.registeredCount +
+      filterByStatus(playersToAdmit, 'waitlisted').length +
+      filterByResolution(rows, 'guest').length;
     const raiseCapacity = seatCount > event.capacity;
     const canApply =
       !raiseCapacity ||
       (await confirm({
         icon: 'seat-outline',
-        title: 'Not enough seats for the guests',
+        title: 'Not enough seats',
         message: `Raise the capacity from ${event.capacity} to ${seatCount}?`,
         confirmLabel: 'Raise capacity',
       }));
     if (canApply) {
-      applyMutation.mutate({ rows, raiseCapacity }, { onSuccess: onApplied });
+      applyMutation.mutate({ rows, playersToAdmit, raiseCapacity }, { onSuccess: onApplied });
     }
   }
 
@@ -85,7 +92,7 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
           applyMutation.isError ? (
             <Banner tone="danger" message={getErrorMessage(applyMutation.error)} />
           ) : (
-            describeOutcome(rows, players)
+            describeOutcome(rows, registrations)
           )
         }
       >
@@ -101,7 +108,7 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
         <PlayerMatchPicker
           row={selectedRow}
           rows={rows}
-          players={players}
+          players={registrations}
           timeZone={event.store.timeZone}
           onResolve={(resolution, registrationId) =>
             onRowsChange(resolveRow(rows, selectedRow.index, resolution, registrationId))

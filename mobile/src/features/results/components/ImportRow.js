@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { MAX_CELL_FONT_SCALE } from './ResultCell';
 import { Icon, ListRow, Tag, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { formatRecord } from '../../../utils/numbers';
+import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 
 function describeResolution({ resolution, candidates, name }, playerName) {
   if (resolution === null) {
     return {
-      detail: candidates.length > 0 ? 'More than one possible match' : 'No player with this name',
+      detail:
+        candidates.length > 0
+          ? formatCount(candidates.length, 'possible match', 'possible matches')
+          : 'No player with this name',
       marker: <Tag tone="warning" icon="help-circle-outline" label="Choose" />,
     };
   }

@@ -30,6 +30,7 @@ export function PlayerMatchPicker({ row, rows, players, timeZone, onResolve, onC
       value: player.id,
       label: player.displayName,
       subtitle: joinDetails(
+        player.status !== 'checked_in' && 'Not checked in yet',
         describePlayer(player, timeFormatter),
         matchedRow && `Matched to #${matchedRow.placement}`,
       ),
@@ -45,7 +46,7 @@ export function PlayerMatchPicker({ row, rows, players, timeZone, onResolve, onC
     <OptionPicker
       visible
       title={`Who is “${row.name}”?`}
-      searchPlaceholder="Find a checked-in player"
+      searchPlaceholder="Find a player"
       options={[
         ...players.filter(isCandidate).map(toOption),
         ...OTHER_OPTIONS,

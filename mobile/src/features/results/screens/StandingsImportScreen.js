@@ -1,6 +1,13 @@
 import { useState } from 'react';
 
-import { Header, QueryView, Screen, ScreenScrollView, SkeletonList } from '../../../components';
+import {
+  Button,
+  Header,
+  QueryView,
+  Screen,
+  ScreenScrollView,
+  SkeletonList,
+} from '../../../components';
 import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
 import { useManagedEvent } from '../../checkins/useManagedEvent';
 import { ImportPreview } from '../components/ImportPreview';
@@ -24,6 +31,9 @@ export function StandingsImportScreen({ navigation, route }) {
         leading="close"
         title={rows ? 'Check the names' : 'Import standings'}
         subtitle={event?.title}
+        trailing={
+          rows && <Button compact variant="link" label="Start over" onPress={() => setRows(null)} />
+        }
       />
       <QueryView
         query={query}
@@ -47,7 +57,9 @@ export function StandingsImportScreen({ navigation, route }) {
               eventId={eventId}
               text={text}
               onChangeText={setText}
-              onParsed={importedResults => setRows(createImportRows(importedResults))}
+              onParsed={importedResults =>
+                setRows(createImportRows(importedResults, registrations))
+              }
             />
           )
         }

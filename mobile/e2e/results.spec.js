@@ -1,0 +1,160 @@
+import { callControl, expect, test } from './support';
+import {
+  clickButton,
+  clickDialogButton,
+  createOpenEvent,
+  createRunningEvent,
+  fetchRegistrations,
+  getVisibleText,
+  openEventManagement,
+  openResultsEntry,
+  previewPastedStandings,
+} from './support/counter';
+
+const FINISHING_ORDER = ['Quillon', 'Bramblejack', 'mothlight', 'NovaFinch'];
+
+async function placePlayers(page, displayNames) {
+  for (const displayName of displayNames) {
+    await clickButton(page, displayName);
+  }
+}
+
+async function finalizeResults(page) {
+  await clickButton(page, 'Finalize');
+  await clickDialogButton(page, 'Finalize');
+  await expect(page.getByRole('button', { name: 'Reopen event' })).toBeVisible();
+}
+
+function fetchXp(api, players) {
+  return Promise.all(players.map(async player => (await api.sendRequest(player, 'GET /me')).xp));
+}
+
+test('finalizing awards XP by placement and marks the absent player as a no-show', async ({
+  api,
+  page,
+}) => {
+  const scenario = await createOpenEvent(api, [...FINISHING_ORDER, 'Emberwick']);
+  for (const registration of scenario.registrations.slice(0, 4)) {
+    await api.checkInRegistration(scenario.organizer, registration);
+  }
+  await openEventManagement(page, scenario.organizer);
+  await clickButton(page, 'Start event');
+  await clickDialogButton(page, 'Start event');
+  await clickButton(page, 'Enter results');
+  await placePlayers(page, FINISHING_ORDER);
+
+  await finalizeResults(page);
+
+  expect(await fetchXp(api, scenario.players)).toEqual([90, 80, 70, 60, 0]);
+  expect(await fetchRegistrations(api, scenario)).toMatchObject({
+    Emberwick: { status: 'no_show' },
+  });
+});
+
+test('a missing placement blocks Finalize and scrolls to its highlighted row', async ({
+  api,
+  page,
+}) => {
+  const { organizer, event } = await createRunningEvent(api, ['NovaFinch']);
+  const results = [];
+  for (let placement = 1; placement <= 30; placement += 1) {
+    const guest = await api.sendRequest(organizer, `POST /events/${event.id}/guests`, {
+      displayName: `Guest ${placement}`,
+    });
+    results.push({ registrationId: guest.id, placement });
+  }
+  await api.sendRequest(organizer, `PUT /events/${event.id}/results`, { results });
+  await openResultsEntry(page, organizer);
+
+  await clickButton(page, 'Finalize');
+
+  await expect(page.getByRole('button', { name: 'NovaFinch Needs a placement' })).toBeInViewport();
+  expect(await api.sendRequest(organizer, `GET /events/${event.id}`)).toMatchObject({
+    state: 'in_progress',
+  });
+});
+
+test('a reopened event is corrected and its XP moves', async ({ api, page }) => {
+  const { organizer, players } = await createRunningEvent(api, ['Quillon', 'NovaFinch']);
+  await openResultsEntry(page, organizer);
+  await placePlayers(page, ['Quillon', 'NovaFinch']);
+  await finalizeResults(page);
+
+  await clickButton(page, 'Reopen event');
+  await clickDialogButton(page, 'Reopen event');
+  await clickButton(page, 'Enter results');
+  await page.getByLabel('Placement of Quillon').fill('2');
+  await page.getByLabel('Placement of NovaFinch').fill('1');
+  await finalizeResults(page);
+
+  expect(await fetchXp(api, players)).toEqual([60, 70]);
+});
+
+test('a picked standings file fills placements and records', async ({ api, page }) => {
+  const { organizer } = await createRunningEvent(api, ['Zoë Quill', 'mothlight']);
+  await openResultsEntry(page, organizer);
+  await callControl(page, 'setNextDocument', {
+    name: 'standings.csv',
+    type: 'text/csv',
+    text: 'Rank,Name,Wins,Losses\n1,"Quill, Zoe",3,0\n2,MOTHLIGHT,1,2\n',
+  });
+  await clickButton(page, 'Import');
+
+  await clickButton(page, /^Choose a file/);
+  await clickButton(page, 'Use these standings');
+
+  await expect(page.getByLabel('Placement of mothlight')).toHaveValue('2');
+  await expect(page.getByLabel('Wins of Zoë Quill')).toHaveValue('3');
+});
+
+test('an unknown name in pasted standings becomes a guest in the final standings', async ({
+  api,
+  page,
+}) => {
+  const { organizer, event } = await createRunningEvent(api, ['NovaFinch']);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Import');
+  await previewPastedStandings(page, 'Rank\tName\n1\tAda Lovelace\n2\tNovaFinch');
+
+  await clickButton(page, /Ada Lovelace/);
+  await page.getByRole('radio', { name: 'Add as a guest' }).click();
+  await clickButton(page, 'Use these standings');
+  await finalizeResults(page);
+
+  const standings = await api.sendRequest(organizer, `GET /events/${event.id}/standings`);
+  expect(standings.items.map(item => item.displayName)).toEqual(['Ada Lovelace', 'NovaFinch']);
+});
+
+test('an imported player who missed the check-in is admitted and earns XP', async ({
+  api,
+  page,
+}) => {
+  const { organizer, event, players } = await createOpenEvent(api, ['NovaFinch']);
+  await api.startEvent(organizer, event);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Import');
+  await previewPastedStandings(page, 'Rank,Name\n1,novafinch');
+
+  await clickButton(page, /1 possible match/);
+  await page.getByRole('radio', { name: /^NovaFinch/ }).click();
+  await clickButton(page, 'Use these standings');
+  await finalizeResults(page);
+
+  expect(await fetchXp(api, players)).toEqual([60]);
+});
+
+test('a pick between two candidates is remembered for the next import', async ({ api, page }) => {
+  const standingsText = 'Rank,Name\n1,Sam Reed';
+  const { organizer } = await createRunningEvent(api, ['SAM REED', 'Sam Réed']);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Import');
+  await previewPastedStandings(page, standingsText);
+  await clickButton(page, /2 possible matches/);
+  await page.getByRole('radio', { name: /^Sam Réed/ }).click();
+  await clickButton(page, 'Use these standings');
+
+  await clickButton(page, 'Import');
+  await previewPastedStandings(page, standingsText);
+
+  await expect(getVisibleText(page, 'Matched to Sam Réed')).toBeVisible();
+});

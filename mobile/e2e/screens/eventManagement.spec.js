@@ -1,0 +1,86 @@
+import { expect, setAirplaneMode, test } from '../support';
+import {
+  clickButton,
+  clickDialogButton,
+  createOpenEvent,
+  getVisibleText,
+  openEventManagement,
+} from '../support/counter';
+
+const PLAYER_NAMES = [
+  'Bramblejack',
+  'mothlight',
+  'Sam',
+  '山田太郎',
+  'Wolfeschlegelsteinhausen',
+  'Emberwick',
+  'Sam',
+  'PixelDruid',
+];
+const LONG_TITLE =
+  'Regional Championship Qualifier: Modern Showdown with Side Events and Prize Wall';
+
+test('event management with players, online and offline', async ({ api, page, reviewScreen }) => {
+  const { organizer, event, registrations } = await createOpenEvent(api, PLAYER_NAMES, {
+    capacity: 7,
+  });
+  for (const registration of registrations.slice(0, 3)) {
+    await api.checkInRegistration(organizer, registration);
+  }
+  await api.sendRequest(organizer, `PATCH /registrations/${registrations[0].id}`, {
+    feePaid: true,
+  });
+  await api.sendRequest(organizer, `POST /events/${event.id}/guests`, {
+    displayName: 'GoblinAunt',
+    raiseCapacity: true,
+  });
+  await openEventManagement(page, organizer);
+  await expect(page.getByText('GoblinAunt')).toBeVisible();
+  await reviewScreen('management');
+
+  await clickButton(page, 'Add walk-in');
+  await reviewScreen('management-walk-in');
+  await clickDialogButton(page, 'Close');
+
+  await setAirplaneMode(page, true);
+  await clickButton(page, 'Check in Emberwick');
+  await expect(getVisibleText(page, '1 check-in queued')).toBeVisible();
+  await reviewScreen('management-offline');
+});
+
+test('event menu, announcement and finalized event', async ({ api, page, reviewScreen }) => {
+  const { organizer, event, registrations } = await createOpenEvent(api, PLAYER_NAMES.slice(0, 5), {
+    title: LONG_TITLE,
+  });
+  await openEventManagement(page, organizer);
+  await clickButton(page, 'Event actions');
+  await reviewScreen('management-menu');
+
+  await clickDialogButton(page, 'Send an announcement');
+  await expect(page.getByLabel('Message')).toBeVisible();
+  await reviewScreen('announcement');
+
+  await clickButton(page, 'Close');
+  await api.completeEvent(organizer, event, registrations);
+  await expect(page.getByText('+100 XP')).toBeVisible();
+  await reviewScreen('management-finalized');
+});
+
+test('event management loading, failed and empty', async ({ api, page, reviewScreen }) => {
+  const { organizer } = await createOpenEvent(api, []);
+  const pendingRoutes = [];
+  await page.route('**/api/events/*/registrations', route => pendingRoutes.push(route));
+  await openEventManagement(page, organizer);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await reviewScreen('management-loading');
+
+  await Promise.allSettled(pendingRoutes.map(route => route.fulfill({ status: 500 })));
+  await page.route('**/api/events/*/registrations', route => route.fulfill({ status: 500 }));
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await reviewScreen('management-error');
+
+  await page.unroute('**/api/events/*/registrations');
+  await clickButton(page, 'Try again');
+  await expect(page.getByText('No players yet')).toBeVisible();
+  await reviewScreen('management-empty');
+});

@@ -1,0 +1,60 @@
+import { expect, test } from '../support';
+import {
+  clickButton,
+  createOpenEvent,
+  createRunningEvent,
+  openResultsEntry,
+  previewPastedStandings,
+} from '../support/counter';
+
+test('results entry, blocked and confirmed', async ({ api, page, reviewScreen }) => {
+  const placedNames = [
+    'Bramblejack',
+    'GoblinAunt',
+    'mothlight',
+    'NovaFinch',
+    'Wolfeschlegelsteinhausen',
+    '山田太郎',
+  ];
+  const { organizer, event, registrations } = await createOpenEvent(api, [
+    'Emberwick',
+    'Quillon',
+    ...placedNames,
+  ]);
+  await api.startEvent(organizer, event, registrations.slice(1));
+  await openResultsEntry(page, organizer);
+  for (const displayName of placedNames) {
+    await clickButton(page, displayName);
+  }
+  await page.getByLabel('Wins of Bramblejack').fill('3');
+  await reviewScreen('results-entry');
+
+  await clickButton(page, 'Finalize');
+  await expect(page.getByText('1 player still needs a placement')).toBeVisible();
+  await reviewScreen('results-blocked');
+
+  await clickButton(page, /^Quillon/);
+  await clickButton(page, 'Finalize');
+  await expect(page.getByRole('dialog')).toContainText('Emberwick');
+  await reviewScreen('results-confirmation');
+});
+
+test('standings import', async ({ api, page, reviewScreen }) => {
+  const { organizer } = await createRunningEvent(api, ['Zoë Quill', 'Sam', 'Sam', 'mothlight']);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Import');
+  await previewPastedStandings(page, 'Name,Wins\nZoë Quill,3');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await reviewScreen('import-unreadable');
+
+  await previewPastedStandings(
+    page,
+    'Rank,Name,W,L\n1,"Quill, Zoe",3,0\n2,Sam,2,1\n3,Ada Lovelace,2,1\n4,mothlight,1,2\n5,Rook,0,3',
+  );
+  await expect(page.getByText('Matched to Zoë Quill')).toBeVisible();
+  await reviewScreen('import-preview');
+
+  await clickButton(page, 'Use these standings');
+  await expect(page.getByText('Who is “Sam”?')).toBeVisible();
+  await reviewScreen('import-match-picker');
+});

@@ -26,7 +26,7 @@ from turnout.results.importing.spaced_text import SpacedLayout
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_STANDINGS_FILE_BYTES
 MAX_ROW_COUNT = 2000
 MAX_SHEET_ROW_NUMBER = 5 * MAX_ROW_COUNT
-MAX_COLUMN_COUNT = 100
+MAX_COLUMN_COUNT = 200
 MAX_HEADER_ROW_NUMBER = 100
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t,;|"
@@ -154,6 +154,11 @@ def find_spaced_table(lines: list[str]) -> Table | None:
 
 def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:
     """Leave out empty rows, ruled lines and repeated headers."""
+    if any(headers[MAX_COLUMN_COUNT:]):
+        raise UnreadableStandingsError(
+            f"Standings can have at most {MAX_COLUMN_COUNT} columns.",
+            max_column_count=MAX_COLUMN_COUNT,
+        )
     data_rows = (
         (row_number, [cell.strip() for cell in cells])
         for row_number, cells in numbered_rows

@@ -43,12 +43,14 @@
     {% if seat.match.is_decided %}<span class="check" role="img" aria-label="Reported"></span>{% endif %}
   </li>
   {% endcall %}
+  {% if standings | selectattr("match_points") | list %}
   {% call(player) render_panel("standings", "Standings", standings, 1) %}
   <li>
     {{ render_ranked_name(player.rank, player) }}
     <span class="points">{{ player.match_points }} <small>pts</small></span>
   </li>
   {% endcall %}
+  {% endif %}
   {% elif final_standings %}
   {% call(player) render_panel("results", "Final results", final_standings, 2) %}
   <li>

@@ -19,6 +19,9 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onFailure }
   const client = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    // A body that is not JSON, such as a proxy's page, fails instead of replacing saved data.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
     // The API takes a list as a repeated key: `games=a&games=b`.
     paramsSerializer: { indexes: null },
   });

@@ -62,6 +62,13 @@ test.each([502, 503, 504])('rejects status %i as unreachable', async status => {
   await expect(client.get('/me')).rejects.toMatchObject({ isUnreachable: true });
 });
 
+test('rejects a successful response whose body is not JSON', async () => {
+  const { client } = createClient();
+  const adapter = async config => ({ status: 200, data: '<html>', headers: {}, config });
+
+  await expect(client.get('/me', { adapter })).rejects.toMatchObject({ name: 'ApiError' });
+});
+
 test('reports a failed request without its query parameters', async () => {
   const { client, onFailure } = createClient({ 'GET /events': buildErrorResponse(500) });
 

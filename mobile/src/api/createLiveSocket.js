@@ -12,7 +12,7 @@ function getReconnectDelay(failureCount) {
 }
 
 /**
- * Creates the client of the `/live` WebSocket. Between `connect` and `disconnect` it reconnects by
+ * Creates the client of the `/live` WebSocket. Between `openConnection` and `closeConnection` it reconnects by
  * itself, and reports `connection_lost` and then `ready` to the `onMessage` listeners.
  *
  * @param {{ url: string, getToken: () => string | null, onUnauthorized: () => void }} options
@@ -47,25 +47,25 @@ export function createLiveSocket({ url, getToken, onUnauthorized }) {
   }
 
   function handleClose({ code }) {
-    disconnect();
+    closeConnection();
     if (code === SESSION_ENDED_CLOSE_CODE) {
       onUnauthorized();
     } else {
-      reconnectTimeoutId = setTimeout(connect, getReconnectDelay(failureCount));
+      reconnectTimeoutId = setTimeout(openConnection, getReconnectDelay(failureCount));
       failureCount += 1;
       messages.emit({ type: 'connection_lost' });
     }
   }
 
-  function connect() {
-    disconnect();
+  function openConnection() {
+    closeConnection();
     socket = new WebSocket(url);
     socket.onopen = () => socket.send(JSON.stringify({ type: 'authenticate', token: getToken() }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
   }
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(reconnectTimeoutId);
     isReady = false;
     if (socket) {
@@ -86,5 +86,5 @@ export function createLiveSocket({ url, getToken, onUnauthorized }) {
     };
   }
 
-  return { connect, disconnect, subscribeToEvents, onMessage: messages.subscribe };
+  return { openConnection, closeConnection, subscribeToEvents, onMessage: messages.subscribe };
 }

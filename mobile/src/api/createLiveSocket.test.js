@@ -8,7 +8,7 @@ function connectSocket() {
     getToken: () => 'token-1',
     onUnauthorized,
   });
-  liveSocket.connect();
+  liveSocket.openConnection();
   return { liveSocket, onUnauthorized };
 }
 
@@ -85,11 +85,11 @@ test('doubles the reconnect delay up to a limit', () => {
   expect(delays).toEqual([500, 1000, 2000, 4000, 8000, 15_000, 15_000]);
 });
 
-test('cancels a pending reconnect on disconnect', () => {
+test('cancels a pending reconnect on closeConnection', () => {
   const { liveSocket } = connectSocket();
   getConnection().close(1006);
 
-  liveSocket.disconnect();
+  liveSocket.closeConnection();
   jest.runAllTimers();
 
   expect(FakeWebSocket.instances).toHaveLength(1);

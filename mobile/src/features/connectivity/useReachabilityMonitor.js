@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { markServerUnreachable, probeServer, useIsServerReachable } from './reachability';
@@ -22,6 +23,13 @@ export function useReachabilityMonitor({ apiClient, services }) {
       wasOnline = isOnline;
     });
   }, [apiClient, services]);
+
+  // A request that the system cut off in the background is no reason to keep the banner.
+  useEffect(() => {
+    if (isForeground && !onlineManager.isOnline()) {
+      probeServer(apiClient);
+    }
+  }, [apiClient, isForeground]);
 
   useEffect(() => {
     if (isReachable || !isForeground) {

@@ -41,6 +41,17 @@ test('delivers a notification that the socket announces', async () => {
   );
 });
 
+test('delivers a notification that is created during the first list request', async () => {
+  const { api, socket, controls } = await renderAccountSync({
+    routes: { 'GET /me/notifications': () => new Promise(() => {}) },
+  });
+  api.setRoutes({ 'GET /me/notifications': buildPage([buildNotification()]) });
+
+  await act(async () => socket.receiveMessage({ type: 'notification_created' }));
+
+  await waitFor(() => expect(controls.getDisplayedNotifications()).toHaveLength(1));
+});
+
 test('schedules reminders after a promotion message', async () => {
   const { api, controls } = await renderAccountSync();
   api.setRoutes({ 'GET /me/registrations': buildPage([buildRegistration()]) });

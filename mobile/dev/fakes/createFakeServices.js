@@ -53,12 +53,11 @@ export function createFakeServices({
   map = createFakeMap(),
   openUrl = async () => {},
 } = {}) {
-  const state = { position, isOnline, isBrightnessMaximized: false };
+  const state = { position, isOnline, isBrightnessMaximized: false, backgroundTask: null };
   const device = { ...DEFAULT_DEVICE, ...deviceOverrides };
   const calls = [];
   const token = createPersistedValue(backingStorage, 'keychain', null);
   const connectivityChanges = createEmitter();
-  const backgroundTasks = createEmitter();
   const permissions = createFakePermissions({ backingStorage, initialStatuses, responses });
   const push = createFakePushService({ backingStorage });
   const pickers = createFakePickers(dialogs);
@@ -73,7 +72,11 @@ export function createFakeServices({
   }
 
   const recordedServices = {
-    backgroundFetch: { registerTask: backgroundTasks.subscribe },
+    backgroundFetch: {
+      registerTask(task) {
+        state.backgroundTask = task;
+      },
+    },
     brightness: {
       async maximizeBrightness() {
         state.isBrightnessMaximized = true;
@@ -133,7 +136,7 @@ export function createFakeServices({
       getCalls: name => calls.filter(call => call.name === name).map(call => call.args),
       isBrightnessMaximized: () => state.isBrightnessMaximized,
       isOnline: () => state.isOnline,
-      runBackgroundFetch: () => Promise.all(backgroundTasks.emit()),
+      runBackgroundFetch: () => state.backgroundTask(),
       setOnline(value) {
         state.isOnline = value;
         connectivityChanges.emit(value);

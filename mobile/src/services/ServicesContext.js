@@ -128,7 +128,7 @@ import { createContext, useContext } from 'react';
  * @property {(message: PushMessage) => Promise<void>} deliverMessage Takes a message from the socket
  * or the background fetch, shows it as a system notification and calls the `onMessage` handlers.
  * @property {(id: string, date: Date, text: string, options?: { title?: string, data?: PushData }) => Promise<void>} scheduleLocal
- * Replaces a scheduled notification with the same `id`.
+ * Replaces a scheduled notification with the same `id`. On iOS it does nothing without permission.
  * @property {(id: string) => Promise<void>} cancelLocal
  * @property {() => Promise<string[]>} getScheduledIds
  * @property {() => Promise<void>} cancelAll Removes scheduled and displayed notifications.
@@ -136,8 +136,8 @@ import { createContext, useContext } from 'react';
  * press from before the subscription, such as the one that launched the app.
  *
  * @typedef {object} BackgroundFetchService
- * @property {(task: () => Promise<void>) => Unsubscribe} registerTask The system runs `task` about
- * every 15 minutes at best.
+ * @property {(task: () => Promise<void>) => void} registerTask Replaces the earlier task. The
+ * system runs it about every 15 minutes at best.
  */
 
 /**

@@ -52,7 +52,8 @@ function LeafletMarker({ position, anchor = 'center', isSelected = false, onDrag
     };
   }, [map, marker]);
   useEffect(() => {
-    marker.setLatLng([position.lat, position.lng]).setZIndexOffset(isSelected ? 1000 : 0);
+    marker.setLatLng([position.lat, position.lng]);
+    marker.getElement().classList.toggle('selected', isSelected);
   }, [isSelected, marker, position.lat, position.lng]);
 
   return createPortal(<View style={[styles.marker, styles[anchor]]}>{children}</View>, element);

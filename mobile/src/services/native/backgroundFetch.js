@@ -27,9 +27,6 @@ export const backgroundFetch = {
     ).catch(() => {
       // `configure` rejects when the user has turned background refresh off for the app.
     });
-    return () => {
-      BackgroundFetch.stop();
-    };
   },
 };
 

@@ -3,6 +3,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidStyle,
+  AuthorizationStatus,
   EventType,
   TriggerType,
 } from 'react-native-notify-kit';
@@ -34,6 +35,14 @@ async function buildNotification({ id, title = 'Turnout', body, data = {} }, cha
       style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
     },
   };
+}
+
+// Without permission iOS rejects a notification, while Android drops it at display time.
+async function canPostNotifications() {
+  return (
+    Platform.OS === 'android' ||
+    (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED
+  );
 }
 
 function createPressEmitter() {
@@ -84,9 +93,14 @@ export function createPushService(storage) {
     onMessage: messages.subscribe,
     async deliverMessage(message) {
       messages.emit(message);
-      await notifee.displayNotification(await buildNotification(message, UPDATES_CHANNEL));
+      if (await canPostNotifications()) {
+        await notifee.displayNotification(await buildNotification(message, UPDATES_CHANNEL));
+      }
     },
     async scheduleLocal(id, date, text, options) {
+      if (!(await canPostNotifications())) {
+        return;
+      }
       await notifee.createTriggerNotification(
         await buildNotification({ id, body: text, ...options }, REMINDERS_CHANNEL),
         {

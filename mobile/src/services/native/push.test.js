@@ -1,5 +1,10 @@
 import { Platform } from 'react-native';
-import notifee, { AlarmType, EventType, TriggerType } from 'react-native-notify-kit';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from 'react-native-notify-kit';
 
 import { createPushService } from './push';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
@@ -34,6 +39,19 @@ test('a delivered message is displayed and reaches the handlers', async () => {
 
   expect(handler).toHaveBeenCalledWith(MESSAGE);
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject(MESSAGE);
+});
+
+test('without permission a message is passed to the system on Android only', async () => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
+  notifee.displayNotification.mockClear();
+
+  await createPush().deliverMessage(MESSAGE);
+
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(
+    Platform.select({ android: 1, ios: 0 }),
+  );
 });
 
 test('markup in a message is displayed as text', async () => {

@@ -19,6 +19,8 @@ import { getDistanceKm } from '../../../utils/distance';
 import { EventRow } from '../../events/components/EventRow';
 import { buildNearestRows } from '../nearestRows';
 
+const STATE_MAX_WIDTH = 264;
+
 function MoreEventsRow({ store, remainingCount, onPress }) {
   const styles = useStyles(createStyles);
   const label = `${remainingCount} more at this store`;
@@ -119,7 +121,12 @@ export const NearestList = memo(props => {
 
 const createStyles = ({ size, spacing }) => ({
   content: { paddingHorizontal: size.screenPadding, paddingBottom: spacing[4] },
-  state: { paddingHorizontal: 0, paddingVertical: spacing[3] },
+  state: {
+    alignSelf: 'center',
+    maxWidth: STATE_MAX_WIDTH,
+    paddingHorizontal: 0,
+    paddingVertical: spacing[3],
+  },
   moreRow: {
     minHeight: size.touchTarget,
     flexDirection: 'row',

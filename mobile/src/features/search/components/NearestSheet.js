@@ -1,4 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -38,12 +40,23 @@ export function NearestSheet({
 }) {
   const timing = useTheme().motion.quick;
   const styles = useStyles(createStyles);
+  const sheetRef = useRef(null);
+  const isFocused = useIsFocused();
   const topPosition = useSharedValue(0);
   const animatedIndex = useSharedValue(-1);
   const isExpanded = index === SHEET_INDEX.expanded;
   const hiddenOffset = snapPoints[index];
   const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackHandler(isExpanded && !isHidden, toggleSheet);
+
+  // A covered screen can lose its height, and the sheet its index with it. So changes are ignored
+  // until the screen is focused, and the index is restored after each layout.
+  function handleChange(nextIndex) {
+    if (isFocused && nextIndex >= 0) {
+      onIndexChange(nextIndex);
+    }
+  }
+  const restoreIndex = () => requestAnimationFrame(() => sheetRef.current?.snapToIndex(index));
 
   const layerStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isHidden ? hiddenOffset : 0, timing) }],
@@ -58,6 +71,7 @@ export function NearestSheet({
     <Animated.View
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
+      onLayout={restoreIndex}
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, layerStyle]}
     >
@@ -72,9 +86,11 @@ export function NearestSheet({
         </Animated.View>
       )}
       <BottomSheet
+        ref={sheetRef}
         index={index}
         snapPoints={snapPoints}
-        onChange={nextIndex => onIndexChange(Math.max(nextIndex, SHEET_INDEX.collapsed))}
+        onChange={handleChange}
+        animationConfigs={timing}
         animatedIndex={animatedIndex}
         animatedPosition={topPosition}
         animateOnMount={false}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QuickFilters } from './QuickFilters';
@@ -7,10 +7,14 @@ import { useStyles, useTheme } from '../../../theme';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { MAX_SEARCH_TEXT_LENGTH } from '../criteria';
 
+const FIELD_LABEL = 'Search games or stores';
+const MIN_FULL_LABEL_WIDTH = 360;
+
 /** The search field, the bell and the filter chips that float over the map. */
 export function SearchControls({ onOpenFilters, onChooseCity, onLayout, ...fieldProps }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
   const paddingTop = useSafeAreaInsets().top + theme.spacing[2];
 
   return (
@@ -18,7 +22,8 @@ export function SearchControls({ onOpenFilters, onChooseCity, onLayout, ...field
       <View style={styles.searchRow}>
         <SearchField
           floating
-          placeholder="Search games or stores"
+          aria-label={FIELD_LABEL}
+          placeholder={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Search' : FIELD_LABEL}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           trailing={
             <IconButton

@@ -5,7 +5,9 @@ import { fitPositions, focusPosition, getCircleCorners, getScreenDistance } from
 
 const WORLD_CAMERA = { center: { lat: 20, lng: -40 }, zoom: 1 };
 const CITY_ZOOM = 12;
-const FRAMED_STORE_COUNT = 6;
+// Fewer stores are framed when that keeps the streets readable.
+const FRAMED_STORE_COUNTS = [6, 4, 2];
+const MIN_PREFERRED_ZOOM = 11;
 const PIN_HEIGHT = 44;
 const PIN_PADDING = 32;
 const CIRCLE_PADDING = 24;
@@ -22,10 +24,12 @@ function frameResults({ center, radiusKm, stores, isEmpty }, viewport) {
       ? fitPositions(getCircleCorners(center, radiusKm), viewport, CIRCLE_PADDING)
       : focusPosition(center, CITY_ZOOM, viewport);
   }
-  const nearestStores = stores.slice(0, FRAMED_STORE_COUNT);
   // A pin is drawn above its position, so it needs more room at the top.
-  const topInset = viewport.topInset + PIN_HEIGHT / 2;
-  return fitPositions([center, ...nearestStores], { ...viewport, topInset }, PIN_PADDING);
+  const pinViewport = { ...viewport, topInset: viewport.topInset + PIN_HEIGHT / 2 };
+  const cameras = FRAMED_STORE_COUNTS.map(storeCount =>
+    fitPositions([center, ...stores.slice(0, storeCount)], pinViewport, PIN_PADDING),
+  );
+  return cameras.find(camera => camera.zoom >= MIN_PREFERRED_ZOOM) ?? cameras[0];
 }
 
 /**

@@ -1,0 +1,126 @@
+import { callControl, expect, openApp, setAirplaneMode, test } from './support';
+
+const getButton = (page, name) => page.getByRole('button', { name });
+const getRows = page => page.getByTestId('nearest-list').getByRole('button');
+
+/** Opens the map for a new player, with events 3 km and 40 km away. */
+async function openMap(page, api, serviceOptions) {
+  const near = await api.createOrganizer({ distanceKm: 3 });
+  const far = await api.createOrganizer({ distanceKm: 40, name: 'Hex & Harbour' });
+  const nearEvent = await api.createEvent(near);
+  await api.createEvent(far, { title: 'Harbour Cup', gameId: 'catan', startsInHours: 26 });
+  await openApp(page, await api.createPlayer(), serviceOptions);
+  return { farStore: far.store, nearEvent };
+}
+
+async function chooseDistance(page, label) {
+  await getButton(page, /^Distance/).click();
+  await page.getByRole('radio', { name: label }).click();
+}
+
+test('the default filters list only the event within 25 km', async ({ page, api }) => {
+  await openMap(page, api);
+
+  await expect(getRows(page)).toHaveText([/3\.0 km.*Modern Showdown/]);
+});
+
+test('a distance of 50 km lists both events, nearest first', async ({ page, api }) => {
+  await openMap(page, api);
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: '50 km' }).click();
+  await getButton(page, 'Apply · 2 events').click();
+
+  await expect(getRows(page)).toHaveText([/3\.0 km.*Modern Showdown/, /40\.0 km.*Harbour Cup/]);
+  await expect(getRows(page).last()).toBeInViewport({ ratio: 1 });
+});
+
+test('a pin opens a card that leads to the event', async ({ page, api }) => {
+  await openMap(page, api);
+
+  await getButton(page, 'Sleeve & Shuffle, 1 event').click();
+  await getButton(page, 'View event').click();
+
+  await expect(getButton(page, 'Register')).toBeVisible();
+});
+
+test('a cluster opens into its stores’ pins', async ({ page, api }) => {
+  await api.createEvent(await api.createOrganizer({ distanceKm: 5 }));
+  await api.createEvent(await api.createOrganizer({ distanceKm: 5.1, name: 'Pip & Pawn' }));
+  await openApp(page, await api.createPlayer());
+
+  await getButton(page, 'Zoom in on 2 events at 2 stores').click();
+
+  await expect(getButton(page, /, 1 event$/)).toHaveCount(2);
+});
+
+test('a busy store’s further events open from its count row', async ({ page, api }) => {
+  const organizer = await api.createOrganizer();
+  for (const week of [1, 2, 3, 4, 5]) {
+    await api.createEvent(organizer, { title: `League week ${week}`, startsInHours: week * 168 });
+  }
+  await openApp(page, await api.createPlayer());
+  await getButton(page, /Nearest.*5 events/).click();
+
+  await getButton(page, '2 more at this store').click();
+
+  await expect(page.getByRole('group', { name: 'League week 4' })).toBeInViewport({ ratio: 1 });
+});
+
+test('the search field finds an event by its game', async ({ page, api }) => {
+  await openMap(page, api);
+  await chooseDistance(page, '50 km');
+
+  await page.getByRole('searchbox').fill('catan');
+
+  await expect(getRows(page)).toHaveText([/Harbour Cup/]);
+});
+
+test('Today leaves out a later event', async ({ page, api }) => {
+  await openMap(page, api);
+
+  await getButton(page, /^Dates/).click();
+  await page.getByRole('radio', { name: 'Today' }).click();
+
+  await expect(page.getByText('No events match – widen distance or dates.')).toBeVisible();
+});
+
+test('Search this area lists the events where the map was moved', async ({ page, api }) => {
+  const { farStore } = await openMap(page, api);
+  await expect(page.getByText('1 event within 25 km')).toBeVisible();
+  await callControl(page, 'moveMap', { center: { lat: farStore.lat, lng: farStore.lng } });
+
+  await getButton(page, 'Search this area').click();
+
+  await expect(getRows(page)).toHaveText([/40\.0 km.*Harbour Cup/]);
+});
+
+test('without a position the player chooses a city', async ({ page, api }) => {
+  await openMap(page, api, { permissions: { location: 'blocked' } });
+
+  await page.getByRole('textbox', { name: 'City' }).fill('chicago');
+  await getButton(page, /^Chicago Illinois/).click();
+
+  await expect(getRows(page)).toHaveText([/Modern Showdown/]);
+});
+
+test('seats left change without a refresh', async ({ page, api }) => {
+  const { nearEvent } = await openMap(page, api);
+  await expect(getRows(page)).toHaveText([/32 left/]);
+
+  await api.createRegisteredPlayers(nearEvent, ['mothlight']);
+
+  await expect(getRows(page)).toHaveText([/31 left/]);
+});
+
+test('a cold start without a network shows the saved events and pins', async ({ page, api }) => {
+  await openMap(page, api);
+  await page.waitForFunction(() => localStorage.queryCache?.includes('Modern Showdown'));
+  await setAirplaneMode(page, true);
+
+  await page.reload();
+
+  await expect(page.getByText('Offline – showing saved data')).toBeVisible();
+  await expect(getRows(page)).toHaveText([/Modern Showdown/]);
+  await expect(getButton(page, 'Sleeve & Shuffle, 1 event')).toBeVisible();
+});

@@ -22,6 +22,11 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "\nCaused by:\n".join(sections)
 
 
+def is_record_anonymous(record: logging.LogRecord) -> bool:
+    """Reject uvicorn's line for each WebSocket, which has the client address and query string."""
+    return '"WebSocket %s"' not in str(record.msg)
+
+
 def configure_logging(log_level: str) -> None:
     """Only the "debug" level logs the text of exceptions, which can hold personal data."""
     exception_renderer = (
@@ -56,3 +61,4 @@ def configure_logging(log_level: str) -> None:
     access_logger = logging.getLogger("uvicorn.access")
     access_logger.handlers = []
     access_logger.propagate = False
+    logging.getLogger("uvicorn.error").addFilter(is_record_anonymous)

@@ -5,6 +5,7 @@ import json
 
 import pytest
 from sqlalchemy import func, select, text
+from websockets.asyncio.client import connect
 
 from dev.processes import API_ARGUMENTS, TIMEOUT_SECONDS, run_api_process, run_module, wait_until
 from tests.auth.requests import sign_in
@@ -73,7 +74,8 @@ async def test_log_has_no_coordinates_email_token_or_name(api, player):
     await sign_in(api.client, player.email)
     await api.client.get("/events", params={"lat": "41.9876543", "lng": "-87.1234567"})
     await api.client.get("/calendars/private-calendar-token.ics")
-    crash_response = await api.client.patch("/me", json={"displayName": "Crash"})
+    async with connect(f"ws://127.0.0.1:{api.port}/live?token={player.token}", proxy=None):
+        crash_response = await api.client.patch("/me", json={"displayName": "Crash"})
 
     log = stop_and_read_log(api)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Executable
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.schemas.search import SearchCursor, SearchFilters, SearchQuery
@@ -21,7 +21,9 @@ def build_filter_parameters(filters: SearchFilters, now: datetime) -> dict[str, 
     }
 
 
-def prepare_event_search(query: SearchQuery, now: datetime) -> tuple[Executable, dict[str, Any]]:
+def prepare_event_search(
+    query: SearchQuery, now: datetime
+) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]]:
     parameters = build_filter_parameters(query, now)
     parameters |= {"per_store_limit": query.per_store_limit, "row_limit": query.limit + 1}
     if query.cursor is not None:

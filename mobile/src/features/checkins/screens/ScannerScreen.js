@@ -19,7 +19,7 @@ import { Viewfinder } from '../components/Viewfinder';
 import { countAttendance } from '../registrationList';
 import { useManagedEvent } from '../useManagedEvent';
 
-/** Asks for the camera on mount. `status` is null until the user has answered. */
+/** Asks for the camera on mount. Returns the status, or null until the user has answered. */
 function useCameraPermission() {
   const { status, requestPermission } = usePermission('camera');
   const [isAnswered, setIsAnswered] = useState(false);
@@ -28,7 +28,7 @@ function useCameraPermission() {
     requestPermission().finally(() => setIsAnswered(true));
   }, [requestPermission]);
 
-  return { status: isAnswered ? status : null, requestPermission };
+  return isAnswered ? status : null;
 }
 
 function describeAttendance(registrations) {
@@ -40,7 +40,7 @@ export function ScannerScreen({ navigation, route }) {
   const { eventId } = route.params;
   const { event, registrations, query } = useManagedEvent(eventId);
   const { permissions } = useServices();
-  const { status, requestPermission } = useCameraPermission();
+  const status = useCameraPermission();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -74,9 +74,8 @@ export function ScannerScreen({ navigation, route }) {
         title: 'Camera access is off',
         message:
           'Allow the camera in your phone’s settings to scan passes, or check players in by name.',
-        secondaryLabel: status === 'blocked' ? 'Open settings' : 'Allow camera',
-        onSecondaryAction: () =>
-          status === 'blocked' ? permissions.openSettings() : requestPermission(),
+        secondaryLabel: 'Open settings',
+        onSecondaryAction: () => permissions.openSettings(),
       });
     }
     if (hasCameraFailed) {

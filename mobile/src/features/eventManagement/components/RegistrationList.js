@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { RegistrationRow } from './RegistrationRow';
 import { EmptyState, SearchField, Tabs, useRefreshControl } from '../../../components';
@@ -109,7 +110,7 @@ export function RegistrationList({
       refreshControl={useRefreshControl(onRefresh)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      renderScrollComponent={KeyboardAwareScrollView}
     />
   );
 }

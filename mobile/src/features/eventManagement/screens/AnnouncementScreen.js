@@ -33,7 +33,7 @@ function describeRecipients({ registeredCount, waitlistCount }) {
     return 'Nobody has registered yet, so there is nobody to tell.';
   }
   const audience = waitlistCount > 0 ? 'Registered and waitlisted players' : 'Registered players';
-  return `${audience} get it as a notification. Guests don’t.`;
+  return `${audience} get it as a notification.`;
 }
 
 export function AnnouncementScreen({ route }) {

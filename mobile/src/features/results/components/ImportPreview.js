@@ -69,7 +69,7 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
         tone={undecidedCount > 0 ? 'warning' : 'success'}
         message={
           undecidedCount > 0
-            ? `${formatCount(undecidedCount, 'name')} to choose a player for`
+            ? `${formatCount(undecidedCount, 'name')} to match`
             : 'Every name is matched'
         }
         actionLabel={unknownCount > 1 ? `Add ${unknownCount} guests` : undefined}

@@ -13,7 +13,7 @@ function describeResolution({ resolution, candidates, name }, playerName) {
       detail:
         candidates.length > 0
           ? formatCount(candidates.length, 'possible match', 'possible matches')
-          : 'No player with this name',
+          : 'No match',
       marker: <Tag tone="warning" icon="help-circle-outline" label="Choose" />,
     };
   }

@@ -48,7 +48,7 @@ export function ImportSourceForm({ eventId, text, onChangeText, onParsed }) {
         <TextField
           label="Or paste the standings"
           placeholder={'Rank, Name, Wins, Losses\n1, Zoë Quill, 3, 0'}
-          hint="Include the row of column names. Only rank and name are needed."
+          hint="Include the headings. Rank and name are enough."
           value={text}
           onChangeText={onChangeText}
           multiline

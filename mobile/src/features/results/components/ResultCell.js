@@ -8,7 +8,13 @@ export const PLACEMENT_CELL_WIDTH = 48;
 export const MAX_CELL_FONT_SCALE = 1.3;
 
 /** A number input of a result row: the placement, or with `isPlacement` false a match count. */
-export function ResultCell({ label, isPlacement = false, hasError = false, ...inputProps }) {
+export function ResultCell({
+  label,
+  isPlacement = false,
+  hasError = false,
+  onNext,
+  ...inputProps
+}) {
   const { color } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -22,6 +28,9 @@ export function ResultCell({ label, isPlacement = false, hasError = false, ...in
       placeholder="–"
       placeholderTextColor={hasError ? color.danger.text : color.fg.disabled}
       selectTextOnFocus
+      returnKeyType={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={onNext}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={[

@@ -8,24 +8,23 @@ import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { describePlayer } from '../../checkins/registrationList';
 import { EMPTY_ENTRY } from '../resultEntries';
 
-// Below this width, in units of unscaled text, a name no longer fits beside four inputs.
-const MIN_INLINE_WIDTH = 300;
-// Keeps a focused input above the footer, which rides on the keyboard.
-const FOOTER_CLEARANCE = 140;
-
-function ResultScrollView(props) {
-  return <KeyboardAwareScrollView bottomOffset={FOOTER_CLEARANCE} {...props} />;
+/** `textWidth` is the window's width divided by the font scale. */
+function getRowLayout(textWidth) {
+  if (textWidth < 300) {
+    return 'stacked';
+  }
+  return textWidth < 360 ? 'compact' : 'regular';
 }
 
 /** `errors` maps a registration id to its row's message. */
 export function ResultList({ ref, players, draft, errors, timeZone, emptyTitle, onRefresh }) {
   const timeFormatter = useTimeFormatter(timeZone);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const layout = getRowLayout(width / fontScale);
 
   return (
     <>
-      {players.length > 0 && <ResultHeadings isStacked={isStacked} />}
+      {players.length > 0 && <ResultHeadings layout={layout} />}
       <FlashList
         ref={ref}
         data={players}
@@ -36,13 +35,13 @@ export function ResultList({ ref, players, draft, errors, timeZone, emptyTitle, 
             entry={draft.entries[player.id] ?? EMPTY_ENTRY}
             detail={player.hasDuplicateName ? describePlayer(player, timeFormatter) : undefined}
             error={errors[player.id]}
-            isStacked={isStacked}
+            layout={layout}
             onChangeField={draft.changeField}
             onTogglePlayer={draft.togglePlayer}
           />
         )}
         ListEmptyComponent={<EmptyState icon="account-search-outline" title={emptyTitle} />}
-        renderScrollComponent={ResultScrollView}
+        renderScrollComponent={KeyboardAwareScrollView}
         refreshControl={useRefreshControl(onRefresh)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

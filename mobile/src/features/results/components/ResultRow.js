@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { MAX_CELL_FONT_SCALE, PLACEMENT_CELL_WIDTH, ResultCell } from './ResultCell';
@@ -13,7 +13,7 @@ const RECORD_COLUMNS = [
 ];
 
 /** Every input has its own label, so screen readers skip these headings. */
-export function ResultHeadings({ isStacked }) {
+export function ResultHeadings({ layout }) {
   const styles = useStyles(createStyles);
   const textProps = {
     variant: 'caption',
@@ -25,7 +25,7 @@ export function ResultHeadings({ isStacked }) {
       <Text {...textProps} align="center" style={styles.placementHeading}>
         Place
       </Text>
-      {!isStacked && (
+      {layout !== 'stacked' && (
         <Text {...textProps} style={styles.playerColumn}>
           Player
         </Text>
@@ -41,19 +41,21 @@ export function ResultHeadings({ isStacked }) {
   );
 }
 
-/** `isStacked` puts the record below the name, for narrow screens and large text. */
+/** The `compact` layout has a smaller name, and `stacked` puts the record below the name. */
 export const ResultRow = memo(function ResultRowContent({
   player,
   entry,
   detail,
   error,
-  isStacked,
+  layout,
   onChangeField,
   onTogglePlayer,
 }) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
+  const recordInputsRef = useRef([]);
   const { id, displayName } = player;
+  const isStacked = layout === 'stacked';
 
   function handlePress() {
     haptics.triggerFeedback('selection');
@@ -77,7 +79,7 @@ export const ResultRow = memo(function ResultRowContent({
           onPress={handlePress}
           style={[styles.player, !isStacked && styles.playerColumn]}
         >
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant={layout === 'compact' ? 'label' : 'bodyStrong'} numberOfLines={2}>
             {displayName}
           </Text>
           {detail && (
@@ -92,9 +94,17 @@ export const ResultRow = memo(function ResultRowContent({
           )}
         </Touchable>
         <View key={id} style={styles.record}>
-          {RECORD_COLUMNS.map(({ field, label }) => (
+          {RECORD_COLUMNS.map(({ field, label }, index) => (
             <ResultCell
               key={field}
+              ref={input => {
+                recordInputsRef.current[index] = input;
+              }}
+              onNext={
+                index < RECORD_COLUMNS.length - 1
+                  ? () => recordInputsRef.current[index + 1].focus()
+                  : undefined
+              }
               label={`${label} of ${displayName}`}
               value={entry[field]}
               onChangeText={text => onChangeField(id, field, text)}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Footer, IconLabel } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -26,10 +27,15 @@ export function ResultsFooter({
 }) {
   const styles = useStyles(createStyles);
   const isServerReachable = useIsServerReachable();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const noticeAction = errorSummary
     ? { label: 'Show', onPress: onShowError }
     : { label: 'Clear', onPress: onClear };
 
+  // Above the keyboard, the footer would cover every row of a small phone.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <Footer
       style={styles.footer}

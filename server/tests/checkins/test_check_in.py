@@ -1,4 +1,3 @@
-import asyncio
 from datetime import datetime, timedelta
 
 import pytest
@@ -6,7 +5,13 @@ import pytest
 from tests.factories.accounts import create_player
 from tests.factories.events import create_event
 from tests.factories.registrations import create_registration
-from tests.factories.results import create_running_event, get_error, post_finalize, post_reopen
+from tests.factories.results import (
+    create_running_event,
+    get_error,
+    post_finalize,
+    post_reopen,
+    send_concurrently,
+)
 from tests.factories.stores import create_store_owner
 from tests.support import NOW
 from turnout.models.event import EventState
@@ -87,8 +92,10 @@ async def test_retry_with_the_same_request_id_returns_the_original_success(post_
     assert (response.status_code, response.json()) == (200, original_response.json())
 
 
-async def test_concurrent_scans_of_one_token_give_one_check_in(post_scan):
-    responses = await asyncio.gather(*(post_scan(requestId=f"scan-{index}") for index in range(8)))
+async def test_concurrent_scans_of_one_token_give_one_check_in(client, post_scan):
+    responses = await send_concurrently(
+        client, [post_scan(requestId=f"scan-{index}") for index in range(8)]
+    )
 
     assert sorted(response.status_code for response in responses) == [200] + [409] * 7
 

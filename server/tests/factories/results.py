@@ -1,5 +1,6 @@
 """Running events with checked-in players, and the organizer's requests about their results."""
 
+import asyncio
 from dataclasses import dataclass
 
 from tests.factories.accounts import Account, create_players
@@ -104,3 +105,9 @@ async def get_xp_totals(session, players):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+async def send_concurrently(client, requests):
+    """Open a pooled connection per request first, or one request would finish before the next."""
+    await asyncio.gather(*(client.get("/health/ready") for _ in requests))
+    return await asyncio.gather(*requests)

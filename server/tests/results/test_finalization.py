@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 from sqlalchemy import select
 
@@ -16,6 +14,7 @@ from tests.factories.results import (
     post_finalize,
     post_reopen,
     put_results,
+    send_concurrently,
 )
 from tests.support import NOW
 from turnout.models.notification import Notification
@@ -116,7 +115,7 @@ def test_format_ordinal(expected):
 async def test_concurrent_finalize_calls_award_xp_once(client, session):
     attended = await create_placed_event(session)
 
-    responses = await asyncio.gather(*(post_finalize(client, attended) for _ in range(4)))
+    responses = await send_concurrently(client, [post_finalize(client, attended) for _ in range(4)])
 
     assert {response.status_code for response in responses} == {200}
     assert await get_xp_totals(session, attended.players) == [90, 80, 70, 60]
@@ -131,7 +130,9 @@ async def test_events_with_the_same_players_finalize_concurrently_without_losing
         await create_placed_event(session, players=order) for order in [players, players[::-1]] * 3
     ]
 
-    responses = await asyncio.gather(*(post_finalize(client, attended) for attended in events))
+    responses = await send_concurrently(
+        client, [post_finalize(client, attended) for attended in events]
+    )
 
     assert {response.status_code for response in responses} == {200}
     assert await get_xp_totals(session, players) == [450] * 4

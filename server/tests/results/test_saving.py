@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from tests.factories.accounts import create_player
@@ -10,6 +8,7 @@ from tests.factories.results import (
     get_error,
     get_saved_results,
     put_results,
+    send_concurrently,
 )
 from turnout.models.event import EventState
 
@@ -83,9 +82,12 @@ async def test_stale_revision_is_rejected(client, session):
 async def test_one_of_two_concurrent_saves_of_a_revision_succeeds(client, session):
     attended = await create_running_event(session)
 
-    responses = await asyncio.gather(
-        put_results(client, attended, attended.registration_ids, revision=0),
-        put_results(client, attended, attended.registration_ids[::-1], revision=0),
+    responses = await send_concurrently(
+        client,
+        [
+            put_results(client, attended, attended.registration_ids, revision=0),
+            put_results(client, attended, attended.registration_ids[::-1], revision=0),
+        ],
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]

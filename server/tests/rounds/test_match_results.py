@@ -1,8 +1,6 @@
-import asyncio
-
 import pytest
 
-from tests.factories.results import get_error
+from tests.factories.results import get_error, send_concurrently
 from tests.factories.rounds import (
     create_tournament,
     get_overview,
@@ -60,8 +58,8 @@ async def test_conflicting_report_makes_a_dispute_and_keeps_the_first_scores(dis
 
 
 async def test_concurrent_conflicting_reports_make_a_dispute(attended, put_result):
-    responses = await asyncio.gather(
-        put_result(attended.players[0], (2, 0)), put_result(attended.players[1], (0, 2))
+    responses = await send_concurrently(
+        client, [put_result(attended.players[0], (2, 0)), put_result(attended.players[1], (0, 2))]
     )
 
     assert {response.json()["status"] for response in responses} == {"reported", "disputed"}

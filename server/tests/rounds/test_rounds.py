@@ -1,11 +1,10 @@
-import asyncio
 import itertools
 
 import pytest
 from sqlalchemy import select
 
 from tests.factories.registrations import create_guest
-from tests.factories.results import create_running_event, get_error, get_items
+from tests.factories.results import create_running_event, get_error, get_items, send_concurrently
 from tests.factories.rounds import (
     create_tournament,
     get_overview,
@@ -90,7 +89,7 @@ async def test_standings_have_points_and_the_tiebreakers_of_the_preset(client, s
 async def test_concurrent_pairing_requests_make_one_round(client, session):
     attended = await create_tournament(session)
 
-    responses = await asyncio.gather(*(post_round(client, attended) for _ in range(4)))
+    responses = await send_concurrently(client, [post_round(client, attended) for _ in range(4)])
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
     assert len((await get_overview(client, attended))["rounds"]) == 1

@@ -57,7 +57,7 @@ async def test_conflicting_report_makes_a_dispute_and_keeps_the_first_scores(dis
     assert len(dispute.json()["reports"]) == 2
 
 
-async def test_concurrent_conflicting_reports_make_a_dispute(attended, put_result):
+async def test_concurrent_conflicting_reports_make_a_dispute(client, attended, put_result):
     responses = await send_concurrently(
         client, [put_result(attended.players[0], (2, 0)), put_result(attended.players[1], (0, 2))]
     )

@@ -9,10 +9,13 @@ import psycopg
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 from redis import Redis
-from sqlalchemy import event
+from sqlalchemy.event import listen, remove
 
 from dev.database_snapshot import create_database_snapshot
 from dev.databases import create_temporary_database, get_database_name
+from tests.factories.accounts import create_player
+from tests.factories.events import create_event
+from tests.factories.stores import create_store_owner
 from tests.smtp_server import RecordingSmtpServer
 from tests.support import BCRYPT_ROUNDS, NOW, SECRET_KEY, FakeClock, FakeIpLocator
 from turnout.main import create_app
@@ -106,6 +109,23 @@ async def session(database):
 
 
 @pytest.fixture
+async def player(session):
+    return await create_player(session, display_name="Mira Quillfeather")
+
+
+@pytest.fixture
+async def owner(session):
+    """The owner of an approved store."""
+    return await create_store_owner(session)
+
+
+@pytest.fixture
+async def event(session, owner):
+    """A published event of the owner's store that starts in three days."""
+    return await create_event(session, owner)
+
+
+@pytest.fixture
 def record_statements(database):
     """Return a context manager that yields the list of SQL statements executed inside it."""
 
@@ -116,11 +136,11 @@ def record_statements(database):
         def append_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        event.listen(database.engine.sync_engine, "before_cursor_execute", append_statement)
+        listen(database.engine.sync_engine, "before_cursor_execute", append_statement)
         try:
             yield statements
         finally:
-            event.remove(database.engine.sync_engine, "before_cursor_execute", append_statement)
+            remove(database.engine.sync_engine, "before_cursor_execute", append_statement)
 
     return record
 

@@ -4,7 +4,6 @@ from tests.factories.accounts import create_avatar, create_player
 from tests.factories.events import create_event
 from tests.factories.registrations import create_registrations
 from tests.factories.reports import create_report
-from tests.factories.stores import create_store_owner
 from tests.support import NOW
 from turnout.models.event import EventState
 from turnout.models.progression import SeenBadge
@@ -21,18 +20,8 @@ ROUND_SETTINGS = {
 
 
 @pytest.fixture
-async def player(session):
-    return await create_player(session, display_name="Mira Quillfeather")
-
-
-@pytest.fixture
 async def opponent(session):
     return await create_player(session)
-
-
-@pytest.fixture
-async def owner(session):
-    return await create_store_owner(session)
 
 
 @pytest.fixture

@@ -114,6 +114,13 @@ async def test_dismissed_report_cannot_be_upheld(admin, session, reporter, event
     assert (response.status_code, event.state) == (409, "published")
 
 
+@pytest.mark.parametrize("target_type", ["event", "player_name", "player_photo"])
+async def test_unknown_target_cannot_be_upheld(admin, target_type):
+    response = await admin.submit_form(f"/admin/reports/{target_type}/{uuid.uuid4()}/uphold")
+
+    assert response.status_code == 409
+
+
 async def test_activity_names_player_by_id_only(admin, session, reporter, player):
     await create_report(session, reporter, "player_name", player.id)
     await admin.submit_form(f"/admin/reports/player_name/{player.id}/dismiss")

@@ -8,11 +8,6 @@ NEW_PASSWORD = "a brand new password"
 
 
 @pytest.fixture
-async def player(session):
-    return await create_player(session)
-
-
-@pytest.fixture
 async def reset_code(client, session, clock, player):
     await client.post("/auth/password-reset/code", json={"email": player.email})
     return await receive_code(session, clock)

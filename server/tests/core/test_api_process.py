@@ -9,7 +9,7 @@ from websockets.asyncio.client import connect
 
 from dev.processes import API_ARGUMENTS, TIMEOUT_SECONDS, run_api_process, run_module, wait_until
 from tests.auth.requests import sign_in
-from tests.factories.accounts import PASSWORD, create_player
+from tests.factories.accounts import PASSWORD
 from turnout.auth.limits import SIGN_IN_ADDRESS_LIMIT
 from turnout.auth.users import lock_user
 from turnout.models.auth import RateLimitCounter
@@ -18,11 +18,6 @@ SELECT_IS_LOCK_AWAITED = text("""
     SELECT count(*) > 0 FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
 """)
-
-
-@pytest.fixture
-async def player(session):
-    return await create_player(session, display_name="Mira Quillfeather")
 
 
 @pytest.fixture

@@ -46,11 +46,6 @@ def hub(app):
 
 
 @pytest.fixture
-async def player(session):
-    return await create_player(session)
-
-
-@pytest.fixture
 async def socket(port, player):
     async with open_authenticated_socket(port, player) as socket:
         yield socket

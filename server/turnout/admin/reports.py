@@ -147,9 +147,9 @@ async def uphold_reports(
 ) -> AuditAction:
     """Cancel the reported event, or reset the reported name or photo."""
     action = AUDIT_ACTIONS_BY_TARGET_TYPE[target_type]
+    await close_reports(session, target_type, target_id, action, context)
     if target_type is ReportTargetType.EVENT:
         await cancel_reported_event(session, target_id, context.now)
     else:
         await reset_profile_field(session, target_type, target_id, context.now)
-    await close_reports(session, target_type, target_id, action, context)
     return action

@@ -40,8 +40,8 @@
 
 <h2>Who sees what</h2>
 <ul class="stack compact">
-  <li><strong>Other players</strong> see your display name, photo, XP and results in pairings, standings and rankings. A store can show pairings and standings on its television.</li>
-  <li><strong>A store</strong> also sees your level and your registration for its events. It doesn't see your email address.</li>
+  <li><strong>Other players</strong> see your display name, photo, level, XP and results in pairings, standings and rankings. A store can show pairings and standings on its television.</li>
+  <li><strong>A store</strong> also sees your registrations for its events. It doesn't see a player's email address, but its organizers see each other's.</li>
   <li><strong>Turnout staff</strong> see reported names and photos, and the email addresses of a store's organizers.</li>
 </ul>
 

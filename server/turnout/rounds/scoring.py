@@ -1,6 +1,7 @@
 """Scoring presets, their tiebreakers and the standings order."""
 
 import hashlib
+import math
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from fractions import Fraction
@@ -85,11 +86,19 @@ def average_over_opponents(
     values: Mapping[UUID, Fraction], records: Mapping[UUID, PlayerRecord]
 ) -> dict[UUID, Fraction]:
     """Return each player's mean of their opponents' `values`; 0 for a player with no opponent."""
-    averages = {}
-    for player_id, record in records.items():
-        total = sum((values[opponent_id] for opponent_id in record.opponent_ids), Fraction(0))
-        averages[player_id] = total / max(1, len(record.opponent_ids))
-    return averages
+    # Adding integers over one denominator is exact and several times faster than adding fractions.
+    denominator = math.lcm(*(value.denominator for value in values.values()))
+    numerators = {
+        player_id: value.numerator * (denominator // value.denominator)
+        for player_id, value in values.items()
+    }
+    return {
+        player_id: Fraction(
+            sum(numerators[opponent_id] for opponent_id in record.opponent_ids),
+            denominator * max(1, len(record.opponent_ids)),
+        )
+        for player_id, record in records.items()
+    }
 
 
 def rank_players(

@@ -58,4 +58,5 @@ export { Dialog } from './overlays/Dialog';
 export { OptionPicker } from './overlays/OptionPicker';
 export { OverlayProvider, useActionSheet, useConfirm, useToast } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
+export { useEntryProgress } from './overlays/useEntryProgress';
 export { useErrorToast } from './overlays/useErrorToast';

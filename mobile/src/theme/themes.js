@@ -1,11 +1,12 @@
 import tokens from './tokens.json';
 
-/** Colours that are the same in both schemes: QR codes, and content over covers or the camera. */
+/** Colours that are the same in both schemes, such as those of QR codes and over covers. */
 const fixedColors = {
   black: '#000000',
   white: '#FFFFFF',
   overlay: 'rgba(0,0,0,0.6)',
   overlayStroke: 'rgba(255,255,255,0.18)',
+  textSelection: 'rgba(255,204,0,0.35)',
   transparent: 'transparent',
 };
 

@@ -47,6 +47,7 @@ export function Button({
       disabled={disabled || loading}
       style={[
         styles.button,
+        icon && styles.withIcon,
         compact && styles.compact,
         isTextOnly && styles.textOnly,
         { backgroundColor: background },
@@ -81,6 +82,7 @@ const createStyles = theme => ({
     paddingVertical: theme.spacing[2],
     borderRadius: theme.radius.pill,
   },
+  withIcon: { paddingHorizontal: theme.spacing[3] },
   compact: {
     minHeight: theme.size.buttonCompact,
     gap: theme.spacing[1.5],

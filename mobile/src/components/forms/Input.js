@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
 import { MAX_BODY_FONT_SCALE } from '../basic/Text';
@@ -11,7 +11,9 @@ export function Input({ style, ...props }) {
     <TextInput
       maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
       placeholderTextColor={color.fg.disabled}
-      selectionColor={color.brand.pressed}
+      // iOS derives a translucent highlight from this colour; Android paints it as it is.
+      selectionColor={Platform.OS === 'ios' ? color.stroke.focus : color.fixed.textSelection}
+      selectionHandleColor={color.stroke.focus}
       cursorColor={color.stroke.focus}
       keyboardAppearance={scheme}
       style={[styles.input, style]}

@@ -54,7 +54,7 @@ const createStyles = theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing[2],
-    marginTop: theme.spacing[1],
+    marginTop: theme.size.header,
     paddingHorizontal: theme.spacing[4],
     paddingVertical: theme.spacing[3],
     borderRadius: theme.radius.cardLarge,

@@ -43,9 +43,7 @@ export function useRegistrationActions(event) {
       onSuccess: ({ status }) => {
         haptics.triggerFeedback('success');
         showToast(
-          status === 'waitlisted'
-            ? 'It’s full. We’ll tell you if you get a seat.'
-            : 'Your seat is saved.',
+          status === 'waitlisted' ? 'We’ll tell you if you get a seat.' : 'Your seat is saved.',
         );
         requestNotificationPermission();
       },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { EventSummary } from './EventSummary';
 import { StoreCard } from './StoreCard';
-import { Button, SectionHeader, Text } from '../../../components';
+import { SectionHeader, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { LiveRoundCard } from '../../rounds/components/LiveRoundCard';
 import { getEventVenue } from '../directions';
@@ -27,20 +27,6 @@ export function EventInformation({ event, updatedAt }) {
           </Text>
         </View>
       ) : null}
-      <Button
-        variant="ghost"
-        compact
-        icon="flag-outline"
-        label="Report this event"
-        onPress={() =>
-          navigation.navigate('Report', {
-            targetType: 'event',
-            eventId: event.id,
-            subject: event.title,
-          })
-        }
-        style={styles.report}
-      />
     </View>
   );
 }
@@ -48,5 +34,4 @@ export function EventInformation({ event, updatedAt }) {
 const createStyles = theme => ({
   sections: { gap: theme.spacing[3] },
   about: { gap: theme.spacing[1], marginTop: theme.spacing[2] },
-  report: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -3,22 +3,24 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventInformation } from './EventInformation';
+import { FloatingActions } from './FloatingActions';
 import { CategoryCover, Header, Screen, ScreenScrollView } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { RegistrationBar } from '../../registrations/components/RegistrationBar';
+import { ReportEventButton } from '../../reports/components/ReportEventButton';
 
 const CARD_OVERLAP = 40;
 const MAX_HERO_WINDOW_SHARE = 0.34;
 
 /** Event detail before results exist: the cover, the information and the registration bar. */
 export function EventOverview({ event, updatedAt, onRefresh }) {
-  const { size, spacing } = useTheme();
+  const { size } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const heroHeight = Math.min(size.coverHero, useWindowDimensions().height * MAX_HERO_WINDOW_SHARE);
   const [isHeroVisible, setIsHeroVisible] = useState(true);
-  const [actionsHeight, setActionsHeight] = useState(size.actionBar);
+  const buttonVariant = isHeroVisible ? 'overlay' : 'outline';
 
   function handleScroll({ nativeEvent }) {
     const cardTop = heroHeight - CARD_OVERLAP - nativeEvent.contentOffset.y;
@@ -32,14 +34,15 @@ export function EventOverview({ event, updatedAt, onRefresh }) {
       >
         <Header
           title={isHeroVisible ? null : event.title}
-          leadingVariant={isHeroVisible ? 'overlay' : undefined}
+          leadingVariant={buttonVariant}
+          trailing={<ReportEventButton event={event} variant={buttonVariant} />}
         />
       </View>
       <ScreenScrollView
         onRefresh={onRefresh}
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        contentContainerStyle={[styles.content, { paddingBottom: actionsHeight + spacing[4] }]}
+        contentContainerStyle={styles.content}
       >
         <CategoryCover
           category={event.game.category}
@@ -48,13 +51,10 @@ export function EventOverview({ event, updatedAt, onRefresh }) {
         />
         <EventInformation event={event} updatedAt={updatedAt} />
       </ScreenScrollView>
-      <View
-        onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
-        style={[styles.actions, { paddingBottom: Math.max(insets.bottom, spacing[3]) }]}
-      >
+      <FloatingActions>
         <ConnectionBanner />
         <RegistrationBar event={event} />
-      </View>
+      </FloatingActions>
     </Screen>
   );
 }
@@ -72,12 +72,5 @@ const createStyles = theme => ({
     marginBottom: -CARD_OVERLAP,
     borderBottomLeftRadius: theme.radius.sheet,
     borderBottomRightRadius: theme.radius.sheet,
-  },
-  actions: {
-    position: 'absolute',
-    bottom: 0,
-    left: theme.size.screenPadding,
-    right: theme.size.screenPadding,
-    gap: theme.spacing[2],
   },
 });

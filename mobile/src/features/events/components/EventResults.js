@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { EventInformation } from './EventInformation';
-import { CategoryCover, Header, Screen, ScreenScrollView, Tabs } from '../../../components';
+import { CategoryCover, Header, Screen, ScreenScrollView, Tabs, Tag } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { Standings } from '../../progression/components/Standings';
 import { useStandingsQuery } from '../../progression/queries';
-import { RegistrationBar } from '../../registrations/components/RegistrationBar';
+import { ReportEventButton } from '../../reports/components/ReportEventButton';
 
 const TABS = [
   { value: 'details', label: 'Details' },
@@ -25,6 +25,7 @@ export function EventResults({ event, updatedAt, onRefresh, initialTab = 'standi
       <Header
         title={event.title}
         subtitle={joinDetails('Final results', playerCount && formatCount(playerCount, 'player'))}
+        trailing={<ReportEventButton event={event} />}
       />
       <Tabs options={TABS} value={tab} onChange={setTab} />
       <ConnectionBanner style={styles.banner} />
@@ -32,9 +33,10 @@ export function EventResults({ event, updatedAt, onRefresh, initialTab = 'standi
         <Standings eventId={event.id} />
       ) : (
         <ScreenScrollView onRefresh={onRefresh}>
-          <CategoryCover category={event.game.category} variant="banner" style={styles.cover} />
+          <CategoryCover category={event.game.category} variant="banner" style={styles.cover}>
+            <Tag variant="overlay" icon="flag-checkered" label="Finished" />
+          </CategoryCover>
           <EventInformation event={event} updatedAt={updatedAt} />
-          <RegistrationBar event={event} />
         </ScreenScrollView>
       )}
     </Screen>
@@ -44,6 +46,8 @@ export function EventResults({ event, updatedAt, onRefresh, initialTab = 'standi
 const createStyles = theme => ({
   banner: { marginHorizontal: theme.size.screenPadding, marginTop: theme.spacing[3] },
   cover: {
+    alignItems: 'flex-start',
+    padding: theme.spacing[3],
     marginTop: theme.spacing[2],
     marginBottom: -theme.spacing[1],
     borderRadius: theme.radius.cardLarge,

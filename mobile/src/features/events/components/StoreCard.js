@@ -21,7 +21,7 @@ export function StoreCard({ store, onPress, style }) {
       <View style={styles.texts}>
         <Text variant="bodyStrong">{store.name}</Text>
         <Text variant="bodySmall" tone="muted">
-          {joinDetails(store.address, distance)}
+          {joinDetails(distance, store.address)}
         </Text>
       </View>
     </>

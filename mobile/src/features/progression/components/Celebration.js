@@ -11,7 +11,7 @@ import Animated, {
 import { BadgeArt, getBadgeScale } from '../../../components';
 import { themes, useTheme } from '../../../theme';
 
-const RING_SCALES = [2.14, 1.68, 1.24];
+const RING_SCALES = [1.9, 1.56, 1.22];
 const CONFETTI_COLORS = [
   themes.dark.color.brand.fill,
   ...Object.values(themes.dark.category).map(category => category.fill),
@@ -28,7 +28,7 @@ export function BadgeSpotlight({ badgeId, size }) {
   }, [scale]);
 
   return (
-    <View style={[styles.spotlight, { minHeight: size * RING_SCALES[1] }]}>
+    <View style={[styles.spotlight, { minHeight: size * RING_SCALES[0] }]}>
       {RING_SCALES.map(ringScale => (
         <View
           key={ringScale}

@@ -10,6 +10,9 @@ import { useCurrentUser } from '../../accounts/queries';
 import { useStandingsQuery } from '../queries';
 import { describeStanding } from '../standingText';
 
+// The player's own row is repeated above the list when it would otherwise need scrolling.
+const MAX_VISIBLE_PLACEMENT = 9;
+
 /** The final results of an event: a podium above a virtualized list. It fills its parent. */
 export function Standings({ eventId }) {
   const query = useStandingsQuery(eventId);
@@ -35,6 +38,7 @@ export function Standings({ eventId }) {
 
 function StandingList({ standings, onRefresh }) {
   const currentUserId = useCurrentUser().id;
+  const ownStanding = standings.find(standing => standing.userId === currentUserId);
   const rows = standings.slice(PODIUM_STEPS.length);
   return (
     <ScreenList
@@ -49,6 +53,9 @@ function StandingList({ standings, onRefresh }) {
           <Podium standings={standings} currentUserId={currentUserId} />
           {rows.length > 0 && (
             <PlayerRowHeader detail={rows.some(formatRecord) ? 'W–L–D' : null} score="XP" />
+          )}
+          {ownStanding?.placement > MAX_VISIBLE_PLACEMENT && (
+            <StandingRow standing={ownStanding} isCurrentUser />
           )}
         </>
       }

@@ -36,6 +36,14 @@ test('the row of the signed-in player is marked', async () => {
   expect(await screen.findByLabelText(/^4th/)).toHaveTextContent(/You/);
 });
 
+test('the row of a player who placed far down is shown at the top', async () => {
+  const standings = buildStandings(200);
+
+  await renderStandings(standings, { user: buildPlayer({ id: standings[186].userId }) });
+
+  expect(await screen.findByLabelText(/^187th/)).toBeOnTheScreen();
+});
+
 test('512 standings render only the visible rows', async () => {
   await renderStandings(buildStandings(512));
 

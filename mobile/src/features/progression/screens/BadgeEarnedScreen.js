@@ -8,6 +8,7 @@ import { BadgeSpotlight, Confetti } from '../components/Celebration';
 import { useBadgesQuery, useMarkBadgeSeenMutation, useProgressQuery } from '../queries';
 import { isBadgeUnseen } from '../useBadgeCelebration';
 
+const MIN_HEIGHT_FOR_LARGE_BADGE = 760;
 const MESSAGES = {
   'first-tournament': eventTitle => `${eventTitle} was your first. Here’s to many more.`,
   'five-events': eventTitle => `${eventTitle} made it five events. You’re a regular now.`,
@@ -38,7 +39,7 @@ export function BadgeEarnedScreen({ navigation, route }) {
   return (
     <Screen edges={['top', 'bottom']}>
       <ScreenScrollView key={badgeId} contentContainerStyle={styles.content}>
-        <BadgeSpotlight badgeId={badgeId} size={Math.min(200, height / 4.2)} />
+        <BadgeSpotlight badgeId={badgeId} size={height < MIN_HEIGHT_FOR_LARGE_BADGE ? 112 : 200} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" tone="brand" align="center">
             Badge earned

@@ -3,7 +3,15 @@ import { View } from 'react-native';
 
 import { FeaturedRegistrationCard } from './FeaturedRegistrationCard';
 import { RegistrationCard } from './RegistrationCard';
-import { EmptyState, QueryView, ScreenList, SectionHeader, Skeleton } from '../../../components';
+import {
+  Card,
+  SkeletonList,
+  EmptyState,
+  QueryView,
+  ScreenList,
+  SectionHeader,
+  Skeleton,
+} from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 
 export function UpcomingList({ query, items }) {
@@ -48,14 +56,24 @@ function UpcomingItem({ registration, heading, isFeatured }) {
 }
 
 function UpcomingSkeleton() {
-  const { radius } = useTheme();
+  const { radius, size } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <View style={styles.skeleton}>
       <Skeleton width={160} height={22} />
-      <Skeleton height={298} radius={radius.cardLarge} />
+      <Card padded={false}>
+        <Skeleton height={size.coverBanner} radius={0} />
+        <View style={styles.skeleton}>
+          <Skeleton width="40%" height={12} />
+          <Skeleton width="70%" height={22} />
+          <Skeleton width="55%" />
+          <Skeleton height={size.button} radius={radius.pill} />
+        </View>
+      </Card>
       <Skeleton width={180} height={22} style={styles.heading} />
-      <Skeleton height={154} radius={radius.card} />
+      <Card>
+        <SkeletonList rowCount={1} leadingSize={size.thumbnail} />
+      </Card>
     </View>
   );
 }

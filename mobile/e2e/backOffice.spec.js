@@ -1,4 +1,5 @@
 import { expect, openApp, test, TEST_PASSWORD } from './support';
+import { PHONE_VIEWPORT } from './support/viewports';
 
 const ADMIN_EMAIL = 'admin@example.com';
 const MARKUP_NAME = '<script>alert(1)</script>';
@@ -22,6 +23,7 @@ test('a player sees the event of a store once an admin approves it', async ({
 }) => {
   await api.createEvent(await api.createOrganizer({ isApproved: false }));
   const phone = await createDevice();
+  await phone.setViewportSize(PHONE_VIEWPORT);
   await openApp(phone, await api.createPlayer());
   await expect(phone.getByText('No events match')).toBeVisible();
 

@@ -1,7 +1,7 @@
 """The connection pool and the one database session of each request."""
 
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import aclosing, asynccontextmanager, contextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -94,12 +94,13 @@ async def provide_session(request: Request) -> AsyncIterator[AsyncSession]:
     Authentication and the route share this session, so a request never holds two connections.
     """
     database: Database = request.app.state.database
+    # `aclosing` avoids the extra task per request that a session's own `async with` creates.
     with convert_transient_errors():
         if request.method in READ_METHODS:
-            async with database.create_read_session() as session:
+            async with aclosing(database.create_read_session()) as session:
                 yield session
         else:
-            async with database.create_write_session() as session:
+            async with aclosing(database.create_write_session()) as session:
                 yield session
                 await session.commit()
 

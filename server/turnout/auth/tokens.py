@@ -21,6 +21,8 @@ def encode_session_token(session_id: uuid.UUID, secret_key: SecretStr) -> str:
     return jwt.encode({"sid": str(session_id)}, load_signing_key(secret_key), ALGORITHM)
 
 
+# Caching cannot keep a session alive: its row is still read on every request.
+@functools.lru_cache(maxsize=10_000)
 def decode_session_token(token: str, secret_key: SecretStr) -> uuid.UUID:
     try:
         claims = jwt.decode(token, load_signing_key(secret_key), [ALGORITHM], {"require": ["sid"]})

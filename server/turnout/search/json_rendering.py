@@ -5,14 +5,12 @@ The keys come from the response schemas, so each shape is still declared once.
 """
 
 import json
-from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
     Label,
-    Row,
     SQLColumnExpression,
     Text,
     cast,
@@ -47,12 +45,10 @@ def build_json_object(
     return func.json_build_object(*arguments)
 
 
-def build_item_column(json_object: ColumnElement[Any]) -> Label[str]:
-    # As text, because the driver would parse a json value.
-    return cast(json_object, Text).label("item_json")
+def build_items_column(json_array: ColumnElement[Any]) -> Label[str]:
+    # As text, because the driver would parse a json value. An aggregate of no rows is NULL.
+    return func.coalesce(cast(json_array, Text), quote_constant("[]")).label("items_json")
 
 
-def render_page(rows: Iterable[Row[*tuple[Any, ...]]], next_cursor: str | None = None) -> str:
-    """Return the JSON of a `Page` from rows that have the column of `build_item_column`."""
-    items = ",".join([row.item_json for row in rows])
-    return f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
+def render_page(items_json: str, next_cursor: str | None = None) -> str:
+    return f'{{"items":{items_json},"nextCursor":{json.dumps(next_cursor)}}}'

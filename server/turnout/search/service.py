@@ -25,7 +25,7 @@ def prepare_event_search(
     query: SearchQuery, now: datetime
 ) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]]:
     parameters = build_filter_parameters(query, now)
-    parameters |= {"per_store_limit": query.per_store_limit, "row_limit": query.limit + 1}
+    parameters |= {"per_store_limit": query.per_store_limit, "page_size": query.limit}
     if query.cursor is not None:
         parameters |= {f"cursor_{name}": value for name, value in SearchCursor.decode(query.cursor)}
     return build_event_search(frozenset(parameters)), parameters
@@ -35,7 +35,9 @@ async def search_events(session: AsyncSession, query: SearchQuery, now: datetime
     """Return the JSON of an EventPage."""
     connection = await session.connection()
     result = await connection.execute(*prepare_event_search(query, now))
-    return render_page(*SearchCursor.split_page(result.all(), query.limit))
+    page = result.one()
+    next_cursor = SearchCursor(**page._mapping).encode() if page.has_next_page else None
+    return render_page(page.items_json, next_cursor)
 
 
 async def search_map_stores(session: AsyncSession, filters: SearchFilters, now: datetime) -> str:
@@ -43,4 +45,4 @@ async def search_map_stores(session: AsyncSession, filters: SearchFilters, now: 
     parameters = build_filter_parameters(filters, now)
     connection = await session.connection()
     result = await connection.execute(build_map_store_search(frozenset(parameters)), parameters)
-    return render_page(result.all())
+    return render_page(result.scalar_one())

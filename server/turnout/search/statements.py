@@ -26,7 +26,7 @@ from sqlalchemy import (
     true,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from turnout.models.event import Event
 from turnout.models.game import Game
@@ -38,9 +38,10 @@ from turnout.schemas.search import MapStore
 from turnout.schemas.stores import StoreSummary
 from turnout.search.area import IS_STORE_IN_AREA, STORE_DISTANCE_KM
 from turnout.search.event_queries import build_upcoming_condition
-from turnout.search.json_rendering import build_item_column, build_json_object
+from turnout.search.json_rendering import build_items_column, build_json_object
 
 INSTANT_TYPE = DateTime(timezone=True)
+PAGE_SIZE = bindparam("page_size", type_=Integer)
 
 
 def build_nearby_stores(parameter_names: frozenset[str]) -> Subquery:
@@ -91,8 +92,8 @@ def build_event_conditions(
     ]
 
 
-@cache
-def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]:
+def build_page_rows(parameter_names: frozenset[str]) -> Subquery:
+    """Select the item and sort key of the page's events, and of one more if there is one."""
     stores = build_nearby_stores(parameter_names)
     store_events = (
         select(Event)
@@ -114,10 +115,10 @@ def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ..
     )
     sort_key = (store.distance_km, event.starts_at, event.id)
     statement = (
-        select(build_item_column(item), *sort_key)
+        select(item.label("item"), *sort_key)
         .join_from(stores, store_events, true())
         .order_by(*sort_key)
-        .limit(bindparam("row_limit", type_=Integer))
+        .limit(PAGE_SIZE + 1)
     )
     if "cursor_id" in parameter_names:
         cursor_key = tuple_(
@@ -130,7 +131,22 @@ def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ..
             store.distance_km >= bindparam("cursor_distance_km"),
             tuple_(*sort_key) > cursor_key,
         )
-    return statement
+    return statement.subquery("page_rows")
+
+
+@cache
+def build_event_search(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]:
+    """Select one row: the page's items, and the sort key of its last item for the next cursor."""
+    item, *sort_key = build_page_rows(parameter_names).columns
+
+    def aggregate_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+        return func.array_agg(aggregate_order_by(column, *sort_key))
+
+    return select(
+        build_items_column(func.array_to_json(aggregate_column(item)[1:PAGE_SIZE])),
+        (func.count() > PAGE_SIZE).label("has_next_page"),
+        *(aggregate_column(column)[PAGE_SIZE].label(column.name) for column in sort_key),
+    )
 
 
 @cache
@@ -152,8 +168,5 @@ def build_map_store_search(parameter_names: frozenset[str]) -> Select[*tuple[Any
         event_count=event_count,
         category=select_game_value(Game.category, next_event.c.game_id),
     )
-    return (
-        select(build_item_column(item))
-        .join_from(stores, next_event, true())
-        .order_by(stores.c.distance_km, stores.c.id)
-    )
+    items = func.json_agg(item).aggregate_order_by(stores.c.distance_km, stores.c.id)
+    return select(build_items_column(items)).join_from(stores, next_event, true())

@@ -26,6 +26,7 @@ test('the default filters list only the event within 25 km', async ({ page, api 
 
 test('a distance of 50 km lists both events, nearest first', async ({ page, api }) => {
   await openMap(page, api);
+  await expect(getRows(page)).toHaveCount(1);
 
   await getButton(page, 'Filters').click();
   await page.getByRole('radio', { name: '50 km' }).click();
@@ -42,6 +43,19 @@ test('a pin opens a card that leads to the event', async ({ page, api }) => {
   await getButton(page, 'View event').click();
 
   await expect(getButton(page, 'Register')).toBeVisible();
+});
+
+test('a sheet dragged open stays open after viewing an event', async ({ page, api }) => {
+  await openMap(page, api);
+  const header = getButton(page, /Nearest.*1 event/);
+  await header.dragTo(page.getByRole('searchbox'), { steps: 8 });
+  await expect(header).toHaveAttribute('aria-expanded', 'true');
+  const openBox = await header.boundingBox();
+
+  await getRows(page).click();
+  await getButton(page, 'Back').click();
+
+  await expect.poll(() => header.boundingBox()).toEqual(openBox);
 });
 
 test('a cluster opens into its stores’ pins', async ({ page, api }) => {

@@ -42,6 +42,7 @@ export function useMapSearch(playerPosition) {
     stores,
     typedText,
     isEmpty: isFinal && stores.length === 0,
+    hasFailed: eventResults.error !== null && eventResults.events.length === 0,
     summary: isFinal
       ? `${formatCount(countEvents(stores), noun)} within ${radiusKm} km`
       : pendingSummary,

@@ -1,5 +1,4 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,13 +12,44 @@ export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 };
 
 const COLLAPSED_HEIGHT = 58;
 const HALF_HEIGHT_RATIO = 0.43;
-const EMPTY_STATE_HEIGHT = 372;
+const MESSAGE_HEIGHT = 372;
+const MIN_MAP_HEIGHT = 80;
 
-/** Returns the sheet's height at each `SHEET_INDEX`. */
-export function getSnapPoints({ screenHeight, topInset, isEmpty }) {
+/** Returns the sheet's height at each `SHEET_INDEX`. A message and its buttons need more than rows. */
+export function getSnapPoints({ screenHeight, topInset, hasMessage }) {
   const expandedHeight = screenHeight - topInset;
-  const halfHeight = isEmpty ? EMPTY_STATE_HEIGHT : Math.round(screenHeight * HALF_HEIGHT_RATIO);
-  return [COLLAPSED_HEIGHT, Math.min(halfHeight, expandedHeight - 1), expandedHeight];
+  const halfHeight = hasMessage ? MESSAGE_HEIGHT : Math.round(screenHeight * HALF_HEIGHT_RATIO);
+  const leavesMapVisible = expandedHeight - halfHeight >= MIN_MAP_HEIGHT;
+  // The sheet needs distinct heights.
+  return [COLLAPSED_HEIGHT, leavesMapVisible ? halfHeight : expandedHeight - 1, expandedHeight];
+}
+
+/** A covered screen can lose its height, which resets the sheet. This returns it to `index`. */
+function useStableIndex(index, onIndexChange) {
+  const sheetRef = useRef(null);
+  const hasLostHeightRef = useRef(false);
+  const restoreIndex = () => sheetRef.current?.snapToIndex(index);
+
+  return {
+    ref: sheetRef,
+    onLayout({ nativeEvent }) {
+      if (nativeEvent.layout.height === 0) {
+        hasLostHeightRef.current = true;
+      } else if (hasLostHeightRef.current) {
+        requestAnimationFrame(restoreIndex);
+      }
+    },
+    onAnimate() {
+      hasLostHeightRef.current = false;
+    },
+    onChange(nextIndex) {
+      if (hasLostHeightRef.current) {
+        restoreIndex();
+      } else if (nextIndex >= 0) {
+        onIndexChange(nextIndex);
+      }
+    },
+  };
 }
 
 function SheetBackground({ style }) {
@@ -40,26 +70,17 @@ export function NearestSheet({
 }) {
   const timing = useTheme().motion.quick;
   const styles = useStyles(createStyles);
-  const sheetRef = useRef(null);
-  const isFocused = useIsFocused();
+  const { onLayout, ...indexProps } = useStableIndex(index, onIndexChange);
   const topPosition = useSharedValue(0);
   const animatedIndex = useSharedValue(-1);
   const isExpanded = index === SHEET_INDEX.expanded;
-  const hiddenOffset = snapPoints[index];
+  const height = snapPoints[index];
+  const isMapVisible = snapPoints[SHEET_INDEX.expanded] - height >= MIN_MAP_HEIGHT;
   const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackHandler(isExpanded && !isHidden, toggleSheet);
 
-  // A covered screen can lose its height, and the sheet its index with it. So changes are ignored
-  // until the screen is focused, and the index is restored after each layout.
-  function handleChange(nextIndex) {
-    if (isFocused && nextIndex >= 0) {
-      onIndexChange(nextIndex);
-    }
-  }
-  const restoreIndex = () => requestAnimationFrame(() => sheetRef.current?.snapToIndex(index));
-
   const layerStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(isHidden ? hiddenOffset : 0, timing) }],
+    transform: [{ translateY: withTiming(isHidden ? height : 0, timing) }],
   }));
   // The button rides on the sheet's top edge, and fades as the sheet covers the map.
   const locateStyle = useAnimatedStyle(() => ({
@@ -71,11 +92,11 @@ export function NearestSheet({
     <Animated.View
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
-      onLayout={restoreIndex}
+      onLayout={onLayout}
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, layerStyle]}
     >
-      {!isHidden && !isExpanded && (
+      {!isHidden && isMapVisible && (
         <Animated.View style={[styles.locate, locateStyle]}>
           <IconButton
             variant="floating"
@@ -86,10 +107,9 @@ export function NearestSheet({
         </Animated.View>
       )}
       <BottomSheet
-        ref={sheetRef}
+        {...indexProps}
         index={index}
         snapPoints={snapPoints}
-        onChange={handleChange}
         animationConfigs={timing}
         animatedIndex={animatedIndex}
         animatedPosition={topPosition}

@@ -15,10 +15,10 @@ export function SearchControls({ onOpenFilters, onChooseCity, onLayout, ...field
   const theme = useTheme();
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const paddingTop = useSafeAreaInsets().top + theme.spacing[2];
+  const marginTop = useSafeAreaInsets().top;
 
   return (
-    <View onLayout={onLayout} style={[styles.controls, { paddingTop }]}>
+    <View onLayout={onLayout} style={[styles.controls, { marginTop }]}>
       <View style={styles.searchRow}>
         <SearchField
           floating
@@ -44,7 +44,7 @@ export function SearchControls({ onOpenFilters, onChooseCity, onLayout, ...field
 }
 
 const createStyles = theme => ({
-  controls: { pointerEvents: 'box-none' },
+  controls: { paddingTop: theme.spacing[2], pointerEvents: 'box-none' },
   searchRow: {
     flexDirection: 'row',
     alignItems: 'center',

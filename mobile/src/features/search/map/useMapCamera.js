@@ -9,6 +9,7 @@ const CITY_ZOOM = 12;
 const FRAMED_STORE_COUNTS = [6, 4, 2];
 const MIN_PREFERRED_ZOOM = 11;
 const PIN_HEIGHT = 44;
+const ATTRIBUTION_HEIGHT = 24;
 const PIN_PADDING = 32;
 const CIRCLE_PADDING = 24;
 const MOVE_DURATION_MS = 400;
@@ -24,8 +25,12 @@ function frameResults({ center, radiusKm, stores, isEmpty }, viewport) {
       ? fitPositions(getCircleCorners(center, radiusKm), viewport, CIRCLE_PADDING)
       : focusPosition(center, CITY_ZOOM, viewport);
   }
-  // A pin is drawn above its position, so it needs more room at the top.
-  const pinViewport = { ...viewport, topInset: viewport.topInset + PIN_HEIGHT / 2 };
+  // A pin is drawn above its position, and the attribution sits at the bottom.
+  const pinViewport = {
+    ...viewport,
+    topInset: viewport.topInset + PIN_HEIGHT / 2,
+    bottomInset: viewport.bottomInset + ATTRIBUTION_HEIGHT / 2,
+  };
   const cameras = FRAMED_STORE_COUNTS.map(storeCount =>
     fitPositions([center, ...stores.slice(0, storeCount)], pinViewport, PIN_PADDING),
   );

@@ -5,7 +5,7 @@ import { useTheme } from '../../../theme';
 import { getSnapPoints, SHEET_INDEX } from '../components/NearestSheet';
 
 /** Measures the map screen. It starts from an estimate, so that the first render is complete. */
-export function useMapLayout({ isEmpty }) {
+export function useMapLayout({ hasMessage }) {
   const { size, spacing } = useTheme();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -13,12 +13,13 @@ export function useMapLayout({ isEmpty }) {
     width: frame.width,
     height: frame.height - size.tabBar - insets.bottom,
   });
-  const [topInset, setTopInset] = useState(
-    insets.top + size.searchBar + size.chip + spacing[2] + spacing[5],
+  const [controlsHeight, setControlsHeight] = useState(
+    size.searchBar + size.chip + spacing[2] + spacing[5],
   );
+  const topInset = insets.top + controlsHeight;
   const snapPoints = useMemo(
-    () => getSnapPoints({ screenHeight: screenSize.height, topInset, isEmpty }),
-    [isEmpty, screenSize.height, topInset],
+    () => getSnapPoints({ screenHeight: screenSize.height, topInset, hasMessage }),
+    [hasMessage, screenSize.height, topInset],
   );
 
   // A screen that is not displayed reports a height of 0.
@@ -34,6 +35,6 @@ export function useMapLayout({ isEmpty }) {
     snapPoints,
     viewport: { ...screenSize, topInset, bottomInset: snapPoints[SHEET_INDEX.half] },
     onScreenLayout: createLayoutHandler(setScreenSize),
-    onControlsLayout: createLayoutHandler(({ height }) => setTopInset(height)),
+    onControlsLayout: createLayoutHandler(({ height }) => setControlsHeight(height)),
   };
 }

@@ -20,6 +20,8 @@ function renderWithPermission(location, position) {
 const turnOnLocation = () =>
   userEvent.press(screen.getByRole('button', { name: 'Turn on location instead' }));
 
+beforeEach(() => jest.useFakeTimers());
+
 test('choosing a city saves it and closes the screen', async () => {
   const { navigation, store } = await renderWithPermission('blocked');
   await userEvent.type(screen.getByLabelText('City'), 'Du');

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Chip, Screen } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
 import { useStyles } from '../../../theme';
 import { EventMap } from '../components/EventMap';
 import { NearestList } from '../components/NearestList';
@@ -12,7 +11,7 @@ import { estimatePagerHeight, StoreEventPager } from '../components/StoreEventPa
 import { focusPosition, getFocus } from '../map/camera';
 import { useMapCamera } from '../map/useMapCamera';
 import { useMapLayout } from '../map/useMapLayout';
-import { EVENTS_PER_STORE } from '../nearestRows';
+import { useStoreSelection } from '../map/useStoreSelection';
 import { useMapSearch } from '../useMapSearch';
 import { usePlayerLocation } from '../usePlayerLocation';
 
@@ -20,21 +19,15 @@ const MIN_SELECTION_ZOOM = 12;
 
 export function MapScreen({ navigation }) {
   const styles = useStyles(createStyles);
-  const { haptics } = useServices();
   const { location, isLocationUnknown, refreshLocation } = usePlayerLocation();
   const search = useMapSearch(location?.position ?? null);
   const origin = location?.position ?? search.area;
   const needsCity = isLocationUnknown && search.area === null;
 
   const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
-  // A selection belongs to one search, so it ends when the criteria change.
-  const [selection, setSelection] = useState(null);
-  const { criteria } = search;
-  const selectedStore = search.stores.find(
-    store => selection?.criteria === criteria && store.storeId === selection.storeId,
-  );
+  const { selectedStore, clearSelection, ...selection } = useStoreSelection(search);
 
-  const layout = useMapLayout({ isEmpty: search.isEmpty });
+  const layout = useMapLayout({ hasMessage: needsCity || search.isEmpty || search.hasFailed });
   const { screenSize, snapPoints, viewport } = layout;
   const bottomInset = selectedStore
     ? estimatePagerHeight(screenSize.height)
@@ -48,20 +41,12 @@ export function MapScreen({ navigation }) {
 
   const focusSelectedStore = useEffectEvent(() => {
     if (selectedStore) {
-      haptics.triggerFeedback('selection');
-      Keyboard.dismiss();
       const zoom = Math.max(camera.zoom, MIN_SELECTION_ZOOM);
       moveCamera(focusPosition(selectedStore, zoom, visibleViewport));
     }
   });
-  useEffect(() => focusSelectedStore(), [selection]);
+  useEffect(() => focusSelectedStore(), [selectedStore?.storeId, bottomInset]);
 
-  const selectStore = useCallback(
-    ({ storeId }, eventIndex = 0) => setSelection({ storeId, eventIndex, criteria }),
-    [criteria],
-  );
-  const showMoreEvents = useCallback(store => selectStore(store, EVENTS_PER_STORE), [selectStore]);
-  const clearSelection = useCallback(() => setSelection(null), []);
   const chooseCity = useCallback(() => navigation.navigate('ChooseCity'), [navigation]);
   const openEvent = useCallback(
     event => navigation.navigate('EventDetail', { eventId: event.id }),
@@ -118,7 +103,7 @@ export function MapScreen({ navigation }) {
           attributionOffset={bottomInset}
           onCameraIdle={map.onCameraIdle}
           onPress={handleMapPress}
-          onStorePress={selectStore}
+          onStorePress={selection.selectStore}
           onClusterPress={({ position, expansionZoom }) =>
             moveCamera(focusPosition(position, expansionZoom, visibleViewport))
           }
@@ -157,7 +142,7 @@ export function MapScreen({ navigation }) {
             isLocationUnknown={needsCity}
             searchText={search.searchText}
             onEventPress={openEvent}
-            onMorePress={showMoreEvents}
+            onMorePress={selection.showUnlistedEvents}
             onRefresh={search.refetch}
             onClearSearch={search.clearText}
             onChooseCity={chooseCity}
@@ -167,7 +152,7 @@ export function MapScreen({ navigation }) {
           <StoreEventPager
             key={selectedStore.storeId}
             store={selectedStore}
-            criteria={criteria}
+            criteria={search.criteria}
             origin={origin}
             initialIndex={selection.eventIndex}
             screenSize={screenSize}

@@ -27,6 +27,8 @@ async function renderLoadedMap(events = [buildEvent()]) {
   return environment;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the first render lists the saved events', async () => {
   const event = buildEvent();
   const criteria = buildCriteria({

@@ -38,6 +38,8 @@ function buildStoreEvents(count) {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('position', () => {
   test('searches 25 km around the device, with no date filter', async () => {
     const { api } = await renderMap();

@@ -7,6 +7,7 @@ from tests.events.support import assert_notified_once, get_error, get_item_value
 from tests.factories.accounts import create_players
 from tests.factories.events import create_event
 from tests.factories.registrations import create_registration, create_registrations
+from tests.factories.rounds import ROUND_SETTINGS
 from tests.factories.stores import create_store_owner
 from turnout.models.event import Event, EventState
 
@@ -130,6 +131,20 @@ async def test_later_occurrences_move_to_the_new_weekday_and_time(client, sessio
     assert events[3].ends_at == datetime.fromisoformat("2027-03-25T21:00:00-04:00")
 
 
+async def test_new_end_keeps_the_start_of_a_moved_occurrence(client, session, owner):
+    events = await create_series(client, session, owner)
+    earlier_start = {"startsAt": "2027-03-26T21:00:00Z"}
+    await client.patch(f"/events/{events[3].id}", json=earlier_start, headers=owner.headers)
+    new_end = {"endsAt": (events[0].starts_at + timedelta(hours=2)).isoformat()}
+
+    await client.patch(
+        f"/events/{events[0].id}?scope=following", json=new_end, headers=owner.headers
+    )
+
+    moved = (await client.get(f"/events/{events[3].id}", headers=owner.headers)).json()
+    assert (moved["startsAt"], moved["endsAt"]) == ("2027-03-26T21:00:00Z", "2027-03-26T23:00:00Z")
+
+
 async def test_edit_that_a_later_occurrence_rejects_changes_nothing(client, session, owner):
     events = await create_series(client, session, owner)
     await create_registrations(session, events[3], await create_players(session, 3))
@@ -171,3 +186,16 @@ async def test_draft_series_is_published_in_one_request(client, session, owner):
     await client.post(f"/events/{events[1].id}/publish?scope=following", headers=owner.headers)
 
     assert [event.state for event in await list_events(session)] == ["draft"] + ["published"] * 3
+
+
+async def test_occurrences_copy_the_round_settings(client, owner, event):
+    await client.put(
+        f"/events/{event.id}/round-settings", json=ROUND_SETTINGS, headers=owner.headers
+    )
+
+    occurrence_ids = get_item_values(await post_occurrences(client, owner, event), "id")
+
+    response = await client.get(
+        f"/events/{occurrence_ids[-1]}/round-settings", headers=owner.headers
+    )
+    assert {key: response.json()[key] for key in ROUND_SETTINGS} == ROUND_SETTINGS

@@ -23,6 +23,10 @@ class Schedule(NamedTuple):
     starts_at: datetime
     ends_at: datetime
 
+    @property
+    def duration(self) -> timedelta:
+        return self.ends_at - self.starts_at
+
 
 def check_duration(starts_at: datetime, ends_at: datetime) -> None:
     if ends_at <= starts_at:
@@ -66,5 +70,5 @@ def shift_schedule(schedule: Schedule, day_count: int, time_zone: ZoneInfo) -> S
     )
     if not starts_at < ends_at <= starts_at + MAX_EVENT_DURATION:
         # A clock change inside the event made it empty or too long; keep its duration instead.
-        ends_at = starts_at + (schedule.ends_at - schedule.starts_at)
+        ends_at = starts_at + schedule.duration
     return Schedule(starts_at, ends_at)

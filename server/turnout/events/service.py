@@ -72,6 +72,7 @@ def build_occurrence_values(
     """Return the new values of each event, where `update` describes the first.
 
     A later occurrence takes the new wall-clock times and keeps its distance in days to the first.
+    If `update` has only an end, it keeps its own start and takes the new duration.
     """
     values = update.model_dump(exclude_unset=True, by_alias=False)
     if not (update.starts_at or update.ends_at):
@@ -81,11 +82,14 @@ def build_occurrence_values(
         update.starts_at or first_event.starts_at, update.ends_at or first_event.ends_at
     )
     check_duration(*schedule)
-    occurrence_values = [values]
-    for event in later_events:
+
+    def reschedule_event(event: Event) -> Schedule:
+        if update.starts_at is None:
+            return Schedule(event.starts_at, event.starts_at + schedule.duration)
         day_count = count_days_between(first_event.starts_at, event.starts_at, time_zone)
-        occurrence_values.append(values | shift_schedule(schedule, day_count, time_zone)._asdict())
-    return occurrence_values
+        return shift_schedule(schedule, day_count, time_zone)
+
+    return [values, *(values | reschedule_event(event)._asdict() for event in later_events)]
 
 
 async def update_event(

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { App } from './App';
 import { enqueueScan, selectQueuedScanCount } from './src/features/checkins/checkInQueueSlice';
 import {
   buildErrorResponse,
@@ -9,6 +10,7 @@ import {
   buildPage,
   buildPlayer,
   buildRegistration,
+  createTestEnvironment,
   FakeWebSocket,
 } from './testing';
 import { renderApp } from './testing/renderApp';
@@ -119,6 +121,15 @@ test('opens the event of a pressed notification', async () => {
   const { services } = await renderApp({ routes: ROUTES });
 
   await act(async () => services.controls.pressNotification({ eventId: EVENT.id }));
+
+  expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
+});
+
+test('opens the event of the notification that launched the app', async () => {
+  const { services, config } = await createTestEnvironment({ routes: ROUTES });
+  services.controls.pressNotification({ eventId: EVENT.id });
+
+  render(<App services={services} config={config} />);
 
   expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
 });

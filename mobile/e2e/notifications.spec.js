@@ -55,7 +55,8 @@ test('moving the start by a day moves both reminders', async ({ page, api }) => 
 
 test('a notification made while the app was closed shows exactly once', async ({ page, api }) => {
   const { cancelEvent } = await openAsRegisteredPlayer(page, api);
-  await page.goto('about:blank');
+  // Leaving the preview's page closes the app.
+  await page.goto('/api/health');
   await cancelEvent();
 
   for (let launchCount = 0; launchCount < 2; launchCount += 1) {

@@ -30,7 +30,10 @@ function retainCheckInQueue(state, userId) {
 /** Returns the state that survives `action`. An omitted slice returns to its initial state. */
 function isolateAccountState(state, action) {
   if (sessionEnded.match(action)) {
-    return { appearance: state.appearance, retainedQueues: state.retainedQueues };
+    // The socket can report a deleted account's session as expired first, which retains its queue.
+    const { [action.payload?.deletedUserId]: deletedQueue, ...retainedQueues } =
+      state.retainedQueues;
+    return { appearance: state.appearance, retainedQueues };
   }
   if (sessionExpired.match(action)) {
     const userId = state.session.userId ?? action.payload.userId;

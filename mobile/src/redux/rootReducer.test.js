@@ -53,6 +53,17 @@ test('clears the queue at sign-out', () => {
   expect(JSON.stringify(state)).not.toContain('token-1');
 });
 
+test('clears the queue of a deleted account whose session expired first', () => {
+  const state = reduceActions(
+    signIn('a'),
+    ENQUEUE_SCAN,
+    expireSession('a'),
+    sessionEnded({ deletedUserId: 'a' }),
+  );
+
+  expect(JSON.stringify(state)).not.toContain('token-1');
+});
+
 test.each([sessionEnded(), expireSession('a')])('clears the search position on $type', action => {
   const location = { position: { lat: 41.9, lng: -87.6 }, source: 'device' };
 

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useCurrentUser } from './queries';
 import { queryKeys, useApiClient } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
@@ -61,11 +62,12 @@ export function useDataExportMutation() {
  */
 export function useDeleteAccountMutation({ confirmDeletion, onDeleted }) {
   const { apiClient, sessionManager } = useRuntime();
+  const user = useCurrentUser();
   return useMutation({
     async mutationFn() {
       if (await confirmDeletion(await fetchDeletionPreview(apiClient))) {
         await deleteAccount(apiClient);
-        await sessionManager.endSession();
+        await sessionManager.clearDeletedAccount(user.id);
         onDeleted();
       }
     },

@@ -47,14 +47,14 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     );
   }
 
-  function endSession() {
-    return clearSession(sessionEnded());
+  function clearDeletedAccount(deletedUserId) {
+    return clearSession(sessionEnded({ deletedUserId }));
   }
 
   /** Ends the session at once. Without a network, the server's copy is left to expire. */
   function signOut() {
     revokeSession(apiClient).catch(ignoreApiError);
-    return endSession();
+    return clearSession(sessionEnded());
   }
 
   async function expireSession() {
@@ -69,7 +69,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     restoreSession,
     startSession,
     signOut,
-    endSession,
+    clearDeletedAccount,
     expireSession,
   };
 }

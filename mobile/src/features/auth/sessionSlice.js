@@ -20,6 +20,7 @@ export const sessionSlice = createSlice({
     sessionRestored: state => ({ ...state, status: 'active' }),
     /** Payload: `{ userId }`. */
     sessionExpired: () => ({ ...initialState, status: 'expired' }),
+    /** Payload after an account deletion: `{ deletedUserId }`. */
     sessionEnded: () => initialState,
   },
   selectors: {

@@ -60,6 +60,11 @@ export function getScoreOptions(scoringPreset, outcome, playerCount) {
   );
 }
 
+/** "2–1", the higher score first. */
+export function formatGameScore(scores) {
+  return `${Math.max(...scores)}–${Math.min(...scores)}`;
+}
+
 /** "You won 2–1", "Quillon won" or "Draw 1–1, 1 drawn game". `names` align with the scores. */
 export function formatResult(result, names, scoringPreset) {
   const outcome = getOutcome(result);
@@ -67,7 +72,7 @@ export function formatResult(result, names, scoringPreset) {
   if (scoringPreset !== 'best_of_three') {
     return outcomeText;
   }
-  const resultText = `${outcomeText} ${Math.max(...result.scores)}–${Math.min(...result.scores)}`;
+  const resultText = `${outcomeText} ${formatGameScore(result.scores)}`;
   return result.drawnGameCount > 0
     ? `${resultText}, ${formatCount(result.drawnGameCount, 'drawn game')}`
     : resultText;

@@ -12,7 +12,7 @@ import { MAX_CAPACITY, MIN_CAPACITY } from '../eventForm';
 // The height of a labelled input.
 const COVER_SIZE = 76;
 
-export function EventFields({ control, store, event, savedGame }) {
+export function EventFields({ control, store, event, savedGame, setFocus }) {
   const styles = useStyles(createStyles);
   const gameId = useWatch({ control, name: 'gameId' });
   const { data: games = [] } = useGamesQuery();
@@ -33,7 +33,8 @@ export function EventFields({ control, store, event, savedGame }) {
           label="Title"
           placeholder="Friday Night Showdown"
           autoCapitalize="words"
-          returnKeyType="done"
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('format')}
           style={styles.title}
         />
       </View>

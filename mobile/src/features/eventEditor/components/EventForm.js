@@ -34,17 +34,18 @@ function getSuccessMessage({ isDraft, shouldPublish, store }) {
     : 'Published. Players will see it once your store is approved.';
 }
 
-/** Edits `event`, or creates one when it is undefined. */
-export function EventForm({ store, event, initialValues, initialGame, hasRounds }) {
+/** Edits `event`, or creates one when it is undefined. `section: 'rounds'` opens at the rounds. */
+export function EventForm({ store, event, initialValues, initialGame, hasRounds, section }) {
   const navigation = useNavigation();
   const isServerReachable = useIsServerReachable();
   const selectScope = useScopeSelection();
   const showToast = useToast();
   const showError = useErrorToast();
   const scrollRef = useRef(null);
+  const shouldScrollToRoundsRef = useRef(section === 'rounds');
   const [shouldRepeat, setShouldRepeat] = useState(false);
   const isDraft = !event || event.state === 'draft';
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     // A refetch of the event updates the fields that the organizer has not edited.
     values: initialValues,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
@@ -58,6 +59,13 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds 
   function revealPickerErrors(errors) {
     if (errors.gameId || errors.startsAt || errors.endsAt) {
       scrollRef.current.scrollTo({ y: 0 });
+    }
+  }
+
+  function handleRoundSettingsLayout({ nativeEvent: { layout } }) {
+    if (shouldScrollToRoundsRef.current) {
+      shouldScrollToRoundsRef.current = false;
+      scrollRef.current.scrollTo({ y: layout.y, animated: false });
     }
   }
 
@@ -94,8 +102,18 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds 
   return (
     <>
       <FormScrollView ref={scrollRef}>
-        <EventFields control={control} store={store} savedGame={initialGame} event={event} />
-        <RoundSettingsFields control={control} hasRounds={hasRounds} />
+        <EventFields
+          control={control}
+          store={store}
+          savedGame={initialGame}
+          setFocus={setFocus}
+          event={event}
+        />
+        <RoundSettingsFields
+          control={control}
+          hasRounds={hasRounds}
+          onLayout={handleRoundSettingsLayout}
+        />
         {event ? (
           <EventActions event={event} isDirty={formState.isDirty} leaveScreen={leaveScreen} />
         ) : (

@@ -1,4 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import {
   Field,
@@ -27,25 +28,27 @@ const PAIRING_OPTIONS = Object.entries(PAIRING_SYSTEMS).map(([value, { label }])
 }));
 
 /** With `hasRounds`, pairing and scoring are fixed. */
-export function RoundSettingsFields({ control, hasRounds = false }) {
+export function RoundSettingsFields({ control, hasRounds = false, onLayout }) {
   const { field, fieldState } = useController({ control, name: 'roundSettings' });
   const capacity = useWatch({ control, name: 'capacity' });
   return (
     <>
-      <ListGroup>
-        <SwitchRow
-          icon="tournament"
-          title="Run rounds in Turnout"
-          subtitle={
-            hasRounds
-              ? 'Pairing and scoring are fixed once round 1 is paired'
-              : 'Pairings, timer and standings on every player’s phone'
-          }
-          disabled={hasRounds}
-          value={field.value !== null}
-          onValueChange={isOn => field.onChange(isOn ? DEFAULT_ROUND_SETTINGS : null)}
-        />
-      </ListGroup>
+      <View onLayout={onLayout}>
+        <ListGroup>
+          <SwitchRow
+            icon="tournament"
+            title="Run rounds in Turnout"
+            subtitle={
+              hasRounds
+                ? 'Pairing and scoring are fixed once round 1 is paired'
+                : 'Pairings, timer and standings on every player’s phone'
+            }
+            disabled={hasRounds}
+            value={field.value !== null}
+            onValueChange={isOn => field.onChange(isOn ? DEFAULT_ROUND_SETTINGS : null)}
+          />
+        </ListGroup>
+      </View>
       {field.value && (
         <SettingsFields
           settings={field.value}

@@ -12,7 +12,7 @@ import { getNewEventValues, toEventValues } from '../eventForm';
 import { getDefaultSchedule, getDuplicateSchedule } from '../schedule';
 
 export function EventEditorScreen({ route }) {
-  const { eventId, duplicateEventId } = route.params ?? {};
+  const { eventId, duplicateEventId, section } = route.params ?? {};
   const sourceId = eventId ?? duplicateEventId;
   const storeQuery = useOwnStoreQuery();
   const sourceQuery = useEventQuery(sourceId);
@@ -52,7 +52,7 @@ export function EventEditorScreen({ route }) {
         trailing={state && <EventStateTag state={state} />}
       />
       <QueryView query={unloadedQuery ?? storeQuery} skeleton={<FormSkeleton />}>
-        {store => <EventForm store={store} {...getFormProps(store)} />}
+        {store => <EventForm store={store} section={section} {...getFormProps(store)} />}
       </QueryView>
     </Screen>
   );

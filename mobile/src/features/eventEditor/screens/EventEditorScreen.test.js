@@ -145,6 +145,21 @@ test('a refetch keeps typed text and updates the other fields', async () => {
   expect(screen.getByDisplayValue('Legacy Night')).toBeOnTheScreen();
 });
 
+test('keeps new round settings when only the other changes were saved', async () => {
+  const event = buildEvent();
+  const { api } = await renderEditor({ event });
+  await userEvent.press(screen.getByRole('switch', { name: /Run rounds/ }));
+  api.setRoutes({
+    'GET /events/:id': { ...event, format: 'Sealed' },
+    'PUT /events/:id/round-settings': buildErrorResponse(409),
+  });
+
+  await pressButton('Save changes');
+
+  await screen.findByDisplayValue('Sealed');
+  expect(screen.getByRole('switch', { name: /Run rounds/ })).toBeChecked();
+});
+
 test('a duplicate is saved as a new event', async () => {
   const event = buildEvent({ state: 'finalized' });
   const { api, navigation } = await renderEditor({ event, params: { duplicateEventId: event.id } });

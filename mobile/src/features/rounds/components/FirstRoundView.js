@@ -34,7 +34,7 @@ export function FirstRoundView({ eventId, overview, onRefresh }) {
       <EmptyState
         icon="tournament"
         title={`${playersText} checked in`}
-        message="When you pair the round, the timer starts and everyone gets their table on their phone."
+        message="Pairing round 1 starts the event and the timer, and sends everyone their table."
       />
       {hasSuggestion && (
         <Banner
@@ -55,7 +55,7 @@ export function FirstRoundView({ eventId, overview, onRefresh }) {
           icon="tune-variant"
           title={`${PAIRING_SYSTEMS[settings.pairingSystem].label}, ${settings.roundDurationMinutes} minutes a round`}
           subtitle={formatRoundSettings(settings)}
-          onPress={() => navigation.navigate('EventEditor', { eventId })}
+          onPress={() => navigation.navigate('EventEditor', { eventId, section: 'rounds' })}
         />
       </ListGroup>
     </ScreenScrollView>

@@ -8,7 +8,7 @@ import { useStyles } from '../../../theme';
 import { hasResult, indexPlayers, isBye } from '../overview';
 
 const FILTERS = {
-  all: { label: 'All tables', includesMatch: () => true },
+  all: { label: 'All', includesMatch: () => true },
   disputed: {
     label: 'Disputed',
     includesMatch: match => match.status === 'disputed',

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Footer, Text, useErrorToast } from '../../../components';
+import { useStyles } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { usePairRoundMutation } from '../organizerQueries';
@@ -43,6 +44,7 @@ function getStatus(event, overview) {
 }
 
 export function NextRoundFooter({ event, overview, placementEntry }) {
+  const styles = useStyles(createStyles);
   const isServerReachable = useIsServerReachable();
   const showError = useErrorToast();
   const pairRound = usePairRoundMutation(event, overview);
@@ -71,8 +73,13 @@ export function NextRoundFooter({ event, overview, placementEntry }) {
       <Button
         icon={isBlocked ? 'lock-outline' : undefined}
         disabled={isBlocked || !isServerReachable}
+        style={styles.button}
         {...action}
       />
     </Footer>
   );
 }
+
+const createStyles = theme => ({
+  button: { paddingHorizontal: theme.spacing[2] },
+});

@@ -1,65 +1,64 @@
-import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { Avatar, Card, Text } from '../../../components';
+import { Avatar, Card, ListGroup, ListRow, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { formatCount } from '../../../utils/numbers';
+import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 
 /** `players` starts with the signed-in player; `names` align with them. */
 export function OpponentsCard({ players, names }) {
   const styles = useStyles(createStyles);
-  const isPair = players.length === 2;
+  if (players.length > 2) {
+    return (
+      <ListGroup title="At your table">
+        {players.slice(1).map(player => (
+          <ListRow
+            key={player.registrationId}
+            leading={<PlayerAvatar player={player} size={32} />}
+            title={player.displayName}
+            value={formatRecord(player)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
   return (
     <Card style={styles.card}>
+      <Text aria-hidden variant="label" tone="muted" align="center" style={styles.versus}>
+        vs
+      </Text>
       {players.map((player, index) => (
-        <Fragment key={player.registrationId}>
-          {isPair && index === 1 && (
-            <Text variant="label" tone="muted" style={styles.versus}>
-              vs
-            </Text>
-          )}
-          <View accessible style={styles.player}>
-            <Avatar
-              name={player.displayName}
-              avatarUrl={player.avatarUrl}
-              size={isPair ? 56 : 40}
-              highlighted={index === 0}
-              deleted={player.isDeleted}
-              style={styles.avatar}
-            />
-            <Text
-              variant={isPair ? 'headingSmall' : 'bodyStrong'}
-              align="center"
-              style={styles.name}
-            >
-              {names[index]}
-            </Text>
-            <Text variant="bodySmall" tone="muted" align="center">
-              {joinDetails(
-                formatCount(player.wins, 'win'),
-                formatCount(player.losses, 'loss', 'losses'),
-                player.draws > 0 && formatCount(player.draws, 'draw'),
-              )}
-            </Text>
-          </View>
-        </Fragment>
+        <View key={player.registrationId} accessible style={styles.player}>
+          <PlayerAvatar player={player} size={56} highlighted={index === 0} style={styles.avatar} />
+          <Text variant="headingSmall" align="center">
+            {names[index]}
+          </Text>
+          <Text variant="bodySmall" tone="muted" align="center">
+            {joinDetails(
+              formatCount(player.wins, 'win'),
+              formatCount(player.losses, 'loss', 'losses'),
+              player.draws > 0 && formatCount(player.draws, 'draw'),
+            )}
+          </Text>
+        </View>
       ))}
     </Card>
   );
 }
 
+function PlayerAvatar({ player: { displayName, avatarUrl, isDeleted }, ...props }) {
+  return <Avatar name={displayName} avatarUrl={avatarUrl} deleted={isDeleted} {...props} />;
+}
+
 const createStyles = theme => ({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: theme.spacing[2],
-    rowGap: theme.spacing[4],
+    gap: theme.spacing[1],
+    paddingHorizontal: theme.spacing[2],
     paddingVertical: theme.spacing[5],
     borderRadius: theme.radius.cardLarge,
   },
-  player: { flexGrow: 1, flexBasis: '40%', alignItems: 'center' },
-  avatar: { marginBottom: theme.spacing[2] },
-  name: { alignSelf: 'stretch' },
-  versus: { alignSelf: 'center' },
+  versus: { position: 'absolute', top: theme.spacing[10], left: 0, right: 0 },
+  player: { flex: 1 },
+  avatar: { alignSelf: 'center', marginBottom: theme.spacing[2] },
 });

@@ -39,7 +39,8 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
   );
   const result = editedResult ?? toResult(ownReport ?? match, players);
   const isConfirmed = match.status === 'confirmed';
-  const isEditing = match.status === 'pending' || (editedResult !== null && !isConfirmed);
+  const isPending = match.status === 'pending';
+  const isEditing = isPending || (editedResult !== null && !isConfirmed);
   useDiscardConfirmation(isEditing && editedResult !== null);
 
   function handleReported() {
@@ -77,8 +78,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
 
   function renderActions() {
     if (isEditing) {
-      const canCancel = match.status !== 'pending';
-      return [canCancel && renderEditButton('Cancel', null), renderSubmitButton('Report result')];
+      return [!isPending && renderEditButton('Cancel', null), renderSubmitButton('Report result')];
     }
     if (ownReport) {
       return renderEditButton('Change my report', result);
@@ -88,13 +88,16 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
       : [renderEditButton('Dispute', result), renderSubmitButton('That’s right')];
   }
 
+  // A reported result moves above the opponents, so that it is in view beside its buttons.
+  const opponents = <OpponentsCard players={players} names={names} />;
+
   return (
     <>
       <FormScrollView onRefresh={onRefresh} contentContainerStyle={styles.content}>
         <RoundProgress settings={overview.settings} round={round} />
         <ConnectionBanner message="Offline – tell the counter your result" />
         <TableCard tableNumber={match.tableNumber} round={round} timeZone={event.store.timeZone} />
-        <OpponentsCard players={players} names={names} />
+        {isPending && opponents}
         <SectionHeader
           title={isEditing ? 'How did it go?' : 'Result'}
           detail={SCORING_PRESETS[scoringPreset].label}
@@ -123,6 +126,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
             scoringPreset={scoringPreset}
           />
         )}
+        {!isPending && opponents}
         {children}
       </FormScrollView>
       {isConfirmed ? (

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components';
 import { useStyles } from '../../../theme';
-import { getOutcome, getScoreOptions } from '../matchResults';
+import { formatGameScore, getOutcome, getScoreOptions } from '../matchResults';
 
 const MAX_VICTORY_POINTS = 9999;
 const MAX_DRAWN_GAME_COUNT = 3;
@@ -72,13 +72,19 @@ export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result
         onChange={selectOutcome}
       />
       {scoringPreset === 'best_of_three' && outcome !== null && (
-        <GameCountFields outcome={outcome} result={result} onChange={onChange} />
+        <GameCountFields
+          isOwnMatch={isOwnMatch}
+          outcome={outcome}
+          result={result}
+          onChange={onChange}
+        />
       )}
     </>
   );
 }
 
-function GameCountFields({ outcome, result, onChange }) {
+/** A player reads their own games first, and staff read the winner's first. */
+function GameCountFields({ isOwnMatch, outcome, result, onChange }) {
   const styles = useStyles(createStyles);
   const changeDrawnGameCount = count => onChange({ ...result, drawnGameCount: count ?? 0 });
   return (
@@ -91,7 +97,7 @@ function GameCountFields({ outcome, result, onChange }) {
           <Chip
             key={scores.join()}
             role="radio"
-            label={scores.join('–')}
+            label={isOwnMatch ? scores.join('–') : formatGameScore(scores)}
             selected={scores.join() === result.scores.join()}
             onPress={() => onChange({ ...result, scores })}
           />

@@ -71,7 +71,7 @@ export function RoundMenu({ eventId, overview, onSelectRound, onFinishEarly }) {
     {
       label: 'Round settings',
       icon: 'tune-variant',
-      onPress: () => navigation.navigate('EventEditor', { eventId }),
+      onPress: () => navigation.navigate('EventEditor', { eventId, section: 'rounds' }),
     },
     round &&
       canAdvance && {

@@ -9,6 +9,7 @@ import {
   Tag,
 } from '../../../components';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
 import { OwnMatchView } from '../components/OwnMatchView';
 import { PlayerRoundLinks } from '../components/PlayerRoundLinks';
 import { RoundProgress } from '../components/RoundProgress';
@@ -26,7 +27,8 @@ const UNSEATED_STATES = {
   finalized: {
     icon: 'flag-checkered',
     title: 'This event has finished',
-    message: 'Your placement and XP are in your history.',
+    message: 'Placements and XP have been awarded.',
+    actionLabel: 'See final standings',
   },
   unpaired: {
     icon: 'timer-sand',
@@ -71,8 +73,9 @@ function getUnseatedReason({ event, overview, round, match }) {
   return round.stage === 'top_cut' ? 'eliminated' : 'sittingOut';
 }
 
-export function LiveRoundScreen({ route }) {
+export function LiveRoundScreen({ navigation, route }) {
   const query = useLiveRounds(route.params.eventId);
+  const isServerReachable = useIsServerReachable();
   const { event, overview } = query.data ?? {};
   const round = overview && getCurrentRound(overview);
   const match = round && findMatch(round, overview.myRegistrationId);
@@ -90,7 +93,12 @@ export function LiveRoundScreen({ route }) {
       <ScreenScrollView onRefresh={query.refetch}>
         {isLive && <RoundProgress settings={overview.settings} round={round} />}
         <ConnectionBanner />
-        <EmptyState {...UNSEATED_STATES[getUnseatedReason(seat)]} />
+        <EmptyState
+          {...UNSEATED_STATES[getUnseatedReason(seat)]}
+          onAction={() =>
+            navigation.replace('EventDetail', { eventId: event.id, tab: 'standings' })
+          }
+        />
         {isLive && <TimeLeftRow round={round} />}
         {links}
       </ScreenScrollView>
@@ -102,7 +110,9 @@ export function LiveRoundScreen({ route }) {
       <Header
         title={isLive ? round.title : 'Rounds'}
         subtitle={event?.title}
-        trailing={isLive && <Tag tone="success" icon="access-point" label="Live" />}
+        trailing={
+          isLive && isServerReachable && <Tag tone="success" icon="access-point" label="Live" />
+        }
       />
       <QueryView query={query} skeleton={<RoundSkeleton />}>
         {renderContent}

@@ -29,6 +29,7 @@ export function FollowedStoresScreen({ navigation }) {
             message="Open a store from one of its events and tap Follow to hear about new ones first."
             actionLabel="Find events"
             onAction={() => navigation.popTo('PlayerTabs', { screen: 'Map' })}
+            style={styles.empty}
           />
         }
       />
@@ -37,5 +38,6 @@ export function FollowedStoresScreen({ navigation }) {
 }
 
 const createStyles = theme => ({
+  empty: { paddingTop: '35%' },
   inset: { marginHorizontal: theme.size.screenPadding },
 });

@@ -17,7 +17,7 @@ import { useStyles } from '../../../theme';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { EventRow } from '../../events/components/EventRow';
-import { StoreCard } from '../../events/components/StoreCard';
+import { useOpenDirections } from '../../events/directions';
 import { StoreBanner } from '../components/StoreBanner';
 import { StoreSkeleton } from '../components/StoreSkeleton';
 import { useFollowMutation, useStoreQuery, useUpcomingEventsQuery } from '../queries';
@@ -46,13 +46,7 @@ export function StoreDetailScreen({ navigation, route }) {
             header={
               <View style={styles.header}>
                 <ConnectionBanner />
-                <StoreBanner
-                  store={store}
-                  subtitle={<IconLabel icon="clock-outline" label={store.hours} />}
-                >
-                  <FollowButton store={store} />
-                </StoreBanner>
-                <StoreCard store={store} />
+                <StoreSummary store={store} />
                 <SectionHeader title="Upcoming events" style={styles.section} />
               </View>
             }
@@ -74,7 +68,36 @@ export function StoreDetailScreen({ navigation, route }) {
   );
 }
 
-function FollowButton({ store: { id, name, isFollowed } }) {
+function StoreSummary({ store }) {
+  const styles = useStyles(createStyles);
+  const openDirections = useOpenDirections();
+  return (
+    <StoreBanner
+      store={store}
+      subtitle={
+        <>
+          <IconLabel icon="map-marker-outline" label={store.address} />
+          <IconLabel icon="clock-outline" label={store.hours} />
+        </>
+      }
+    >
+      <View style={styles.actions}>
+        <FollowButton store={store} style={styles.action} />
+        <Button
+          compact
+          role="link"
+          variant="secondary"
+          icon="directions"
+          label="Directions"
+          onPress={() => openDirections(store)}
+          style={styles.action}
+        />
+      </View>
+    </StoreBanner>
+  );
+}
+
+function FollowButton({ store: { id, name, isFollowed }, style }) {
   const follow = useFollowMutation(id);
   const showToast = useToast();
   const showError = useErrorToast();
@@ -87,6 +110,7 @@ function FollowButton({ store: { id, name, isFollowed } }) {
 
   return (
     <Button
+      compact
       label={isFollowed ? 'Following' : 'Follow'}
       accessibilityHint={isFollowed ? 'Stops following this store' : 'Notifies you of new events'}
       icon={isFollowed ? 'check' : 'bell-plus-outline'}
@@ -94,6 +118,7 @@ function FollowButton({ store: { id, name, isFollowed } }) {
       disabled={!isServerReachable}
       loading={follow.isPending}
       onPress={toggleFollow}
+      style={style}
     />
   );
 }
@@ -105,5 +130,7 @@ const createStyles = theme => ({
     paddingTop: theme.spacing[2],
   },
   section: { marginTop: theme.spacing[2] },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing[2] },
+  action: { flexGrow: 1 },
   row: { paddingHorizontal: theme.size.screenPadding },
 });

@@ -1,0 +1,63 @@
+import { openApp, test } from '../support';
+import { expectText, fillField, fillStoreDetails, pressButton } from '../support/storeScreens';
+
+test('store setup', async ({ api, page, reviewScreen }) => {
+  await openApp(page, await api.createAccount('organizer'));
+  await pressButton(page, 'Submit for approval');
+  await expectText(page, 'Enter your store’s name.');
+  await reviewScreen('store-setup-errors');
+
+  await fillStoreDetails(page);
+  await expectText(page, /there now/);
+  await reviewScreen('store-setup');
+
+  await pressButton(page, /^Time zone/);
+  await page.getByRole('searchbox').fill('united states');
+  await reviewScreen('store-time-zone');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /staff code/);
+  await fillField(page, 'Staff code', 'ABCD2345');
+  await pressButton(page, 'Join store');
+  await page.getByRole('alert').waitFor();
+  await reviewScreen('store-join');
+});
+
+test('store tab and staff', async ({ api, page, reviewScreen }) => {
+  const owner = await api.createOrganizer();
+  const { code } = await api.sendRequest(owner, `POST /stores/${owner.storeId}/invitations`);
+  await api.sendRequest(await api.createAccount('organizer'), 'POST /me/store-membership', {
+    code,
+  });
+  await openApp(page, owner);
+  await page.getByRole('tab', { name: 'Store' }).click();
+  await expectText(page, 'Edit store details');
+  await reviewScreen('store-tab');
+
+  await pressButton(page, 'Staff');
+  await pressButton(page, 'Invite staff');
+  await expectText(page, 'New staff code');
+  await reviewScreen('store-staff');
+});
+
+test('store page and followed stores', async ({ api, page, reviewScreen }) => {
+  const organizer = await api.createOrganizer();
+  await api.createEvent(organizer);
+  await api.createEvent(organizer, { title: 'Harbour Cup', gameId: 'catan', startsInHours: 100 });
+  const player = await api.createPlayer();
+  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
+  await openApp(page, player);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Followed stores');
+  await expectText(page, '2 upcoming events');
+  await reviewScreen('followed-stores');
+
+  await pressButton(page, /2 upcoming events/);
+  await expectText(page, 'Following');
+  await reviewScreen('store-page');
+
+  await pressButton(page, 'Following');
+  await pressButton(page, 'Back');
+  await expectText(page, 'You don’t follow any stores yet');
+  await reviewScreen('followed-stores-empty');
+});

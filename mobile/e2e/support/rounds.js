@@ -1,0 +1,77 @@
+import { openApp } from './device';
+import { pressButton } from './storeScreens';
+
+const PLAYER_NAMES = [
+  'NovaFinch',
+  'TopdeckTadhg',
+  'Bramblejack',
+  'mothlight',
+  'Quillon',
+  'Emberwick',
+  'GoblinAunt',
+  'PixelDruid',
+  'Wolfeschlegelsteinhausen',
+  'Мария Ильина',
+  'Saltmarsh',
+];
+
+/** Creates an event with round settings and `playerCount` checked-in players. */
+export async function createTournament(api, playerCount, settings) {
+  const organizer = await api.createOrganizer();
+  const event = await api.createEvent(organizer, { startsInHours: 1 });
+  const sendRequest = (route, body) => api.sendRequest(organizer, route, body);
+  await sendRequest(`PUT /events/${event.id}/round-settings`, {
+    pairingSystem: 'swiss',
+    scoringPreset: 'best_of_three',
+    roundCount: 3,
+    roundDurationMinutes: 50,
+    topCutSize: 0,
+    ...settings,
+  });
+  const players = await api.createRegisteredPlayers(event, PLAYER_NAMES.slice(0, playerCount));
+  for (const { registration } of players) {
+    await api.checkInRegistration(organizer, registration);
+  }
+
+  /** `tables` holds indexes into `players`. */
+  async function pairRound(tables) {
+    await api.startEvent(organizer, event);
+    return sendRequest(`POST /events/${event.id}/rounds`, {
+      tables: tables?.map(table => table.map(index => players[index].registration.id)),
+    });
+  }
+
+  function reportResult(account, match, scores) {
+    return api.sendRequest(account, `PUT /matches/${match.id}/result`, {
+      scores: match.registrationIds.map((registrationId, index) => ({
+        registrationId,
+        score: scores[index],
+      })),
+    });
+  }
+
+  /** Returns the current round's tables without byes, each in the order of `players`. */
+  async function getCurrentTables() {
+    const { rounds } = await sendRequest(`GET /events/${event.id}/rounds`);
+    return rounds
+      .at(-1)
+      .matches.map(match =>
+        players.filter(player => match.registrationIds.includes(player.registration.id)),
+      )
+      .filter(table => table.length > 1);
+  }
+
+  return { organizer, event, players, pairRound, reportResult, getCurrentTables };
+}
+
+export async function openRoundManagement(page, organizer) {
+  await openApp(page, organizer);
+  await pressButton(page, 'Manage');
+  await pressButton(page, /^Round/);
+}
+
+export async function openLiveRound(page, player) {
+  await openApp(page, player);
+  await page.getByRole('tab', { name: 'My events' }).click();
+  await pressButton(page, /Round \d/);
+}

@@ -1,4 +1,4 @@
-import { expect, setAirplaneMode, test } from '../support';
+import { expect, openApp, setAirplaneMode, test } from '../support';
 import {
   clickButton,
   clickDialogButton,
@@ -64,6 +64,31 @@ test('event menu, announcement and finalized event', async ({ api, page, reviewS
   await api.completeEvent(organizer, event, registrations);
   await expect(page.getByText('+100 XP')).toBeVisible();
   await reviewScreen('management-finalized');
+});
+
+test('a future event with rounds, then cancelled', async ({ api, page, reviewScreen }) => {
+  const { organizer, event } = await createOpenEvent(api, PLAYER_NAMES.slice(0, 3), {
+    startsInHours: 72,
+    capacity: 2,
+  });
+  await api.sendRequest(organizer, `PUT /events/${event.id}/round-settings`, {
+    pairingSystem: 'swiss',
+    scoringPreset: 'best_of_three',
+    roundCount: 3,
+    roundDurationMinutes: 50,
+    topCutSize: 0,
+  });
+  await openApp(page, organizer);
+  await clickButton(page, /Modern Showdown/);
+  await expect(page.getByRole('button', { name: /^Rounds/ })).toBeVisible();
+  await reviewScreen('management-future');
+
+  await clickButton(page, 'Event actions');
+  await clickDialogButton(page, 'Cancel event');
+  await expect(page.getByText('Cancel this event?')).toBeVisible();
+  await clickDialogButton(page, 'Cancel event');
+  await expect(page.getByText('This event was cancelled')).toBeVisible();
+  await reviewScreen('management-cancelled');
 });
 
 test('event management loading, failed and empty', async ({ api, page, reviewScreen }) => {

@@ -1,6 +1,7 @@
-import { expect, test } from '../support';
+import { expect, setAirplaneMode, test } from '../support';
 import {
   clickButton,
+  clickDialogButton,
   createOpenEvent,
   createRunningEvent,
   openResultsEntry,
@@ -37,6 +38,11 @@ test('results entry, blocked and confirmed', async ({ api, page, reviewScreen })
   await clickButton(page, 'Finalize');
   await expect(page.getByRole('dialog')).toContainText('Emberwick');
   await reviewScreen('results-confirmation');
+
+  await clickDialogButton(page, 'Not yet');
+  await setAirplaneMode(page, true);
+  await expect(page.getByRole('button', { name: 'Finalize' })).toBeDisabled();
+  await reviewScreen('results-offline');
 });
 
 test('standings import', async ({ api, page, reviewScreen }) => {

@@ -15,5 +15,9 @@ export function useEventMutation(eventId, sendRequest) {
   return useMutation({
     mutationFn: variables => sendRequest(client, variables),
     onSuccess: () => invalidateEventQueries(queryClient, eventId),
+    onError() {
+      // A rejection usually means that the screen showed stale data. The error is not delayed.
+      invalidateEventQueries(queryClient, eventId);
+    },
   });
 }

@@ -9,16 +9,17 @@ import { useEventMutation } from '../eventManagement/useEventMutation';
  */
 export function useApplyImportMutation(eventId, onRowsChange) {
   return useEventMutation(eventId, async (client, { rows, playersToAdmit, raiseCapacity }) => {
+    // The server remembers a name only for a checked-in player, so admissions come first.
+    for (const { id } of playersToAdmit) {
+      await admitPlayer(client, { registrationId: id, raiseCapacity });
+    }
+
     const matches = filterByResolution(rows, 'picked').map(({ name, registrationId }) => ({
       name,
       registrationId,
     }));
     if (matches.length > 0) {
       await saveNameMatches(client, eventId, matches);
-    }
-
-    for (const { id } of playersToAdmit) {
-      await admitPlayer(client, { registrationId: id, raiseCapacity });
     }
 
     let resolvedRows = rows;

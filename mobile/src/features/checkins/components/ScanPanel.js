@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Icon, Text } from '../../../components';
-import { useEntryProgress } from '../../../components/overlays/useEntryProgress';
+import { Icon, Text, useEntryProgress } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useStyles, useTheme } from '../../../theme';
 

@@ -8,7 +8,7 @@ import { describePlayer } from '../../checkins/registrationList';
 
 const ROW_MIN_HEIGHT = 64;
 
-function describeStatus(registration, { formatTime }) {
+function describeStatus(registration, hasCheckInOpened, { formatTime }) {
   switch (registration.status) {
     case 'checked_in':
       return joinDetails(
@@ -21,7 +21,7 @@ function describeStatus(registration, { formatTime }) {
     case 'no_show':
       return 'No-show';
     default:
-      return 'Not here yet';
+      return hasCheckInOpened ? 'Not here yet' : 'Registered';
   }
 }
 
@@ -49,7 +49,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
             {displayName}
           </Text>
           <Text variant="bodySmall" tone={status === 'waitlisted' ? 'warning' : 'muted'}>
-            {describeStatus(registration, timeFormatter)}
+            {describeStatus(registration, Boolean(onAdmit), timeFormatter)}
           </Text>
           {registration.hasDuplicateName && (
             <Text variant="caption" tone="muted">

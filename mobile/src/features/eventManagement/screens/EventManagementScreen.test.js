@@ -28,6 +28,10 @@ async function renderOfflineManagement() {
   await setOnline(false);
 }
 
+// FlashList renders on animation frames, which would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('the name search ignores case and accents', async () => {
   await renderManagement();
 
@@ -68,6 +72,15 @@ test('the waitlist is in waitlist order, not name order', async () => {
 
   const [firstButton] = await screen.findAllByRole('button', { name: /^Admit/ });
   expect(firstButton).toHaveAccessibleName('Admit Zoë Quill');
+});
+
+test('after check-in closes, an absent player can be admitted but not checked in', async () => {
+  await renderManagement({
+    event: buildOpenEvent({ state: 'in_progress', startsAt: buildInstant(-DAY_MS) }),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Admit Zoë Quill' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Check in Zoë Quill' })).toBeNull();
 });
 
 test('Start event is disabled, with the time, before check-in opens', async () => {

@@ -45,6 +45,10 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+// FlashList renders on animation frames, which would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('tapping players in finishing order fills their placements', async () => {
   await renderResults();
 

@@ -24,6 +24,10 @@ async function previewStandings(routes) {
   return environment;
 }
 
+// FlashList renders on animation frames, which would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test("unreadable standings show the server's message and keep the text", async () => {
   const message = 'Row 3 has no rank.';
 

@@ -136,6 +136,7 @@ def test_report_is_read_without_its_alignment(separator):
         "Rank Name\n2 Player 2",
         "Rank Name Points\n2 Player 2 4",
         "Rank Player Name Match Points OMW %\n2 Player 2 4 55.5%",
+        "Rank Name Round 1 Round 2\n2 Player 2 3 1",
         "Name Rank\nPlayer 2 2nd",
         "Rank   Name        Pod   Points\n2      Player 2          4",
         "#,Name,Rank\n1,Player 2,2",

@@ -12,7 +12,7 @@ from turnout.results.importing.columns import (
 ALIGNED_CELL = re.compile(r"\S+(?: \S+)*")
 UNALIGNED_HEADER_CELL = re.compile(
     r"(?:(?:match(?:es)?|games?|final|total|victory) \S+|(?:player|full|display|user) name|\S+)"
-    r"(?: %)?",
+    r"(?: %| \d+\b)?",
     re.IGNORECASE,
 )
 NUMERIC_CELL = re.compile(r"[-\N{EN DASH}+#\d.,%/]+(?:st|nd|rd|th)?", re.IGNORECASE)

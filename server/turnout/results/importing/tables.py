@@ -32,7 +32,7 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t,;|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Tells a title such as "Players by rank" or "Event # 12, 8 players" from a header line.
-TITLE_WORD = re.compile(r"\b(?:by|\d+)\b", re.IGNORECASE)
+TITLE_PHRASE = re.compile(r"\bby\b|[#:] ?\d|\d players", re.IGNORECASE)
 LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 
 
@@ -139,7 +139,7 @@ def find_delimited_table(text: str, delimiter: str) -> Table | None:
 def find_spaced_table(lines: list[str]) -> Table | None:
     numbered_lines = enumerate(lines, start=1)
     for _, header_line in itertools.islice(numbered_lines, MAX_HEADER_ROW_NUMBER):
-        if len(header_line.split()) > MAX_COLUMN_COUNT or TITLE_WORD.search(header_line):
+        if len(header_line.split()) > MAX_COLUMN_COUNT or TITLE_PHRASE.search(header_line):
             continue
         layout = SpacedLayout(header_line)
         if is_header_row(layout.headers):

@@ -44,6 +44,11 @@ export function DeviceControls({ appWindow }) {
     return null;
   }
 
+  function restartApp() {
+    window.turnoutServiceOptions = { isOnline: controls.isOnline() };
+    appWindow.location.reload();
+  }
+
   function handleScan(event) {
     event.preventDefault();
     controls.scanCode(new FormData(event.target).get('code').trim());
@@ -75,7 +80,7 @@ export function DeviceControls({ appWindow }) {
             </select>
           </label>
         ))}
-        <button onClick={() => appWindow.location.reload()}>Restart the app</button>
+        <button onClick={restartApp}>Restart the app</button>
         <button onClick={controls.runBackgroundFetch}>Run background fetch</button>
       </section>
       <form onSubmit={handleScan}>

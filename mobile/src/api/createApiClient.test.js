@@ -64,9 +64,11 @@ test.each([502, 503, 504])('rejects status %i as unreachable', async status => {
 
 test('rejects a successful response whose body is not JSON', async () => {
   const { client } = createClient();
-  const adapter = async config => ({ status: 200, data: '<html>', headers: {}, config });
+  const respondWithHtml = async config => ({ status: 200, data: '<html>', headers: {}, config });
 
-  await expect(client.get('/me', { adapter })).rejects.toMatchObject({ name: 'ApiError' });
+  await expect(client.get('/me', { adapter: respondWithHtml })).rejects.toMatchObject({
+    name: 'ApiError',
+  });
 });
 
 test('reports a failed request without its query parameters', async () => {

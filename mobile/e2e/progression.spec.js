@@ -1,13 +1,15 @@
 import { PNG } from 'pngjs';
 
 import { callControl, expect, openApp, setAirplaneMode, test } from './support';
-import { getButton, openEvent, openTab, skipCelebrations, waitUntilSaved } from './support/player';
+import { getButton } from './support/accountSteps';
+import { createOpenEvent } from './support/counter';
+import { openEvent, openTab, skipCelebrations, waitUntilSaved } from './support/player';
 
-async function createRunningEvent(api) {
-  const organizer = await api.createOrganizer();
-  const event = await api.createEvent(organizer, { startsInHours: 1 });
-  const players = await api.createRegisteredPlayers(event, ['Bramblejack', 'NovaFinch']);
-  const registrations = players.map(({ registration }) => registration);
+async function createTwoPlayerEvent(api) {
+  const { organizer, event, players, registrations } = await createOpenEvent(api, [
+    'Bramblejack',
+    'NovaFinch',
+  ]);
   return {
     event,
     player: players[1],
@@ -17,7 +19,7 @@ async function createRunningEvent(api) {
 
 /** Returns a player who came second of two and has seen their badge. */
 async function createRankedPlayer(api) {
-  const { player, finalizeEvent } = await createRunningEvent(api);
+  const { player, finalizeEvent } = await createTwoPlayerEvent(api);
   await finalizeEvent();
   await skipCelebrations(api, player);
   return player;
@@ -32,7 +34,7 @@ async function choosePhotoAction(page, name) {
 const getAvatarImage = page => getButton(page, 'Change profile photo').locator('img');
 
 test('the standings appear without a refresh when the store finalizes', async ({ api, page }) => {
-  const { event, player, finalizeEvent } = await createRunningEvent(api);
+  const { event, player, finalizeEvent } = await createTwoPlayerEvent(api);
   await openEvent(page, player, event);
   await expect(getButton(page, 'Show QR')).toBeVisible();
 
@@ -53,7 +55,7 @@ test('History shows the placement and XP', async ({ api, page }) => {
 });
 
 test('a badge is celebrated once, also across devices', async ({ api, createDevice, page }) => {
-  const { player, finalizeEvent } = await createRunningEvent(api);
+  const { player, finalizeEvent } = await createTwoPlayerEvent(api);
   await openApp(page, player);
   await openTab(page, 'Profile');
   await finalizeEvent();

@@ -1,13 +1,6 @@
-import {
-  callControl,
-  decodeQrCode,
-  expect,
-  openApp,
-  setAirplaneMode,
-  test,
-  TEST_PASSWORD,
-} from './support';
-import { getButton, openEvent, openTab, waitUntilSaved } from './support/player';
+import { callControl, decodeQrCode, expect, openApp, setAirplaneMode, test } from './support';
+import { getButton, signUp } from './support/accountSteps';
+import { openEvent, openTab, waitUntilSaved } from './support/player';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 const DAY_MS = 86_400_000;
@@ -29,12 +22,7 @@ test('a new account goes from sign-up to a QR code', async ({ api, page }) => {
   const event = await api.createEvent(organizer);
   await openApp(page);
 
-  await getButton(page, 'Create an account').click();
-  await page.getByRole('radio', { name: /^Player/ }).click();
-  await getButton(page, 'Continue').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill('nova@example.com');
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await getButton(page, 'Create account').click();
+  await signUp(page, { email: 'nova@example.com' });
   await page.getByRole('textbox', { name: 'Display name' }).fill('NovaFinch');
   await getButton(page, 'Find events').click();
   await page.getByRole('button', { name: event.title }).click();

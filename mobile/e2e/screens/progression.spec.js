@@ -1,5 +1,6 @@
-import { expect, openApp, test } from '../support';
-import { getButton, openTab } from '../support/player';
+import { expect, openApp, setAirplaneMode, test } from '../support';
+import { getButton } from '../support/accountSteps';
+import { holdRequests, openTab } from '../support/player';
 
 const PLAYER_NAMES = [
   'Bramblejack',
@@ -93,4 +94,28 @@ test('a new profile, its personal code and its photo', async ({ api, page, revie
   await getButton(page, 'Take a photo').click();
   await expect(getButton(page, 'Take photo')).toBeVisible();
   await reviewScreen('avatar-camera');
+});
+
+test('the profile while loading and offline, and a blocked camera', async ({
+  api,
+  page,
+  reviewScreen,
+}) => {
+  const releaseRequests = await holdRequests(page, /api\/me\/(progress|badges|ranks)/);
+  await openApp(page, await api.createPlayer(), { permissions: { camera: 'blocked' } });
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('heading', { name: 'Badges' })).toBeVisible();
+  await reviewScreen('profile-loading');
+
+  releaseRequests();
+  await getButton(page, 'Change profile photo').click();
+  await getButton(page, 'Take a photo').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await reviewScreen('avatar-camera-blocked');
+
+  await getButton(page, 'Close').click();
+  await expect(page.getByText('Not ranked yet')).toBeVisible();
+  await setAirplaneMode(page, true);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await reviewScreen('profile-offline');
 });

@@ -1,5 +1,6 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { getButton, openEvent, openTab } from '../support/player';
+import { getButton } from '../support/accountSteps';
+import { holdRequests, openEvent, openTab } from '../support/player';
 
 const LONG_TITLE =
   'Midwest Regional Championship Qualifier and Winter Charity Open, 第二回 Weekend One';
@@ -62,12 +63,8 @@ test('Event detail when full, offline and cancelled, and its report form', async
 
 test('My events while loading, failed, empty and filled', async ({ api, page, reviewScreen }) => {
   const player = await api.createPlayer();
-  let releaseRequests;
-  const release = new Promise(resolve => (releaseRequests = resolve));
-  await page.route('**/api/me/registrations', async route => {
-    await release;
-    await route.fulfill({ status: 500 });
-  });
+  await page.route('**/api/me/registrations', route => route.fulfill({ status: 500 }));
+  const releaseRequests = await holdRequests(page, '**/api/me/registrations');
   await openApp(page, player);
   await openTab(page, 'My events');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -100,4 +97,35 @@ test('My events while loading, failed, empty and filled', async ({ api, page, re
   await openTab(page, 'My events');
   await expect(page.getByText('Waitlisted #1')).toBeVisible();
   await reviewScreen('my-events');
+});
+
+test('My events and Event detail during a round', async ({ api, page, reviewScreen }) => {
+  const organizer = await api.createOrganizer();
+  const event = await api.createEvent(organizer, {
+    startsInHours: 1,
+    description: 'Bring a printed deck list. '.repeat(12),
+  });
+  const players = await api.createRegisteredPlayers(event, ['NovaFinch', 'Quillon']);
+  await api.sendRequest(organizer, `PUT /events/${event.id}/round-settings`, {
+    pairingSystem: 'swiss',
+    scoringPreset: 'best_of_three',
+    roundCount: 3,
+    roundDurationMinutes: 50,
+    topCutSize: 0,
+  });
+  await api.startEvent(
+    organizer,
+    event,
+    players.map(player => player.registration),
+  );
+  await api.sendRequest(organizer, `POST /events/${event.id}/rounds`);
+  await openApp(page, players[0]);
+  await openTab(page, 'My events');
+  await expect(page.getByRole('button', { name: 'Table 1' })).toBeVisible();
+  await reviewScreen('my-events-live');
+
+  await page.getByRole('button', { name: event.title }).click();
+  await page.getByText(event.description).evaluate(element => element.scrollIntoView());
+  await expect(page.getByText('3 rounds · best of three')).toBeVisible();
+  await reviewScreen('event-detail-live');
 });

@@ -58,9 +58,11 @@ test.each([
   expect(actions).toEqual(expectedActions);
 });
 
-test('a refused registration shows the message of the server', async () => {
-  const refusal = buildErrorResponse(409, { message: 'Registration has closed.' });
-  await renderEventDetail(buildEvent(), { routes: { 'POST /events/:id/registrations': refusal } });
+test('a rejected registration shows the message of the server', async () => {
+  const errorResponse = buildErrorResponse(409, { message: 'Registration has closed.' });
+  await renderEventDetail(buildEvent(), {
+    routes: { 'POST /events/:id/registrations': errorResponse },
+  });
 
   await pressButton('Register');
 

@@ -33,7 +33,7 @@ export function ProfileCard({ progress }) {
           onPress={() => navigation.navigate('EditDisplayName')}
         />
       </View>
-      {progress ? <LevelProgress {...progress} /> : <Skeleton height={110} />}
+      {progress ? <LevelProgress {...progress} /> : <LevelSkeleton />}
     </Card>
   );
 }
@@ -64,6 +64,23 @@ function LevelProgress({ xp, level, levelStartXp, nextLevelXp, eventCount, bestP
           { label: 'Best finish', value: bestPlacement ? formatOrdinal(bestPlacement) : '–' },
         ]}
       />
+    </>
+  );
+}
+
+function LevelSkeleton() {
+  const styles = useStyles(createStyles);
+  return (
+    <>
+      <View style={styles.level}>
+        <Skeleton width="35%" height={34} />
+        <Skeleton height={10} />
+      </View>
+      <View style={styles.levelLabels}>
+        {Array.from({ length: 3 }, (_, index) => (
+          <Skeleton key={index} width="30%" height={44} />
+        ))}
+      </View>
     </>
   );
 }

@@ -55,9 +55,9 @@ test('without a position the ranks ask for one', async () => {
   expect(api.getRequests('GET /me/ranks')).toEqual([]);
 });
 
-test('a refused upload shows the message of the server', async () => {
-  const refusal = buildErrorResponse(413, { message: 'That photo is too large.' });
-  const { services } = await renderProfile({ routes: { 'PUT /me/avatar': refusal } });
+test('a rejected upload shows the message of the server', async () => {
+  const errorResponse = buildErrorResponse(413, { message: 'That photo is too large.' });
+  const { services } = await renderProfile({ routes: { 'PUT /me/avatar': errorResponse } });
   services.controls.setNextImage({ name: 'large.jpg', type: 'image/jpeg', text: 'photo' });
   await openPhotoMenu();
 

@@ -38,7 +38,7 @@ test('“Something else” needs details', async () => {
   expect(await screen.findByText('Tell us what’s wrong.')).toBeOnTheScreen();
 });
 
-test('a refused report shows the message and keeps the details', async () => {
+test('a rejected report shows the message and keeps the details', async () => {
   await renderReport(buildErrorResponse(429, { message: 'Too many reports.' }));
 
   await submitReport('Spam or a scam', 'Posted ten times');

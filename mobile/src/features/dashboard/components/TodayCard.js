@@ -4,22 +4,20 @@ import { View } from 'react-native';
 import { Button, Card, CategoryCover, ProgressBar, StatRow, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
-import { useEventRegistrationsQuery } from '../../checkins/queries';
+import { countAttendance } from '../../checkins/registrationList';
+import { useManagedEvent } from '../../checkins/useManagedEvent';
 import { GameLabel } from '../../events/components/GameLabel';
-import { useEventQuery } from '../../events/queries';
-import { useLiveEvents } from '../../notifications/useLiveEvents';
 import { getTimeStat } from '../todayEvent';
 
-export function TodayCard({ event: listedEvent, now }) {
+export function TodayCard({ event, now }) {
   const { color } = useTheme();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const eventId = listedEvent.id;
-  const event = useEventQuery(eventId).data ?? listedEvent;
+  const eventId = event.id;
   const { formatSchedule } = useTimeFormatter(event.store.timeZone);
-  useLiveEvents([eventId]);
-  // Saves the tokens now, so that scanning works if the network drops before the scanner opens.
-  useEventRegistrationsQuery(eventId);
+  // Also saves the tokens, so that scanning works if the network drops before the scanner opens.
+  const { registrations } = useManagedEvent(eventId);
+  const { checkedInCount } = registrations ? countAttendance(registrations) : event;
 
   return (
     <Card style={styles.card}>
@@ -38,15 +36,12 @@ export function TodayCard({ event: listedEvent, now }) {
       <StatRow
         align="left"
         stats={[
-          { value: event.checkedInCount, label: 'Checked in' },
+          { value: checkedInCount, label: 'Checked in' },
           { value: event.registeredCount, label: 'Registered' },
           getTimeStat(event, now),
         ]}
       />
-      <ProgressBar
-        value={event.checkedInCount / event.registeredCount}
-        color={color.success.fill}
-      />
+      <ProgressBar value={checkedInCount / event.registeredCount} color={color.success.fill} />
       <View style={styles.actions}>
         <Button
           label="Scan QR"

@@ -16,6 +16,7 @@ import { useNow } from '../../../utils/useNow';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
+import { useLiveEvents } from '../../notifications/useLiveEvents';
 import { PendingApprovalCard } from '../../stores/components/PendingApprovalCard';
 import { StoreSkeleton } from '../../stores/components/StoreSkeleton';
 import { StoreStatusLabel } from '../../stores/components/StoreStatusLabel';
@@ -28,6 +29,9 @@ import { useEventCounts, useStoreEventsQuery } from '../queries';
 import { DASHBOARD_TABS, getTabOptions } from '../tabs';
 import { selectTodayEvent } from '../todayEvent';
 
+// Seat counts of the soonest events update live; the others on focus and on refresh.
+const LIVE_EVENT_COUNT = 20;
+
 export function DashboardScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const [tab, setTab] = useState('published');
@@ -37,6 +41,7 @@ export function DashboardScreen({ navigation }) {
   const counts = useEventCounts();
   const refreshStore = useOwnStoreRefresh();
   const now = useNow();
+  useLiveEvents(publishedEvents.slice(0, LIVE_EVENT_COUNT).map(event => event.id));
   useStoreAccessMonitor();
 
   const store = storeQuery.data;

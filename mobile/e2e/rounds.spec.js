@@ -1,0 +1,262 @@
+import { callControl, expect, openApp, setAirplaneMode, test } from './support';
+import { createTournament, openLiveRound, openRoundManagement } from './support/rounds';
+import { expectText, fillField, pressButton, selectRadio } from './support/storeScreens';
+
+const TWO_TABLES = [
+  [0, 1],
+  [2, 3],
+];
+
+async function saveTableResult(page, displayName, enterResult) {
+  await pressButton(page, new RegExp(`^Table.*${displayName}`));
+  await enterResult();
+  await pressButton(page, 'Save result');
+  await expect(page.getByRole('button', { name: 'Save result' })).toBeHidden();
+}
+
+function saveWin(page, [{ displayName }]) {
+  return saveTableResult(page, displayName, () => selectRadio(page, `${displayName} won`));
+}
+
+/** Scores 10, 9, 8 and so on, in the order of `table`. */
+function saveVictoryPoints(page, table) {
+  return saveTableResult(page, table[0].displayName, async () => {
+    for (const [index, { displayName }] of table.entries()) {
+      await fillField(page, displayName, String(10 - index));
+    }
+  });
+}
+
+/** Pairs `roundName` and enters a win for the first-registered player of each table. */
+async function playRound(page, tournament, roundName, saveResult) {
+  await pressButton(page, `Pair ${roundName}`);
+  await expectText(page, /tables? to go/);
+  for (const table of await tournament.getCurrentTables()) {
+    await saveResult(page, table);
+  }
+}
+
+async function checkInLastPlayer(api, page, tournament) {
+  const [player] = await api.createRegisteredPlayers(tournament.event, ['Zed Latecomer']);
+  tournament.players.push(player);
+  await openApp(page, tournament.organizer);
+  await pressButton(page, 'Manage');
+  await pressButton(page, /^Check in/);
+  await pressButton(page, /^Round/);
+}
+
+async function finalizeEvent(page) {
+  await pressButton(page, 'Fill in results');
+  await pressButton(page, 'Finalize');
+  await page.getByRole('dialog').getByRole('button', { name: 'Finalize' }).click();
+  await expect(page.getByRole('heading', { name: 'Enter results' })).toBeHidden();
+}
+
+async function expectHistoryXp(page, player, xp) {
+  await openApp(page, player);
+  await page.getByRole('tab', { name: 'My events' }).click();
+  await page.addLocatorHandler(
+    page.getByRole('button', { name: 'Continue' }),
+    button => button.click(),
+    { noWaitAfter: true },
+  );
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expectText(page, `+${xp} XP`);
+}
+
+async function selectRoundOption(page, name) {
+  await pressButton(page, 'Round options');
+  await pressButton(page, name);
+}
+
+test('a 5-player Swiss event runs from check-in to XP', async ({ api, page, createDevice }) => {
+  const tournament = await createTournament(api, 4);
+  await checkInLastPlayer(api, page, tournament);
+  await expectText(page, '5 players checked in');
+
+  for (const roundName of ['round 1', 'round 2', 'round 3']) {
+    await playRound(page, tournament, roundName, saveWin);
+  }
+  await finalizeEvent(page);
+
+  await expectHistoryXp(await createDevice(), tournament.players[0], 100);
+});
+
+test('a 7-player pod event with a final table runs from check-in to XP', async ({
+  api,
+  page,
+  createDevice,
+}) => {
+  const tournament = await createTournament(api, 6, {
+    pairingSystem: 'pods',
+    scoringPreset: 'victory_points',
+    roundCount: 2,
+    topCutSize: 4,
+  });
+  await checkInLastPlayer(api, page, tournament);
+  await expectText(page, '7 players checked in');
+
+  for (const roundName of ['round 1', 'round 2', 'final table']) {
+    await playRound(page, tournament, roundName, saveVictoryPoints);
+  }
+  await finalizeEvent(page);
+
+  await expectHistoryXp(await createDevice(), tournament.players[0], 120);
+});
+
+test('a top cut is played from the semi-finals to the results', async ({ api, page }) => {
+  const tournament = await createTournament(api, 6, { roundCount: 1, topCutSize: 4 });
+  await openRoundManagement(page, tournament.organizer);
+
+  for (const roundName of ['round 1', 'semi-finals', 'final']) {
+    await playRound(page, tournament, roundName, saveWin);
+  }
+  await pressButton(page, 'Fill in results');
+
+  await expect(page.getByLabel('Placement of NovaFinch')).toHaveValue('1');
+});
+
+test('the pairing notification opens the player’s table', async ({ api, page }) => {
+  const { players, pairRound } = await createTournament(api, 4);
+  await openApp(page, players[2]);
+  await expectText(page, 'Modern Showdown');
+  await pairRound(TWO_TABLES);
+  await expect.poll(() => callControl(page, 'getDisplayedNotifications')).toHaveLength(1);
+  const [notification] = await callControl(page, 'getDisplayedNotifications');
+
+  await callControl(page, 'pressNotification', notification.data);
+
+  await expect(page.getByRole('heading', { name: 'Your table: 2' })).toBeVisible();
+});
+
+test('staff settle a result that the opponent disputes', async ({ api, page, createDevice }) => {
+  const { organizer, players, pairRound, reportResult } = await createTournament(api, 2);
+  const { matches } = await pairRound([[0, 1]]);
+  await openLiveRound(page, players[0]);
+  await reportResult(players[1], matches[0], [0, 2]);
+  await pressButton(page, 'Dispute');
+  await selectRadio(page, 'I won');
+  await pressButton(page, 'Report result');
+  const organizerPage = await createDevice();
+  await openRoundManagement(organizerPage, organizer);
+  await organizerPage.getByRole('tab', { name: 'Disputed 1' }).click();
+
+  await saveWin(organizerPage, players);
+
+  await expectText(page, 'Confirmed by the store');
+  await expectText(page, 'You won 2–0');
+});
+
+test('the table and the timer open after a cold start without a network', async ({ api, page }) => {
+  const { players, pairRound } = await createTournament(api, 4);
+  await pairRound(TWO_TABLES);
+  await openLiveRound(page, players[2]);
+  await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('tableNumber'));
+  await setAirplaneMode(page, true);
+
+  await openLiveRound(page, players[2]);
+
+  await expect(page.getByRole('heading', { name: 'Your table: 2' })).toBeVisible();
+  await expect(page.getByRole('timer')).toContainText(/4\d:\d\d/);
+});
+
+test('a paused and extended timer reaches the player', async ({ api, page, createDevice }) => {
+  const { organizer, players, pairRound } = await createTournament(api, 2);
+  await pairRound();
+  const playerPage = await createDevice();
+  await openLiveRound(playerPage, players[0]);
+  await openRoundManagement(page, organizer);
+
+  await pressButton(page, 'Pause timer');
+  await pressButton(page, '+5 min');
+
+  await expect(playerPage.getByRole('timer')).toContainText(/5\d:\d\dPaused/);
+});
+
+test('a player who drops is left out of the next round', async ({ api, page }) => {
+  const { organizer, players, pairRound, reportResult } = await createTournament(api, 3);
+  const { matches } = await pairRound([[0, 1], [2]]);
+  await reportResult(organizer, matches[0], [0, 2]);
+  await openLiveRound(page, players[0]);
+
+  await pressButton(page, 'Drop from the event');
+  await pressButton(page, 'Drop out');
+
+  await expect(page.getByText('Drop from the event')).toHaveCount(0);
+  await pairRound();
+  await expectText(page, 'You’ve dropped from this event');
+});
+
+test('staff drop a player and bring them back', async ({ api, page }) => {
+  const { organizer, pairRound } = await createTournament(api, 4);
+  await pairRound();
+  await openRoundManagement(page, organizer);
+  await pressButton(page, 'Standings and drops');
+
+  await pressButton(page, /^\d NovaFinch/);
+  await pressButton(page, 'Drop player');
+  await pressButton(page, /NovaFinch Dropped/);
+  await pressButton(page, 'Bring back');
+
+  await expect(page.getByText('Dropped')).toBeHidden();
+});
+
+test('an undone round is paired again by hand', async ({ api, page }) => {
+  const { organizer, players, pairRound, getCurrentTables } = await createTournament(api, 3);
+  await pairRound([[0, 1], [2]]);
+  await openRoundManagement(page, organizer);
+  await selectRoundOption(page, 'Undo this round');
+  await pressButton(page, 'Undo round');
+  await expectText(page, '3 players checked in');
+  await selectRoundOption(page, 'Pair round 1 by hand');
+  for (const index of [0, 2, 1]) {
+    await page.getByRole('checkbox', { name: players[index].displayName }).click();
+  }
+
+  await pressButton(page, 'Start round');
+
+  await expectText(page, '1 table to go');
+  expect(await getCurrentTables()).toEqual([[players[0], players[2]]]);
+});
+
+test('a late entry is paired in the next round', async ({ api, page }) => {
+  const tournament = await createTournament(api, 3);
+  const { matches } = await tournament.pairRound([[0, 1], [2]]);
+  await tournament.reportResult(tournament.organizer, matches[0], [2, 0]);
+  await openRoundManagement(page, tournament.organizer);
+  await api.sendRequest(tournament.organizer, `POST /events/${tournament.event.id}/guests`, {
+    displayName: 'Zed Latecomer',
+  });
+  await expectText(page, '4 players still here');
+
+  await pressButton(page, 'Pair round 2');
+
+  await expect(page.getByRole('button', { name: /^Table.*Zed Latecomer/ })).toBeVisible();
+});
+
+test('correcting an earlier round changes the standings', async ({ api, page }) => {
+  const { organizer, players, pairRound, reportResult } = await createTournament(api, 2);
+  const { matches } = await pairRound([[0, 1]]);
+  await reportResult(organizer, matches[0], [2, 0]);
+  await pairRound();
+  await openRoundManagement(page, organizer);
+  await selectRoundOption(page, 'Correct an earlier round');
+  await pressButton(page, 'Round 1 of 3');
+
+  await saveWin(page, [players[1]]);
+
+  await pressButton(page, 'Standings and drops');
+  await expect(page.getByRole('button', { name: /^1 TopdeckTadhg.*3 pts/ })).toBeVisible();
+});
+
+test('the television address shows the pairings', async ({ api, page }) => {
+  const { organizer, pairRound } = await createTournament(api, 2);
+  await pairRound();
+  await openRoundManagement(page, organizer);
+  await selectRoundOption(page, 'Show on a TV');
+
+  await pressButton(page, 'Open on this phone');
+
+  const [[url]] = await callControl(page, 'getCalls', 'links.openUrl');
+  expect(await (await page.request.get(url)).text()).toContain('TopdeckTadhg');
+});

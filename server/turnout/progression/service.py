@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import asdict
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +23,11 @@ from turnout.progression.ranks import select_played_games
 from turnout.progression.summary import FinalizedResult, ProgressionSummary, summarize_results
 from turnout.schemas.progression import Badge, HomeStore, PlayedGame, Progress
 
+# LIMIT keeps this an index lookup per registration; as a join, 512 players scan all results.
+REGISTRATION_RESULT = (
+    select(Result).where(Result.registration_id == Registration.id).limit(1).lateral()
+)
+
 
 async def load_summaries(
     session: AsyncSession, user_ids: Collection[uuid.UUID]
@@ -35,11 +40,11 @@ async def load_summaries(
             Event.game_id,
             Event.starts_at,
             Event.finalized_at,
-            Result.placement,
-            Result.xp_awarded,
+            REGISTRATION_RESULT.c.placement,
+            REGISTRATION_RESULT.c.xp_awarded,
         )
-        .join_from(Registration, Result)
-        .join(Event, Event.id == Result.event_id)
+        .join_from(Registration, REGISTRATION_RESULT, true())
+        .join(Event, Event.id == Registration.event_id)
         .where(Registration.user_id.in_(user_ids), Event.state == EventState.FINALIZED)
     )
     results_by_user_id = defaultdict(list)

@@ -1,3 +1,4 @@
+import uuid
 from datetime import timedelta
 
 import pytest
@@ -68,6 +69,26 @@ async def test_seat_added_for_a_guest_bypasses_the_waitlist(client, session, own
 
     assert await get_counters(session, full.event) == (3, 1)
     assert full.event.capacity == 3
+
+
+async def test_retried_guest_request_returns_the_same_guest(client, session, owner):
+    event = await create_event(session, owner, capacity=2)
+    await create_guest(session, event)
+    request_id = str(uuid.uuid4())
+    first_response = await post_guest(client, owner, event, requestId=request_id)
+
+    second_response = await post_guest(client, owner, event, requestId=request_id)
+
+    assert second_response.json() == first_response.json()
+    assert await get_counters(session, event) == (2, 0)
+
+
+async def test_two_guests_can_share_a_name(client, session, owner, event):
+    await post_guest(client, owner, event)
+
+    await post_guest(client, owner, event)
+
+    assert await get_counters(session, event) == (2, 0)
 
 
 async def test_capacity_is_not_raised_past_its_limit(client, session, owner):

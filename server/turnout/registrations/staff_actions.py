@@ -91,8 +91,17 @@ async def add_guest(
 ) -> OrganizerRegistration:
     event = await lock_store_event(session, store_id, event_id)
     check_event_state(event, *ACTIVE_EVENT_STATES)
+    identity = {
+        "guest_name": guest.display_name,
+        "check_in_request_id": str(guest.request_id or uuid.uuid4()),
+    }
+    existing_id = await session.scalar(
+        select(Registration.id).filter_by(event_id=event_id, **identity)
+    )
+    if existing_id:
+        return await get_organizer_registration(session, existing_id)
     allocate_seat(event, guest)
-    registration = build_walk_in(event, now, guest_name=guest.display_name)
+    registration = build_walk_in(event, now, **identity)
     return await save_registration(session, registration)
 
 

@@ -55,6 +55,9 @@ class AdmissionCreate(ApiModel):
 class GuestCreate(AdmissionCreate):
     # Wider than a display name, because imported standings have full names.
     display_name: Annotated[RequiredText, Field(max_length=80)]
+    request_id: uuid.UUID | None = Field(
+        default=None, description="A retry with the same value returns the guest already added."
+    )
 
 
 class WalkInCreate(AdmissionCreate):

@@ -29,9 +29,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "game_id", name=op.f("pk_game_totals")),
     )
     op.create_index(
-        op.f("ix_game_totals_game_id_home_store_id"),
+        op.f("ix_game_totals_home_store_id_game_id"),
         "game_totals",
-        ["game_id", "home_store_id"],
+        ["home_store_id", "game_id"],
         unique=False,
         postgresql_include=["xp", "user_id"],
     )
@@ -88,7 +88,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_remembered_names_user_id"), table_name="remembered_names")
     op.drop_table("remembered_names")
     op.drop_index(
-        op.f("ix_game_totals_game_id_home_store_id"),
+        op.f("ix_game_totals_home_store_id_game_id"),
         table_name="game_totals",
         postgresql_include=["xp", "user_id"],
     )

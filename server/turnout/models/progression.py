@@ -14,7 +14,7 @@ class GameTotal(Base):
 
     __tablename__ = "game_totals"
     __table_args__ = (
-        Index(None, "game_id", "home_store_id", postgresql_include=["xp", "user_id"]),
+        Index(None, "home_store_id", "game_id", postgresql_include=["xp", "user_id"]),
     )
 
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import Select, any_, func, or_, select, true
+from sqlalchemy import Select, any_, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -64,13 +64,16 @@ async def list_leaderboard(
 ) -> list[LeaderboardEntry]:
     if await session.get(Game, game_id) is None:
         raise NotFoundError(f"game_id={game_id} does not exist")
+    game_totals = select(GameTotal.user_id, GameTotal.xp).where(GameTotal.game_id == game_id)
+    # With OR instead of a union, the nearby totals would not be an index-only scan.
+    totals = union_all(
+        game_totals.where(
+            GameTotal.home_store_id == any_(NEARBY_STORE_IDS), GameTotal.user_id != user_id
+        ),
+        game_totals.where(GameTotal.user_id == user_id),
+    )
     top_totals = (
-        select(GameTotal.user_id, GameTotal.xp)
-        .where(
-            GameTotal.game_id == game_id,
-            or_(GameTotal.home_store_id == any_(NEARBY_STORE_IDS), GameTotal.user_id == user_id),
-        )
-        .order_by(GameTotal.xp.desc(), GameTotal.user_id)
+        totals.order_by(totals.selected_columns.xp.desc(), totals.selected_columns.user_id)
         .limit(LEADERBOARD_SIZE)
         .subquery()
     )

@@ -56,7 +56,9 @@ def select_game_value(
     value: SQLColumnExpression[Any], game_id: ColumnElement[str]
 ) -> ColumnElement[Any]:
     # A subquery, because a hash join would lose the distance order and read every store's events.
-    return select(value).where(Game.id == game_id).correlate_except(Game).scalar_subquery()
+    # The table is too small for an index scan; the limit stops the scan at the match.
+    statement = select(value).where(Game.id == game_id).limit(literal_column("1"))
+    return statement.correlate_except(Game).scalar_subquery()
 
 
 def build_game_condition(condition: ColumnElement[bool]) -> ColumnElement[bool]:

@@ -23,11 +23,13 @@ function formatRegion({ name, countryCode, admin1Code }) {
   return divisionName && divisionName !== name ? `${divisionName}, ${countryName}` : countryName;
 }
 
-/** Joins the normalized names as `|name|alias|…|`, so that a search is one substring test. */
-function buildSearchKey({ name, asciiName, alternateNames, population }) {
-  const aliases = population >= MIN_ALIAS_POPULATION ? alternateNames : [];
-  const names = [name, asciiName, ...aliases.filter(alias => !TRANSLITERATION.test(alias))];
-  return `|${[...new Set(names.filter(Boolean).map(normalizeText))].join('|')}|`;
+/** Returns the normalized name, left empty when the app can derive it, and then the aliases. */
+function getSearchNames({ name, asciiName, alternateNames, population }) {
+  const translations = population >= MIN_ALIAS_POPULATION ? alternateNames : [];
+  const names = [name, asciiName, ...translations.filter(text => !TRANSLITERATION.test(text))];
+  return [...new Set(names.filter(Boolean).map(normalizeText))].map(text =>
+    text === name.toLowerCase() ? '' : text,
+  );
 }
 
 function parseCity(line) {
@@ -53,12 +55,16 @@ const cities = readFileSync(tablePath, 'utf8')
   .filter(city => city.population >= MIN_POPULATION)
   .sort((first, second) => second.population - first.population);
 
-const rows = cities.map(city => [
-  buildSearchKey(city),
-  city.name,
-  formatRegion(city),
-  Number(city.latitude.toFixed(3)),
-  Number(city.longitude.toFixed(3)),
-]);
-writeFileSync(OUTPUT_URL, `${JSON.stringify(rows)}\n`);
+// One string per city compiles to much less Hermes bytecode than one array or object per city.
+const regions = [...new Set(cities.map(formatRegion))];
+const rows = cities.map(city =>
+  [
+    city.name,
+    regions.indexOf(formatRegion(city)),
+    city.latitude.toFixed(2),
+    city.longitude.toFixed(2),
+    ...getSearchNames(city),
+  ].join('|'),
+);
+writeFileSync(OUTPUT_URL, `${JSON.stringify({ regions, rows })}\n`);
 console.log(`Wrote ${rows.length} cities`);

@@ -11,9 +11,7 @@ export const DEFAULT_POSITION = { lat: 41.9088, lng: -87.6776 };
 
 const DEFAULT_DEVICE = {
   uses24HourClock: true,
-  locale: 'en-US',
   currency: 'USD',
-  timeZone: 'America/Chicago',
 };
 
 /** Wraps each function of `services`, except components, so that it appends to `calls`. */
@@ -56,7 +54,12 @@ export function createFakeServices({
   const state = { position, isOnline, isBrightnessMaximized: false, backgroundTask: null };
   const device = { ...DEFAULT_DEVICE, ...deviceOverrides };
   const calls = [];
-  const token = createPersistedValue(backingStorage, 'keychain', null);
+  const getKeychainEntry = (name = 'session') =>
+    createPersistedValue(
+      backingStorage,
+      name === 'session' ? 'keychain' : `keychain:${name}`,
+      null,
+    );
   const connectivityChanges = createEmitter();
   const permissions = createFakePermissions({ backingStorage, initialStatuses, responses });
   const push = createFakePushService({ backingStorage });
@@ -93,11 +96,17 @@ export function createFakeServices({
       },
     },
     crashReports: { captureError() {}, recordFailedRequest() {} },
+    device: {
+      uses24HourClock: () => device.uses24HourClock,
+      getCurrency: () => device.currency,
+      getAppVersion: () => '1.0.0',
+      setAppearance() {},
+    },
     haptics: { triggerFeedback() {} },
     keychain: {
-      getToken: async () => token.read(),
-      setToken: async value => token.write(value),
-      clearToken: async () => token.write(null),
+      getToken: async name => getKeychainEntry(name).read(),
+      setToken: async (token, name) => getKeychainEntry(name).write(token),
+      clearToken: async name => getKeychainEntry(name).write(null),
     },
     links: { openUrl },
     location: { getCurrentPosition },
@@ -109,14 +118,7 @@ export function createFakeServices({
 
   return {
     ...recordCalls(recordedServices, calls),
-    // Calls to `device` and `storage` are too frequent and too large to keep.
-    device: {
-      uses24HourClock: () => device.uses24HourClock,
-      getLocale: () => device.locale,
-      getCurrency: () => device.currency,
-      getTimeZone: () => device.timeZone,
-      getAppVersion: () => '1.0.0',
-    },
+    // Calls to `storage` are too large to keep.
     storage: {
       getItem: async key => backingStorage.getItem(key),
       async setItem(key, value) {

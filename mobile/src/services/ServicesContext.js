@@ -141,10 +141,10 @@ import { createContext, useContext } from 'react';
  */
 
 /**
- * @typedef {object} KeychainService
- * @property {() => Promise<string | null>} getToken
- * @property {(token: string) => Promise<void>} setToken
- * @property {() => Promise<void>} clearToken
+ * @typedef {object} KeychainService `name` selects the entry, and is `session` by default.
+ * @property {(name?: string) => Promise<string | null>} getToken
+ * @property {(token: string, name?: string) => Promise<void>} setToken
+ * @property {(name?: string) => Promise<void>} clearToken
  *
  * @typedef {object} StorageService
  * @property {(key: string) => Promise<string | null>} getItem
@@ -157,10 +157,9 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} DeviceService
  * @property {() => boolean} uses24HourClock
- * @property {() => string} getLocale A BCP 47 tag.
  * @property {() => string} getCurrency An ISO 4217 code.
- * @property {() => string} getTimeZone An IANA name.
  * @property {() => string} getAppVersion
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} setAppearance For system dialogs.
  *
  * @typedef {object} BrightnessService
  * @property {() => Promise<void>} maximizeBrightness

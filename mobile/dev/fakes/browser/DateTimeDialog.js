@@ -5,16 +5,8 @@ import { useEffect, useRef } from 'react';
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** The browser's own date or time input, in place of the system's picker. */
-export function DateTimeDialog({
-  mode,
-  title,
-  value,
-  timeZone,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onCancel,
-}) {
+export function DateTimeDialog(props) {
+  const { mode, title, value, timeZone, minimumDate, maximumDate, onConfirm, onCancel } = props;
   const dialogRef = useRef(null);
   useEffect(() => dialogRef.current.showModal(), []);
 

@@ -1,11 +1,12 @@
+import { Appearance } from 'react-native';
 import { getVersion } from 'react-native-device-info';
-import { getCurrencies, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+import { getCurrencies, uses24HourClock } from 'react-native-localize';
 
 /** @type {import('../ServicesContext').DeviceService} */
 export const device = {
   uses24HourClock,
-  getLocale: () => getLocales()[0].languageTag,
   getCurrency: () => getCurrencies()[0],
-  getTimeZone,
   getAppVersion: getVersion,
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -29,6 +29,14 @@ test('a cleared token reads as null', async () => {
   expect(await keychain.getToken()).toBeNull();
 });
 
+test('clearing the session token keeps an entry of another name', async () => {
+  await keychain.setToken('token-1', 'pendingRevocation');
+
+  await keychain.clearToken();
+
+  expect(await keychain.getToken('pendingRevocation')).toBe('token-1');
+});
+
 test('the token is readable while the phone is locked and stays on this device', async () => {
   await keychain.setToken('token-1');
 

@@ -27,21 +27,33 @@ function toStatus(results) {
   return results.includes(RESULTS.DENIED) ? 'denied' : 'blocked';
 }
 
-/**
- * Android reports `blocked` only in answer to a request; a check then says `denied`.
- *
- * @type {import('../ServicesContext').PermissionService}
- */
+// Android reports `blocked` only in answer to a request; a later check says `denied`.
+const blockedNames = new Set();
+
+function recordStatus(name, status) {
+  if (status === 'blocked' && Platform.OS === 'android') {
+    blockedNames.add(name);
+  } else {
+    blockedNames.delete(name);
+  }
+  return status;
+}
+
+/** @type {import('../ServicesContext').PermissionService} */
 export const permissions = {
   async checkPermission(name) {
-    return name === 'notifications'
-      ? toStatus([(await checkNotifications()).status])
-      : toStatus(Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name])));
+    const status =
+      name === 'notifications'
+        ? toStatus([(await checkNotifications()).status])
+        : toStatus(Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name])));
+    return recordStatus(name, status === 'denied' && blockedNames.has(name) ? 'blocked' : status);
   },
   async requestPermission(name) {
-    return name === 'notifications'
-      ? toStatus([(await requestNotifications(['alert', 'sound'])).status])
-      : toStatus(Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name])));
+    const status =
+      name === 'notifications'
+        ? toStatus([(await requestNotifications(['alert', 'sound'])).status])
+        : toStatus(Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name])));
+    return recordStatus(name, status);
   },
   openSettings: () => openSettings('application'),
 };

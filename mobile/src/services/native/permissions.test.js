@@ -40,3 +40,13 @@ test('a notification request returns the user’s answer', async () => {
 
   expect(await permissions.requestPermission('notifications')).toBe('blocked');
 });
+
+test('after a blocked request, Android’s `denied` check still means blocked', async () => {
+  requestMultiple.mockImplementationOnce(async ([permission]) => ({ [permission]: 'blocked' }));
+  checkMultiple.mockImplementationOnce(async ([permission]) => ({ [permission]: 'denied' }));
+  await permissions.requestPermission('location');
+
+  expect(await permissions.checkPermission('location')).toBe(
+    Platform.select({ android: 'blocked', ios: 'denied' }),
+  );
+});

@@ -2,22 +2,42 @@ import { normalizeText } from '../../../utils/text';
 
 const MAX_RESULT_COUNT = 20;
 
-/** Evaluates the list on first use. Its rows are `[searchKey, name, region, lat, lng]`, largest first. */
+/**
+ * Each of `rows` is `name|regionIndex|lat|lng|normalizedName|alias|…`, largest city first.
+ * `normalizedName` is empty when it is the name in lower case.
+ */
+export function parseCities({ regions, rows }) {
+  return rows.map(row => {
+    const [name, regionIndex, lat, lng, normalizedName, ...aliases] = row.split('|');
+    return {
+      name,
+      region: regions[regionIndex],
+      position: { lat: Number(lat), lng: Number(lng) },
+      searchKey: `|${[normalizedName || name.toLowerCase(), ...aliases].join('|')}|`,
+    };
+  });
+}
+
+/** Evaluates the bundled list, which is therefore not part of the app's start. */
 export async function loadCities() {
-  return (await import('./cities.json')).default;
+  return parseCities((await import('./cities.json')).default);
 }
 
 /** Names that start with `searchText`, and exact aliases, come before other matches. */
-export function searchCities(cityRows, searchText) {
+export function searchCities(cities, searchText) {
   const text = normalizeText(searchText.replaceAll('|', ''));
   if (text === '') {
     return [];
   }
   const [namePrefix, wholeName, wordPrefix] = [`|${text}`, `|${text}|`, ` ${text}`];
-  const isCloseMatch = ([key]) => key.startsWith(namePrefix) || key.includes(wholeName);
-  const matches = cityRows.filter(([key]) => key.includes(namePrefix) || key.includes(wordPrefix));
+  const isCloseMatch = ({ searchKey }) =>
+    searchKey.startsWith(namePrefix) || searchKey.includes(wholeName);
+  const matches = cities.filter(
+    ({ searchKey }) => searchKey.includes(namePrefix) || searchKey.includes(wordPrefix),
+  );
 
-  return [...matches.filter(isCloseMatch), ...matches.filter(row => !isCloseMatch(row))]
-    .slice(0, MAX_RESULT_COUNT)
-    .map(([, name, region, lat, lng]) => ({ name, region, position: { lat, lng } }));
+  return [...matches.filter(isCloseMatch), ...matches.filter(city => !isCloseMatch(city))].slice(
+    0,
+    MAX_RESULT_COUNT,
+  );
 }

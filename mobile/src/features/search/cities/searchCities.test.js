@@ -1,22 +1,24 @@
-import cityRows from './cities.json';
-import { searchCities } from './searchCities';
+import cityData from './cities.json';
+import { parseCities, searchCities } from './searchCities';
+
+const cities = parseCities(cityData);
 
 test.each([
   ['a prefix', 'chic', 'Chicago'],
-  ['a name without its accents', 'SAO PAULO', 'São Paulo'],
+  ['a name without its accents', 'SAO PAU', 'São Paulo'],
   ['a name in another language', 'München', 'Munich'],
   ['a name in another script', '東京', 'Tokyo'],
   ['an alias that begins other names', 'Roma', 'Rome'],
 ])('finds a city by %s', (description, searchText, expectedName) => {
-  expect(searchCities(cityRows, searchText)[0].name).toBe(expectedName);
+  expect(searchCities(cities, searchText)[0].name).toBe(expectedName);
 });
 
 test('lists cities of the same name by population, each with its region', () => {
-  const regions = searchCities(cityRows, 'Portland').map(city => city.region);
+  const regions = searchCities(cities, 'Portland').map(city => city.region);
 
   expect(regions.slice(0, 2)).toEqual(['Oregon, United States', 'Maine, United States']);
 });
 
 test.each(['', ' ', '|', 'zzzzzz'])('finds nothing for %j', searchText => {
-  expect(searchCities(cityRows, searchText)).toEqual([]);
+  expect(searchCities(cities, searchText)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -24,34 +25,6 @@ export function getSnapPoints({ screenHeight, topInset, hasMessage }) {
   return [COLLAPSED_HEIGHT, leavesMapVisible ? halfHeight : expandedHeight - 1, expandedHeight];
 }
 
-/** A covered screen can lose its height, which resets the sheet. This returns it to `index`. */
-function useStableIndex(index, onIndexChange) {
-  const sheetRef = useRef(null);
-  const hasLostHeightRef = useRef(false);
-  const restoreIndex = () => sheetRef.current?.snapToIndex(index);
-
-  return {
-    ref: sheetRef,
-    onLayout({ nativeEvent }) {
-      if (nativeEvent.layout.height === 0) {
-        hasLostHeightRef.current = true;
-      } else if (hasLostHeightRef.current) {
-        requestAnimationFrame(restoreIndex);
-      }
-    },
-    onAnimate() {
-      hasLostHeightRef.current = false;
-    },
-    onChange(nextIndex) {
-      if (hasLostHeightRef.current) {
-        restoreIndex();
-      } else if (nextIndex >= 0) {
-        onIndexChange(nextIndex);
-      }
-    },
-  };
-}
-
 function SheetBackground({ style }) {
   const styles = useStyles(createStyles);
   return <View style={[style, styles.background]} />;
@@ -70,7 +43,9 @@ export function NearestSheet({
 }) {
   const timing = useTheme().motion.quick;
   const styles = useStyles(createStyles);
-  const { onLayout, ...indexProps } = useStableIndex(index, onIndexChange);
+  // The library loses its index while a covered screen has no height, so it is mounted anew after.
+  const [hasHeight, setHasHeight] = useState(true);
+  const navigation = useNavigation();
   const topPosition = useSharedValue(0);
   const animatedIndex = useSharedValue(-1);
   const isExpanded = index === SHEET_INDEX.expanded;
@@ -78,6 +53,12 @@ export function NearestSheet({
   const isMapVisible = snapPoints[SHEET_INDEX.expanded] - height >= MIN_MAP_HEIGHT;
   const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackHandler(isExpanded && !isHidden, toggleSheet);
+
+  function handleChange(nextIndex) {
+    if (navigation.isFocused() && hasHeight && nextIndex >= 0) {
+      onIndexChange(nextIndex);
+    }
+  }
 
   const layerStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isHidden ? height : 0, timing) }],
@@ -92,7 +73,7 @@ export function NearestSheet({
     <Animated.View
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
-      onLayout={onLayout}
+      onLayout={event => setHasHeight(event.nativeEvent.layout.height > 0)}
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, layerStyle]}
     >
@@ -107,9 +88,10 @@ export function NearestSheet({
         </Animated.View>
       )}
       <BottomSheet
-        {...indexProps}
+        key={hasHeight}
         index={index}
         snapPoints={snapPoints}
+        onChange={handleChange}
         animationConfigs={timing}
         animatedIndex={animatedIndex}
         animatedPosition={topPosition}

@@ -8,7 +8,14 @@ import { selectLocation } from '../searchSlice';
 // Jest cannot run `import()`.
 jest.mock('../cities/searchCities', () => ({
   ...jest.requireActual('../cities/searchCities'),
-  loadCities: async () => [['|dublin|', 'Dublin', 'Leinster, Ireland', 53.333, -6.249]],
+  loadCities: async () => [
+    {
+      name: 'Dublin',
+      region: 'Leinster, Ireland',
+      position: { lat: 53.333, lng: -6.249 },
+      searchKey: '|dublin|',
+    },
+  ],
 }));
 
 function renderWithPermission(location, position) {

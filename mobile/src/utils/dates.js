@@ -4,6 +4,8 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 
+import { resolveTimeZone } from './timeZones';
+
 // An `instant` is an ISO string, a Date or epoch milliseconds. A `timeZone` is
 // an IANA name; when it is undefined, the phone's time zone applies.
 
@@ -29,7 +31,8 @@ const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 /** Returns a Date whose calendar fields are those of `timeZone`. */
 export function toZonedDate(instant, timeZone) {
   const date = new Date(instant);
-  return timeZone ? new TZDate(date, timeZone) : date;
+  const resolvedTimeZone = resolveTimeZone(timeZone);
+  return resolvedTimeZone ? new TZDate(date, resolvedTimeZone) : date;
 }
 
 /** @param {keyof DATE_PATTERNS} dateStyle */

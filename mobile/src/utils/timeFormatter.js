@@ -1,30 +1,18 @@
 import { format } from 'date-fns/format';
 
 import { formatDate, formatDay, getDayOffset, toZonedDate } from './dates';
+import { getTimeZoneName, resolveTimeZone } from './timeZones';
 
 const DAYS_PER_WEEK = 7;
-const zoneNameFormats = new Map();
-
-/**
- * Returns a short zone name such as "CST" or "GMT+9". `tzName` of @date-fns/tz
- * is avoided: it assumes a field order that Hermes on Android does not keep.
- */
-export function getTimeZoneName(instant, timeZone) {
-  if (!zoneNameFormats.has(timeZone)) {
-    zoneNameFormats.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' }),
-    );
-  }
-  const dateText = zoneNameFormats.get(timeZone).format(new Date(instant));
-  return dateText.split(/\s/).pop();
-}
 
 /**
  * Creates the formatters that show a clock time in `timeZone`. Each one appends
  * the zone's name when its UTC offset differs from the phone's.
  */
 export function createTimeFormatter({ timeZone, uses24HourClock }) {
+  // Times are then in the phone's zone, which must not be mistaken for the store's.
+  const isZoneUnsupported = Boolean(timeZone) && !resolveTimeZone(timeZone);
+
   function formatClock(instant) {
     const pattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
     return format(toZonedDate(instant, timeZone), pattern);
@@ -33,7 +21,9 @@ export function createTimeFormatter({ timeZone, uses24HourClock }) {
   function appendZoneName(text, instant) {
     const hasPhoneOffset =
       toZonedDate(instant, timeZone).getTimezoneOffset() === new Date(instant).getTimezoneOffset();
-    return hasPhoneOffset ? text : `${text} ${getTimeZoneName(instant, timeZone)}`;
+    return hasPhoneOffset && !isZoneUnsupported
+      ? text
+      : `${text} ${getTimeZoneName(instant, timeZone)}`;
   }
 
   /** "13:00" or "1:00 PM". */

@@ -5,7 +5,7 @@ import path from 'node:path';
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 const DEFERRED_MODULES = [
-  ['organizer features', /features\/(dashboard|eventEditor|eventManagement|results)\//],
+  ['organizer features', /features\/(dashboard|eventEditor|eventManagement|results)\/(?!\w+Slice)/],
   ['organizer routes and queries', /organizer/i],
   ['check-in screens', /features\/checkins\/(screens|components)\//],
   ['store management screens', /(StoreSetup|MyStore|RoundManagement)Screen/],

@@ -9,12 +9,14 @@ import {
 } from '../features/auth/sessionSlice';
 import { checkInQueueReducer, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
+import { resultDraftsReducer } from '../features/results/resultDraftsSlice';
 import { searchReducer } from '../features/search/searchSlice';
 
 const combinedReducer = combineReducers({
   appearance: appearanceSlice.reducer,
   checkInQueue: checkInQueueReducer,
   notifications: notificationsSlice.reducer,
+  resultDrafts: resultDraftsReducer,
   /** The check-in queues of expired sessions by user id, until that user signs in again. */
   retainedQueues: (state = {}) => state,
   search: searchReducer,

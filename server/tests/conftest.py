@@ -147,10 +147,8 @@ def record_statements(database):
 
 @pytest.fixture
 def smtp_server():
-    server = RecordingSmtpServer()
-    server.start()
-    yield server
-    server.stop()
+    with RecordingSmtpServer() as server:
+        yield server
 
 
 @pytest.fixture

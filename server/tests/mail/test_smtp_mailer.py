@@ -1,10 +1,9 @@
 import pytest
 
 from tests.factories.accounts import create_player
+from tests.mail.support import create_mailer, send_sample_mail
 from turnout.mail.delivery import deliver_due_mail
-from turnout.mail.mailer import SmtpMailer
 from turnout.mail.outbox import Attachment, queue_attachment_mail
-from turnout.settings import SmtpSettings
 
 ATTACHMENT = Attachment("Zoë's standings.csv", "text/csv", "Name\r\nZoë\r\n".encode())
 
@@ -21,8 +20,7 @@ async def message(session, clock, smtp_server):
         body="Here are the standings.",
         attachment=ATTACHMENT,
     )
-    settings = SmtpSettings(smtp_url=smtp_server.url, mail_from="Turnout <hello@example.com>")
-    await deliver_due_mail(session, SmtpMailer(settings), clock)
+    await deliver_due_mail(session, create_mailer(smtp_server.url), clock)
     [message] = smtp_server.messages
     return message
 
@@ -44,3 +42,30 @@ def test_message_has_text_html_and_attachment_parts(message):
     assert "Here are the standings." in text.get_content()
     assert attachment.get_filename() == ATTACHMENT.filename
     assert attachment.get_payload(decode=True) == ATTACHMENT.content
+
+
+def test_containers_are_mixed_and_alternative_without_transfer_encoding(message):
+    containers = [
+        (part.get_content_subtype(), part["Content-Transfer-Encoding"])
+        for part in message.walk()
+        if part.is_multipart()
+    ]
+
+    assert containers == [("mixed", None), ("alternative", None)]
+
+
+def test_message_id_has_sender_domain(message):
+    assert message["Message-ID"].endswith("@example.com>")
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_recipient"),
+    [
+        ("zoe@münchen.example.com", "zoe@xn--mnchen-3ya.example.com"),
+        ("zoë@example.com", "zoë@example.com"),
+    ],
+)
+async def test_internationalized_address_receives_mail(smtp_server, address, expected_recipient):
+    await send_sample_mail(smtp_server.url, address)
+
+    assert smtp_server.recipients == [expected_recipient]

@@ -47,6 +47,21 @@ async def test_upload_is_rotated_upright(client, player):
     assert avatar.getpixel((256, 10)) > avatar.getpixel((256, 500))
 
 
+async def test_upload_with_malformed_exif_tag_is_rotated_upright(client, player):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 3
+    exif[ExifTags.Base.Artist] = "Mira"
+    # Gives a numeric tag a text value, as some cameras do.
+    malformed_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.TileWidth.to_bytes(2)
+    )
+    content = encode_image(Image.linear_gradient("L"), exif=malformed_exif)
+
+    avatar = await download_avatar(client, await upload_avatar(client, player, content))
+
+    assert avatar.getpixel((256, 10)) > avatar.getpixel((256, 500))
+
+
 async def test_metadata_is_removed(client, player):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "Mira"
@@ -79,6 +94,14 @@ async def test_rejected_upload_keeps_old_avatar(
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
     assert (await client.get("/me", headers=player.headers)).json()["avatarUrl"] == old_url
     assert (await client.get(old_url)).status_code == 200
+
+
+async def test_avatar_may_be_cached(client, player):
+    url = (await upload_avatar(client, player, PHOTO)).json()["avatarUrl"]
+
+    response = await client.get(url)
+
+    assert response.headers["Cache-Control"] == "private, max-age=604800, immutable"
 
 
 async def test_replacing_avatar_deletes_old_image(client, player):

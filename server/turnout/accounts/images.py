@@ -1,5 +1,6 @@
 """Converts an uploaded photo to the stored avatar."""
 
+import contextlib
 import io
 
 from PIL import Image, ImageOps
@@ -22,7 +23,8 @@ class ImageTooLargeError(PayloadTooLargeError):
     user_message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
 
 
-def decode_image(content: bytes) -> Image.Image:
+def decode_square(content: bytes) -> Image.Image:
+    """Return the upright centre of the image, in AVATAR_SIZE."""
     try:
         image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         # Only the header has been read at this point.
@@ -30,17 +32,21 @@ def decode_image(content: bytes) -> Image.Image:
             raise Image.DecompressionBombError(f"size={image.size} exceeds {MAX_MEGAPIXELS} MP")
         # A JPEG then decodes at a reduced scale, in a fraction of the time and memory.
         image.draft(None, AVATAR_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
-        return image.convert("RGBA")
+        image.load()
+        # Pillow rotates the pixels, then rewrites the EXIF block, which fails on a malformed tag.
+        with contextlib.suppress(Exception):
+            ImageOps.exif_transpose(image, in_place=True)
+        return ImageOps.fit(image, AVATAR_SIZE, Image.Resampling.LANCZOS).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(str(error), max_megapixels=MAX_MEGAPIXELS) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # Pillow has no common base class for the errors that a malformed file causes.
         raise InvalidImageError(f"cannot decode image: {error}") from error
 
 
 def convert_to_avatar(content: bytes) -> bytes:
-    """Return an upright, centre-cropped JPEG. Drawing on a new image drops all metadata."""
-    square = ImageOps.fit(decode_image(content), AVATAR_SIZE, Image.Resampling.LANCZOS)
+    """Return a JPEG. Drawing on a new image drops all metadata."""
+    square = decode_square(content)
     avatar = Image.new("RGB", AVATAR_SIZE, "white")
     avatar.paste(square, mask=square)
     output = io.BytesIO()

@@ -5,7 +5,7 @@ import secrets
 import time
 
 import structlog
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -73,6 +73,11 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
 
+def get_default_cache_control(path: str) -> str:
+    # A phone's HTTP cache would keep profiles, tokens and coordinates on disk after sign-out.
+    return "no-cache" if path.startswith("/static/") else "no-store"
+
+
 class RequestContextMiddleware:
     """Adds the common response headers, logs each request and answers unhandled errors."""
 
@@ -100,6 +105,8 @@ class RequestContextMiddleware:
                     (b"x-server-time", self.clock().isoformat(timespec="milliseconds").encode()),
                     (b"x-content-type-options", b"nosniff"),
                 ]
+                cache_control = get_default_cache_control(scope["path"])
+                MutableHeaders(scope=message).setdefault("cache-control", cache_control)
             await send(message)
 
         try:

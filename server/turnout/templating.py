@@ -13,7 +13,6 @@ PAGE_HEADERS = {
         "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
     ),
     "Referrer-Policy": "same-origin",
-    "Cache-Control": "no-store",
 }
 
 environment = Environment(

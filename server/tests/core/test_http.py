@@ -24,6 +24,18 @@ async def test_response_has_server_time_and_request_id(client):
     assert len(response.headers["X-Request-Id"]) == 16
 
 
+async def test_response_forbids_http_caching(client, player):
+    response = await client.get("/me", headers=player.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+async def test_static_file_may_be_cached(client):
+    response = await client.get("/static/theme.css")
+
+    assert response.headers["Cache-Control"] == "no-cache"
+
+
 @pytest.mark.parametrize(
     ("method", "path", "expected_status", "expected_code"),
     [("GET", "/unknown", 404, "not_found"), ("PUT", "/health", 405, "method_not_allowed")],

@@ -57,6 +57,19 @@ async def test_activity_shows_who_did_what(admin, owner):
         assert expected_text in content
 
 
+@pytest.mark.parametrize(
+    ("status", "action"),
+    [("pending", "approve"), ("approved", "suspend"), ("suspended", "restore")],
+)
+async def test_repeated_action_is_recorded_once(admin, session, status, action):
+    owner = await create_store_owner(session, name="Pip and Pawn", status=status)
+
+    for _ in range(2):
+        await admin.submit_form(f"/admin/stores/{owner.store_id}/{action}", reason="Fake events")
+
+    assert (await admin.read_page("/admin/activity")).count("Pip and Pawn") == 1
+
+
 async def test_list_is_filtered_by_status_and_literal_search_text(admin, session):
     await create_store_owner(session, name="100% Dice", status="pending")
     await create_store_owner(session, name="100% Cards", status="approved")

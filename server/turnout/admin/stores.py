@@ -14,6 +14,7 @@ from turnout.models.user import User
 from turnout.schemas.admin import StoreListQuery
 from turnout.stores import moderation
 from turnout.stores.errors import StoreNotFoundError
+from turnout.stores.queries import lock_store
 
 UPCOMING_EVENT_COUNT = 5
 
@@ -63,18 +64,24 @@ async def list_upcoming_events(
 
 
 async def approve_store(session: AsyncSession, store_id: uuid.UUID, context: AuditContext) -> Store:
-    store = await moderation.approve_store(session, store_id, context.now)
-    record_action(session, context, AuditAction.STORE_APPROVED, store.id, store.name)
+    store = await lock_store(session, store_id)
+    if store.status is not StoreStatus.APPROVED:
+        await moderation.approve_store(session, store_id, context.now)
+        record_action(session, context, AuditAction.STORE_APPROVED, store.id, store.name)
     return store
 
 
 async def suspend_store(
     session: AsyncSession, store_id: uuid.UUID, reason: str, context: AuditContext
 ) -> None:
-    store = await moderation.suspend_store(session, store_id, reason, context.now)
-    record_action(session, context, AuditAction.STORE_SUSPENDED, store.id, store.name, reason)
+    store = await lock_store(session, store_id)
+    if store.status is not StoreStatus.SUSPENDED:
+        await moderation.suspend_store(session, store_id, reason, context.now)
+        record_action(session, context, AuditAction.STORE_SUSPENDED, store.id, store.name, reason)
 
 
 async def restore_store(session: AsyncSession, store_id: uuid.UUID, context: AuditContext) -> None:
-    store = await moderation.restore_store(session, store_id, context.now)
-    record_action(session, context, AuditAction.STORE_RESTORED, store.id, store.name)
+    store = await lock_store(session, store_id)
+    if store.status is not StoreStatus.APPROVED:
+        await moderation.restore_store(session, store_id, context.now)
+        record_action(session, context, AuditAction.STORE_RESTORED, store.id, store.name)

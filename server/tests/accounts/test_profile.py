@@ -32,7 +32,19 @@ async def test_display_name_is_trimmed_and_normalized(client, player, display_na
 
 @pytest.mark.parametrize(
     "display_name",
-    ["ab", " ab ", "x" * 25, "a\x00bc", "ab\ncd", "abc\ud800", "\u200b" * 3, "", None, 123],
+    [
+        "ab",
+        " ab ",
+        "x" * 25,
+        "a\x00bc",
+        "ab\ncd",
+        "abc\ud800",
+        "abc\u202e",
+        "\u200b" * 3,
+        "",
+        None,
+        123,
+    ],
 )
 async def test_invalid_display_name_is_rejected(client, player, display_name):
     response = await patch_json(client, player, "/me", {"displayName": display_name})

@@ -32,6 +32,8 @@ MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 # Control characters other than tab and line ends, and lone surrogates.
 INVALID_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
 TAB_OR_LINE_BREAK = re.compile(r"[\t\n\r\u2028\u2029]")
+# Embeddings, overrides and isolates, which also reorder the text that follows a name.
+BIDI_CONTROL = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
 
 
 class ApiModel(BaseModel):
@@ -65,6 +67,12 @@ def normalize_text(text: str) -> str:
 def reject_line_breaks(text: str) -> str:
     if TAB_OR_LINE_BREAK.search(text):
         raise PydanticCustomError("invalid_character", "text has a tab or line break")
+    return text
+
+
+def reject_bidi_controls(text: str) -> str:
+    if BIDI_CONTROL.search(text):
+        raise PydanticCustomError("invalid_character", "text has a bidirectional control")
     return text
 
 
@@ -102,7 +110,9 @@ MultilineText = Annotated[str, AfterValidator(normalize_text)]
 SingleLineText = Annotated[MultilineText, AfterValidator(reject_line_breaks)]
 RequiredText = Annotated[SingleLineText, AfterValidator(reject_blank_text)]
 RequiredMultilineText = Annotated[MultilineText, AfterValidator(reject_blank_text)]
-DisplayName = Annotated[RequiredText, Field(min_length=3, max_length=24)]
+DisplayName = Annotated[
+    RequiredText, AfterValidator(reject_bidi_controls), Field(min_length=3, max_length=24)
+]
 Slug = Annotated[str, Field(pattern=r"^[a-z0-9_-]+$", max_length=100)]
 
 Instant = Annotated[

@@ -6,7 +6,7 @@ from typing import Any
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import HTMLResponse, JSONResponse
 from pydantic.alias_generators import to_camel, to_snake
 from starlette.exceptions import HTTPException
 
@@ -32,8 +32,15 @@ VALIDATION_MESSAGES = {
 }
 
 
+def is_page_request(request: Request) -> bool:
+    """An API route never counts, because some HTTP clients ask for HTML by default."""
+    route = request.scope.get("route")
+    is_api_route = getattr(route, "response_class", HTMLResponse) is not HTMLResponse
+    return not is_api_route and request.headers.get("accept", "").startswith("text/html")
+
+
 def build_error_response(request: Request, error: ApiError) -> Response:
-    if request.headers.get("accept", "").startswith("text/html"):
+    if is_page_request(request):
         response = render_page("error.html", error.status_code, error=error)
         response.headers.update(error.headers)
         return response

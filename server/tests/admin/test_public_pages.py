@@ -50,3 +50,16 @@ async def test_deletion_page_does_not_reveal_whether_account_exists(client, play
     ]
 
     assert pages[0] == pages[1]
+
+
+async def test_mistyped_email_stays_in_form_with_its_error(client):
+    response = await client.post("/delete-account", data={"email": "mira@gmail"})
+
+    assert 'value="mira@gmail"' in response.text
+    assert "Enter a valid email address." in response.text
+
+
+async def test_reopened_confirmation_page_leads_to_form(client):
+    response = await client.get("/delete-account/confirm")
+
+    assert (response.status_code, response.headers["Location"]) == (303, "/delete-account")

@@ -48,6 +48,15 @@ async def test_routing_error_has_error_body(client, method, path, expected_statu
 
 
 @pytest.mark.parametrize(
+    ("path", "expected_media_type"), [("/me", "application/json"), ("/unknown", "text/html")]
+)
+async def test_only_errors_outside_api_routes_are_pages(client, path, expected_media_type):
+    response = await client.get(path, headers={"Accept": "text/html, image/gif, */*; q=.2"})
+
+    assert response.headers["Content-Type"].startswith(expected_media_type)
+
+
+@pytest.mark.parametrize(
     "content",
     [b"", b"{", b"[]", b"null", b"NaN", b"\xff\xfe\xfd", b"[" * 100_000, b"9" * 5000],
     ids=lambda content: repr(content[:8]),

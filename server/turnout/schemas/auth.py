@@ -28,11 +28,8 @@ def check_password_size(password: str) -> str:
     return password
 
 
-Email = Annotated[
-    str,
-    Field(max_length=320, json_schema_extra={"format": "email"}),
-    AfterValidator(normalize_email),
-]
+EmailText = Annotated[str, Field(max_length=320, json_schema_extra={"format": "email"})]
+Email = Annotated[EmailText, AfterValidator(normalize_email)]
 Password = Annotated[
     str,
     Field(min_length=1, repr=False),

@@ -1,13 +1,14 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
+from fastapi.responses import HTMLResponse
 
 from turnout.admin.audit import list_audit_entries
 from turnout.admin.pages.dependencies import AdminLayout
 from turnout.database import DatabaseSession
 from turnout.schemas.admin import ListQuery
 
-router = APIRouter(prefix="/admin/activity")
+router = APIRouter(prefix="/admin/activity", default_response_class=HTMLResponse)
 
 
 @router.get("")

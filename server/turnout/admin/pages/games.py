@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Query, Response
+from fastapi.responses import HTMLResponse
 
 from turnout.admin import games
 from turnout.admin.pages.dependencies import (
@@ -17,7 +18,7 @@ from turnout.models.game import Game
 from turnout.schemas.admin import GameForm, ListQuery
 from turnout.schemas.common import Slug
 
-router = APIRouter(prefix="/admin/games")
+router = APIRouter(prefix="/admin/games", default_response_class=HTMLResponse)
 
 
 async def render_form(

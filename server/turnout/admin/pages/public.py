@@ -3,6 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from turnout.accounts import deletion
 from turnout.auth import codes, limits
@@ -14,10 +15,10 @@ from turnout.mail.outbox import MAIL_LIFETIME
 from turnout.models.auth import CodePurpose
 from turnout.models.notification import NOTIFICATION_RETENTION
 from turnout.rate_limits import limit_by_address
-from turnout.schemas.auth import Code, Email
+from turnout.schemas.auth import Code, Email, EmailText, normalize_email
 from turnout.templating import render_page
 
-router = APIRouter()
+router = APIRouter(default_response_class=HTMLResponse)
 
 
 @router.get("/privacy")
@@ -37,15 +38,26 @@ async def show_support(settings: AppSettings) -> Response:
 
 @router.get("/delete-account")
 async def show_deletion_form() -> Response:
-    return render_page("public/deletion_request.html")
+    return render_page("public/deletion_request.html", email="", error=None)
 
 
 @router.post("/delete-account", dependencies=[limit_by_address(limits.CODE_REQUEST_ADDRESS_LIMIT)])
 async def request_deletion_code(
-    email: Annotated[Email, Form()], session: DatabaseSession, settings: AppSettings, now: Now
+    email: Annotated[EmailText, Form()], session: DatabaseSession, settings: AppSettings, now: Now
 ) -> Response:
+    try:
+        email = normalize_email(email)
+    except ValueError as error:
+        # A browser's own check accepts an address such as "name@gmail".
+        return render_page("public/deletion_request.html", 422, email=email, error=str(error))
     await codes.request_code(session, email, CodePurpose.ACCOUNT_DELETION, settings, now)
     return render_page("public/deletion_code.html", email=email, error=None)
+
+
+@router.get("/delete-account/confirm")
+async def redirect_to_deletion_form() -> Response:
+    """A browser that restores a tab may request the form's address with GET."""
+    return RedirectResponse("/delete-account", 303)
 
 
 @router.post(

@@ -2,6 +2,7 @@ import uuid
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
+from fastapi.responses import HTMLResponse
 
 from turnout.admin import reports
 from turnout.admin.pages.dependencies import AdminLayout, CurrentAuditContext, redirect_after_action
@@ -12,7 +13,7 @@ from turnout.models.report import ReportTargetType
 from turnout.schemas.admin import ListQuery
 from turnout.schemas.common import build_avatar_url
 
-router = APIRouter(prefix="/admin/reports")
+router = APIRouter(prefix="/admin/reports", default_response_class=HTMLResponse)
 
 
 @router.get("")

@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from turnout.admin import accounts
 from turnout.admin.pages.dependencies import (
@@ -17,7 +17,7 @@ from turnout.rate_limits import limit_by_address
 from turnout.schemas.auth import SignInRequest
 from turnout.templating import render_page
 
-router = APIRouter(prefix="/admin")
+router = APIRouter(prefix="/admin", default_response_class=HTMLResponse)
 
 
 @router.get("/sign-in")

@@ -2,7 +2,7 @@ import uuid
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Query, Response
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from turnout.admin import audit, stores
 from turnout.admin.pages.dependencies import AdminLayout, CurrentAuditContext, redirect_after_action
@@ -11,7 +11,7 @@ from turnout.database import DatabaseSession
 from turnout.models.admin import AuditAction, AuditEntry
 from turnout.schemas.admin import StoreListQuery, SuspensionReason
 
-router = APIRouter(prefix="/admin")
+router = APIRouter(prefix="/admin", default_response_class=HTMLResponse)
 
 
 @router.get("")

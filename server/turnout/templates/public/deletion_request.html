@@ -5,7 +5,7 @@
 {% block content %}
 <p class="lead">You don't need the app. We'll email you a code to check that the account is yours.</p>
 <form class="card stack" method="post" action="/delete-account">
-  {{ render_field("email", "Email", type="email", autocomplete="email", maxlength=254) }}
+  {{ render_field("email", "Email", error, type="email", value=email, autocomplete="email", maxlength=254) }}
   <button class="button primary">Email me a code</button>
 </form>
 

@@ -1,5 +1,6 @@
 import { callControl, expect, openApp, PLAYER_POSITION, test } from './support';
 import {
+  createEmployee,
   expectText,
   fillField,
   fillNewEvent,
@@ -7,13 +8,6 @@ import {
   pressButton,
   selectRadio,
 } from './support/storeScreens';
-
-async function createEmployee(api, owner) {
-  const employee = await api.createAccount('organizer', 'sam@example.com');
-  const { code } = await api.sendRequest(owner, `POST /stores/${owner.storeId}/invitations`);
-  await api.sendRequest(employee, 'POST /me/store-membership', { code });
-  return employee;
-}
 
 async function openStoreTab(page, organizer) {
   await openApp(page, organizer);

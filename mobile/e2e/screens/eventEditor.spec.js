@@ -1,4 +1,4 @@
-import { openApp, test } from '../support';
+import { expect, openApp, test } from '../support';
 import {
   expectText,
   fillField,
@@ -29,6 +29,21 @@ test('new event', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Publish');
   await expectText(page, 'New dates');
   await reviewScreen('editor-repeat');
+});
+
+test('editor while loading and after a failed load', async ({ api, page, reviewScreen }) => {
+  const organizer = await api.createOrganizer();
+  await api.createEvent(organizer, { isDraft: true });
+  const roundsRoute = new Promise(resolve => page.route('**/api/events/*/rounds', resolve));
+  await openApp(page, organizer);
+  await page.getByRole('tab', { name: 'Drafts' }).click();
+  await pressButton(page, /Modern Showdown/);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await reviewScreen('editor-loading');
+
+  await (await roundsRoute).fulfill({ status: 500 });
+  await expectText(page, 'Try again');
+  await reviewScreen('editor-load-error');
 });
 
 test('editing a repeating event', async ({ api, page, reviewScreen }) => {

@@ -1,4 +1,4 @@
-import { setAirplaneMode, test } from '../support';
+import { expect, setAirplaneMode, test } from '../support';
 import { createTournament, openLiveRound, openRoundManagement } from '../support/rounds';
 import { expectText, fillField, pressButton, selectRadio } from '../support/storeScreens';
 
@@ -75,6 +75,31 @@ test('round management', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Show on a TV');
   await expectText(page, 'Send the address');
   await reviewScreen('round-television');
+});
+
+test('round management options', async ({ api, page, reviewScreen }) => {
+  const { organizer, players } = await createRunningTournament(api);
+  await api.sendRequest(organizer, `PUT /registrations/${players[2].registration.id}/drop`);
+  await openRoundManagement(page, organizer);
+  await pressButton(page, 'Pause timer');
+  await expectText(page, /^Paused/);
+  await pressButton(page, 'Round options');
+  await reviewScreen('round-options');
+
+  await pressButton(page, 'Round settings');
+  await expect(page.getByText('Minutes per round')).toBeInViewport();
+  await reviewScreen('round-settings-fixed');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Round options');
+  await pressButton(page, 'Correct an earlier round');
+  await pressButton(page, 'Round 1 of 5');
+  await expectText(page, 'Back to the current round');
+  await reviewScreen('round-earlier');
+
+  await pressButton(page, 'Standings and drops');
+  await expectText(page, 'Dropped');
+  await reviewScreen('round-drops');
 });
 
 test('before the first round', async ({ api, page, reviewScreen }) => {

@@ -1,5 +1,11 @@
 import { openApp, test } from '../support';
-import { expectText, fillField, fillStoreDetails, pressButton } from '../support/storeScreens';
+import {
+  createEmployee,
+  expectText,
+  fillField,
+  fillStoreDetails,
+  pressButton,
+} from '../support/storeScreens';
 
 test('store setup', async ({ api, page, reviewScreen }) => {
   await openApp(page, await api.createAccount('organizer'));
@@ -16,6 +22,12 @@ test('store setup', async ({ api, page, reviewScreen }) => {
   await reviewScreen('store-time-zone');
   await pressButton(page, 'Close');
 
+  await pressButton(page, 'Find your city');
+  await fillField(page, 'City', 'dublin');
+  await expectText(page, /Ireland/);
+  await reviewScreen('store-city-search');
+  await pressButton(page, 'Close');
+
   await pressButton(page, /staff code/);
   await fillField(page, 'Staff code', 'ABCD2345');
   await pressButton(page, 'Join store');
@@ -25,10 +37,7 @@ test('store setup', async ({ api, page, reviewScreen }) => {
 
 test('store tab and staff', async ({ api, page, reviewScreen }) => {
   const owner = await api.createOrganizer();
-  const { code } = await api.sendRequest(owner, `POST /stores/${owner.storeId}/invitations`);
-  await api.sendRequest(await api.createAccount('organizer'), 'POST /me/store-membership', {
-    code,
-  });
+  await createEmployee(api, owner);
   await openApp(page, owner);
   await page.getByRole('tab', { name: 'Store' }).click();
   await expectText(page, 'Edit store details');
@@ -38,6 +47,17 @@ test('store tab and staff', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Invite staff');
   await expectText(page, 'New staff code');
   await reviewScreen('store-staff');
+});
+
+test('store setup after a removal', async ({ api, page, reviewScreen }) => {
+  const owner = await api.createOrganizer();
+  const employee = await createEmployee(api, owner);
+  await openApp(page, employee);
+  await expectText(page, 'Plan your next event');
+  await api.sendRequest(owner, `DELETE /stores/${owner.storeId}/staff/${employee.id}`);
+  await page.getByRole('tab', { name: 'Drafts' }).click();
+  await expectText(page, /no longer on the staff/);
+  await reviewScreen('store-removed');
 });
 
 test('store page and followed stores', async ({ api, page, reviewScreen }) => {

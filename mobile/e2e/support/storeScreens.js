@@ -33,3 +33,10 @@ export async function fillNewEvent(page) {
   await selectRadio(page, 'Catan');
   await fillField(page, 'Format', '3 rounds, then a final table');
 }
+
+export async function createEmployee(api, owner) {
+  const employee = await api.createAccount('organizer', 'sam@example.com');
+  const { code } = await api.sendRequest(owner, `POST /stores/${owner.storeId}/invitations`);
+  await api.sendRequest(employee, 'POST /me/store-membership', { code });
+  return employee;
+}

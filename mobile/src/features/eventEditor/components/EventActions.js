@@ -15,12 +15,14 @@ export function EventActions({ event, isDirty, leaveScreen }) {
   };
   return (
     <ListGroup>
-      <ListRow
-        icon="repeat"
-        title="Repeat"
-        onPress={() => navigation.navigate('RepeatEvent', { eventId: event.id })}
-        {...copyProps}
-      />
+      {event.state !== 'in_progress' && (
+        <ListRow
+          icon="repeat"
+          title="Repeat"
+          onPress={() => navigation.navigate('RepeatEvent', { eventId: event.id })}
+          {...copyProps}
+        />
+      )}
       <ListRow
         icon="content-copy"
         title="Duplicate"

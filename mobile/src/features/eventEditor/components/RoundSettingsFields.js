@@ -111,7 +111,11 @@ function SettingsFields({ settings, errors, playerCount, hasRounds, onChange }) 
           label="Rounds"
           min={1}
           max={MAX_ROUND_COUNT}
-          hint={suggestedCount && `We suggest ${suggestedCount} for ${settledPlayerCount} players`}
+          hint={
+            suggestedCount && !hasRounds
+              ? `We suggest ${suggestedCount} for ${settledPlayerCount} players`
+              : undefined
+          }
           {...getFieldProps('roundCount')}
         />
         <Stepper

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ResultFields } from './ResultFields';
 import { ResultSummary } from './ResultSummary';
 import { getErrorMessage } from '../../../api';
-import { Banner, Button, Sheet } from '../../../components';
+import { Banner, Button, Sheet, useConfirm } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
@@ -13,9 +13,17 @@ import { canDraw, getCurrentRound } from '../overview';
 import { useSaveMatchResultMutation } from '../queries';
 import { SCORING_PRESETS } from '../roundSettings';
 
+const DISCARD_CONFIRMATION = {
+  title: 'Discard these scores?',
+  confirmLabel: 'Discard scores',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
 /** Where staff enter, override or correct the result of `match`. */
 export function MatchResultSheet({ eventId, overview, round, match, players, onClose }) {
   const isServerReachable = useIsServerReachable();
+  const confirm = useConfirm();
   const saveResult = useSaveMatchResultMutation(eventId, match.id);
   const clearResult = useClearMatchResultMutation(eventId, match.id);
   const [editedResult, setEditedResult] = useState(null);
@@ -29,12 +37,19 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
   const canClear = match.status !== 'pending' && round === getCurrentRound(overview);
   const error = saveResult.error ?? clearResult.error;
 
+  async function closeSheet() {
+    const hasTypedScores = scoringPreset === 'victory_points' && editedResult !== null;
+    if (!hasTypedScores || (await confirm(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
   return (
     <Sheet
       visible
       title={`Table ${match.tableNumber}`}
       message={joinDetails(round.title, SCORING_PRESETS[scoringPreset].label)}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       {hasPlayerReports && (
         <ResultSummary

@@ -5,9 +5,11 @@ import { Icon, IconLabel, NumberTile, Tag, Text, Touchable } from '../../../comp
 import { useStyles, useTheme } from '../../../theme';
 import { getOutcome, toResult } from '../matchResults';
 import { hasResult, isBye } from '../overview';
+import { useIsStacked } from '../useIsStacked';
 
 export const MatchRow = memo(({ match, playersById, onPress }) => {
   const styles = useStyles(createStyles);
+  const isStacked = useIsStacked();
   const players = match.registrationIds.map(id => playersById.get(id));
   if (isBye(match)) {
     return (
@@ -23,6 +25,7 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
 
   const result = toResult(match, players);
   const outcome = hasResult(match) ? getOutcome(result) : null;
+  const status = <MatchStatus status={match.status} />;
   return (
     <Touchable onPress={() => onPress(match.id)} style={styles.row}>
       <NumberTile label="Table" value={match.tableNumber} />
@@ -42,10 +45,9 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
             </View>
           );
         })}
+        {isStacked && <View style={styles.stackedStatus}>{status}</View>}
       </View>
-      <View style={styles.status}>
-        <MatchStatus status={match.status} />
-      </View>
+      {!isStacked && <View style={styles.status}>{status}</View>}
       <Icon name="chevron-right" tone="muted" style={styles.chevron} />
     </Touchable>
   );
@@ -73,5 +75,6 @@ const createStyles = theme => ({
   player: { flexDirection: 'row', gap: theme.spacing[2] },
   name: { flex: 1 },
   status: { minWidth: '24%', maxWidth: '36%', alignItems: 'flex-end' },
+  stackedStatus: { alignItems: 'flex-start', marginTop: theme.spacing[1] },
   chevron: { marginLeft: -theme.spacing[2], marginRight: -theme.spacing[1] },
 });

@@ -4,11 +4,13 @@ import { Avatar, Card, ListGroup, ListRow, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
+import { useIsStacked } from '../useIsStacked';
 
 /** `players` starts with the signed-in player; `names` align with them. */
 export function OpponentsCard({ players, names }) {
   const styles = useStyles(createStyles);
-  if (players.length > 2) {
+  const isStacked = useIsStacked();
+  if (players.length > 2 || isStacked) {
     return (
       <ListGroup title="At your table">
         {players.slice(1).map(player => (

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Card, Icon, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 
-/** Selects the winner's index, or `'draw'`, of a match between two players. */
-export function OutcomeTiles({ names, isOwnMatch, canDraw, outcome, onChange }) {
+const TILES = [
+  { value: 0, icon: 'trophy-outline', label: 'I won' },
+  { value: 'draw', icon: 'equal', label: 'Draw' },
+  { value: 1, icon: 'flag-outline', label: 'I lost' },
+];
+
+/** Selects the winner's index, or `'draw'`, between the signed-in player (0) and their opponent. */
+export function OutcomeTiles({ canDraw, outcome, onChange }) {
   const styles = useStyles(createStyles);
-  const tiles = [
-    { value: 0, icon: 'trophy-outline', label: isOwnMatch ? 'I won' : `${names[0]} won` },
-    canDraw && { value: 'draw', icon: 'equal', label: 'Draw' },
-    isOwnMatch
-      ? { value: 1, icon: 'flag-outline', label: 'I lost' }
-      : { value: 1, icon: 'trophy-outline', label: `${names[1]} won` },
-  ].filter(Boolean);
+  const tiles = TILES.filter(({ value }) => canDraw || value !== 'draw');
 
   return (
     <View role="radiogroup" aria-label="Outcome" style={styles.tiles}>

@@ -47,38 +47,37 @@ export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result
       </FieldRow>
     );
   }
-  if (names.length > 2) {
-    const choices = [...names.map((name, index) => [index, `${name} won`]), ['draw', 'Draw']];
+  const gameCountFields = scoringPreset === 'best_of_three' && outcome !== null && (
+    <GameCountFields
+      isOwnMatch={isOwnMatch}
+      outcome={outcome}
+      result={result}
+      onChange={onChange}
+    />
+  );
+  if (names.length > 2 || !isOwnMatch) {
+    const winners = names.map((name, index) => [index, `${name} won`]);
+    const choices = canDraw ? [...winners, ['draw', 'Draw']] : winners;
     return (
-      <ListGroup>
-        {choices.map(([value, title]) => (
-          <ChoiceRow
-            key={value}
-            title={title}
-            selected={outcome === value}
-            onPress={() => selectOutcome(value)}
-          />
-        ))}
-      </ListGroup>
+      <>
+        <ListGroup>
+          {choices.map(([value, title]) => (
+            <ChoiceRow
+              key={value}
+              title={title}
+              selected={outcome === value}
+              onPress={() => selectOutcome(value)}
+            />
+          ))}
+        </ListGroup>
+        {gameCountFields}
+      </>
     );
   }
   return (
     <>
-      <OutcomeTiles
-        names={names}
-        isOwnMatch={isOwnMatch}
-        canDraw={canDraw}
-        outcome={outcome}
-        onChange={selectOutcome}
-      />
-      {scoringPreset === 'best_of_three' && outcome !== null && (
-        <GameCountFields
-          isOwnMatch={isOwnMatch}
-          outcome={outcome}
-          result={result}
-          onChange={onChange}
-        />
-      )}
+      <OutcomeTiles canDraw={canDraw} outcome={outcome} onChange={selectOutcome} />
+      {gameCountFields}
     </>
   );
 }
@@ -126,7 +125,7 @@ function GameCountFields({ isOwnMatch, outcome, result, onChange }) {
 
 const createStyles = theme => ({
   fields: { gap: theme.spacing[1] },
-  games: { alignItems: 'center' },
+  games: { alignItems: 'center', justifyContent: 'flex-end' },
   label: { flexGrow: 1 },
   drawnGameButton: { alignSelf: 'flex-end', marginBottom: -theme.spacing[2] },
 });

@@ -6,6 +6,7 @@ import {
   buildMatch,
   buildReportedMatch,
   buildRound,
+  buildRoundSettings,
   buildRoundsOverview,
 } from '../../../../testing/roundFixtures';
 
@@ -80,6 +81,25 @@ test('shows a rejected result’s message inside the sheet', async () => {
   await pressButton('Save result');
 
   expect(await screen.findByText('This match needs a winner.')).toBeOnTheScreen();
+});
+
+test('asks before discarding typed victory points', async () => {
+  const settings = buildRoundSettings({ scoringPreset: 'victory_points' });
+  await renderMatches([], { 'GET /events/:id/rounds': buildRoundsOverview({ settings }) });
+  await pressButton(/Ana/);
+  await userEvent.paste(screen.getByLabelText('Ana'), '10');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard these scores?')).toBeOnTheScreen();
+});
+
+test('renders only the visible tables of a 512-player round', async () => {
+  await renderMatches(
+    Array.from({ length: 256 }, (_, index) => buildMatch({ tableNumber: index + 1 })),
+  );
+
+  expect((await screen.findAllByText('Ana')).length).toBeLessThan(30);
 });
 
 test('does not offer to undo a round that has a result', async () => {

@@ -41,10 +41,9 @@ export function PositionField({ value, error, onChange }) {
     }
   }
 
-  function movePinToCity(city) {
+  function showCity(city) {
     setIsCitySearchVisible(false);
     showArea(city.position, CITY_ZOOM);
-    onChange(city.position);
   }
 
   const showInitialArea = useEffectEvent(async () => {
@@ -100,7 +99,7 @@ export function PositionField({ value, error, onChange }) {
         title="Find your city"
         onClose={() => setIsCitySearchVisible(false)}
       >
-        <CitySearch onSelect={movePinToCity} />
+        <CitySearch onSelect={showCity} />
       </Sheet>
     </Field>
   );

@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./preview/preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="loading">Loading the preview…</p></div>
     <script type="module" src="./index.js"></script>
   </body>
 </html>

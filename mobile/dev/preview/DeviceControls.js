@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 
 const PERMISSION_LABELS = {
   location: 'Location',
@@ -23,9 +23,38 @@ function NotificationList({ title, notifications, onPress }) {
         >
           <strong>{notification.title}</strong>
           {notification.body ?? notification.text}
+          {notification.date && <time>Due {new Date(notification.date).toLocaleString()}</time>}
         </button>
       ))}
     </section>
+  );
+}
+
+function CameraControls({ controls, qrCodes }) {
+  const [payload, setPayload] = useState('');
+  const payloadProps = { value: payload, onChange: event => setPayload(event.target.value) };
+
+  function handleScan(event) {
+    event.preventDefault();
+    controls.scanCode(payload.trim());
+  }
+
+  return (
+    <form onSubmit={handleScan}>
+      <h2>Camera</h2>
+      <select aria-label="Known QR codes" disabled={qrCodes.length === 0} {...payloadProps}>
+        <option value="">Choose a QR code…</option>
+        {qrCodes.map(qrCode => (
+          <option key={qrCode.payload} value={qrCode.payload}>
+            {qrCode.label}
+          </option>
+        ))}
+      </select>
+      <input aria-label="QR code content" placeholder="eventId:token" required {...payloadProps} />
+      <button disabled={!controls.isScannerActive()}>
+        {controls.isScannerActive() ? 'Scan this code' : 'Open the scanner first'}
+      </button>
+    </form>
   );
 }
 
@@ -38,20 +67,21 @@ export function DeviceControls({ appWindow }) {
     return () => clearInterval(intervalId);
   }, []);
 
-  // The services are absent while the app restarts.
-  const controls = appWindow.turnoutServices?.controls;
-  if (!controls) {
+  // The app's globals are absent while it restarts.
+  if (!appWindow.listQrCodes) {
     return null;
   }
+  const { controls } = appWindow.turnoutServices;
 
   function restartApp() {
     window.turnoutServiceOptions = { isOnline: controls.isOnline() };
     appWindow.location.reload();
   }
 
-  function handleScan(event) {
-    event.preventDefault();
-    controls.scanCode(new FormData(event.target).get('code').trim());
+  function changePermission(name, status) {
+    controls.setPermission(name, status);
+    // On a phone this is a visit to the system settings, followed by a return to the foreground.
+    appWindow.document.dispatchEvent(new Event('visibilitychange'));
   }
 
   return (
@@ -70,7 +100,7 @@ export function DeviceControls({ appWindow }) {
             {label}
             <select
               value={controls.getPermission(name)}
-              onChange={event => controls.setPermission(name, event.target.value)}
+              onChange={event => changePermission(name, event.target.value)}
             >
               {Object.entries(STATUS_LABELS).map(([status, statusLabel]) => (
                 <option key={status} value={status}>
@@ -83,13 +113,7 @@ export function DeviceControls({ appWindow }) {
         <button onClick={restartApp}>Restart the app</button>
         <button onClick={controls.runBackgroundFetch}>Run background fetch</button>
       </section>
-      <form onSubmit={handleScan}>
-        <h2>Camera</h2>
-        <input name="code" aria-label="QR code content" placeholder="eventId:token" required />
-        <button disabled={!controls.isScannerActive()}>
-          {controls.isScannerActive() ? 'Scan this code' : 'Open the scanner first'}
-        </button>
-      </form>
+      <CameraControls controls={controls} qrCodes={appWindow.listQrCodes()} />
       <NotificationList
         title="Notifications"
         notifications={controls.getDisplayedNotifications().toReversed()}

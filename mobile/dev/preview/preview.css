@@ -14,6 +14,11 @@ body {
 * {
   scrollbar-width: none;
 }
+.loading {
+  margin: auto;
+  color: #a6adb6;
+  font-family: system-ui, sans-serif;
+}
 
 /* A desktop browser reports every env(safe-area-inset-*) as 0. These are a phone's values. */
 [style*='safe-area-inset'] {
@@ -30,9 +35,9 @@ body {
   display: flex;
   flex: 1;
   gap: 32px;
-  align-items: safe center;
+  align-items: center;
   justify-content: center;
-  overflow: auto;
+  overflow: clip;
   padding: 16px;
   background: #2a2b2e;
   color: #fff;
@@ -80,7 +85,9 @@ body {
 
 .controls {
   flex: none;
-  width: 260px;
+  width: 280px;
+  height: min(100%, 860px);
+  overflow: auto;
 }
 .controls h1 {
   margin: 0;
@@ -106,6 +113,7 @@ body {
   justify-content: space-between;
 }
 .controls :is(button, input, select) {
+  min-width: 0;
   padding: 6px 10px;
   border: 1px solid #414141;
   border-radius: 8px;
@@ -118,4 +126,7 @@ body {
   font-size: 12px;
   line-height: 16px;
   text-align: left;
+}
+.controls time {
+  color: #a6adb6;
 }

@@ -1,8 +1,10 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import { AppRegistry } from 'react-native';
 
+import { listQrCodes } from './listQrCodes';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { getRuntime } from '../../src/runtime/getRuntime';
 import { createBrowserServices } from '../fakes/createBrowserServices';
 
 const FONT_URLS = {
@@ -44,10 +46,13 @@ export async function startApp() {
   blockRequestsWhileOffline(services.controls);
   await loadFonts();
 
+  const config = { apiUrl: `${window.location.origin}/api` };
+  window.listQrCodes = () => listQrCodes(getRuntime(services, config).queryClient);
+
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
-    initialProps: { services, config: { apiUrl: `${window.location.origin}/api` } },
+    initialProps: { services, config },
   });
   window.parent.dispatchEvent(new Event('turnout:started'));
 }

@@ -1,9 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { DeviceControls } from './DeviceControls';
 
+// The phone's height with its bezel and the workspace's padding.
+const FULL_SIZE_WINDOW_HEIGHT = 892;
+
+function subscribeToResize(listener) {
+  window.addEventListener('resize', listener);
+  return () => window.removeEventListener('resize', listener);
+}
+
+/** Shrinks the phone in a short window, so that its tab bar stays in view. */
+function getPhoneScale() {
+  return Math.min(1, window.innerHeight / FULL_SIZE_WINDOW_HEIGHT);
+}
+
 function PhoneFrame() {
+  const scale = useSyncExternalStore(subscribeToResize, getPhoneScale);
   const frameRef = useRef(null);
   const [launchCount, setLaunchCount] = useState(0);
 
@@ -15,7 +29,7 @@ function PhoneFrame() {
 
   return (
     <main className="workspace">
-      <div className="phone">
+      <div className="phone" style={{ scale }}>
         <iframe ref={frameRef} title="Turnout" src={window.location.href} />
       </div>
       <aside className="controls">

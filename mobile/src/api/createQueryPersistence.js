@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -8,6 +9,7 @@ import { selectSavedQueries, shouldSaveQuery } from './queryCachePolicy';
 
 const STORAGE_KEY = 'queryCache';
 const SAVE_INTERVAL_MS = 250;
+const DEHYDRATE_OPTIONS = { shouldDehydrateQuery: shouldSaveQuery };
 
 function serializeCache(cache) {
   const queries = selectSavedQueries(cache.clientState.queries);
@@ -31,13 +33,27 @@ export function createQueryPersistence(queryClient, storage) {
       stopSaving = persistQueryClientSubscribe({
         queryClient,
         persister,
-        dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
+        dehydrateOptions: DEHYDRATE_OPTIONS,
       });
+    },
+
+    /** Saves without the throttle's timer, which does not fire once the system suspends the app. */
+    async flushCache() {
+      if (stopSaving) {
+        await persistQueryClientSave({
+          queryClient,
+          persister: {
+            persistClient: cache => storage.setItem(STORAGE_KEY, serializeCache(cache)),
+          },
+          dehydrateOptions: DEHYDRATE_OPTIONS,
+        });
+      }
     },
 
     /** Stops saving and erases the queries from memory and from `storage`. */
     async clearCache() {
       stopSaving?.();
+      stopSaving = null;
       queryClient.clear();
       await persister.removeClient();
     },

@@ -97,3 +97,12 @@ test('saves nothing that arrives after the cache is cleared', async () => {
 
   expect(await storage.getItem('queryCache')).toBeNull();
 });
+
+test('flushes nothing after the cache is cleared', async () => {
+  await persistence.clearCache();
+  queryClient.setQueryData(REGISTRATIONS_KEY, REGISTRATIONS);
+
+  await persistence.flushCache();
+
+  expect(await storage.getItem('queryCache')).toBeNull();
+});

@@ -6,6 +6,7 @@ import {
   sessionExpired,
   sessionSlice,
   sessionStarted,
+  storeLeft,
 } from '../features/auth/sessionSlice';
 import { checkInQueueReducer, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
@@ -44,6 +45,10 @@ function isolateAccountState(state, action) {
   if (sessionStarted.match(action)) {
     const { [action.payload.userId]: checkInQueue, ...retainedQueues } = state.retainedQueues;
     return { appearance: state.appearance, retainedQueues, checkInQueue };
+  }
+  if (storeLeft.match(action)) {
+    const { checkInQueue, resultDrafts, ...accountState } = state;
+    return accountState;
   }
   return state;
 }

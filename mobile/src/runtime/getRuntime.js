@@ -2,6 +2,7 @@ import { createApiClient } from '../api/createApiClient';
 import { createLiveSocket } from '../api/createLiveSocket';
 import { createQueryClient } from '../api/createQueryClient';
 import { restoreServerClock } from '../api/serverClock';
+import { watchStoreMembership } from '../features/accounts/watchStoreMembership';
 import { createSessionManager } from '../features/auth/createSessionManager';
 import { markServerUnreachable } from '../features/connectivity/reachability';
 import { createStore } from '../redux/createStore';
@@ -15,6 +16,7 @@ import { createStore } from '../redux/createStore';
 function createRuntime(services, config) {
   const { store, persistor, rehydration } = createStore(services.storage);
   const queryClient = createQueryClient();
+  watchStoreMembership({ queryClient, store });
 
   const apiClient = createApiClient({
     baseUrl: config.apiUrl,

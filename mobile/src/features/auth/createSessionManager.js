@@ -66,6 +66,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
 
   return {
     getToken: () => token,
+    flushCache: queryPersistence.flushCache,
     restoreSession,
     startSession,
     signOut,

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 // The session token is not here: it is stored in the keychain only.
 const initialState = {
@@ -7,6 +7,9 @@ const initialState = {
   /** `null` for a session restored from the keychain alone, as after a reinstall on iOS. */
   userId: null,
 };
+
+/** The organizer no longer belongs to the store that the saved scans and drafts are for. */
+export const storeLeft = createAction('session/storeLeft');
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -9,6 +9,7 @@ import {
   buildRegistration,
   createTestEnvironment,
 } from '../../../testing';
+import { queryKeys } from '../../api';
 import { HOUR_MS } from '../../utils/durations';
 
 function createEnvironment(notifications, options) {
@@ -128,4 +129,30 @@ test('sends no request while signed out', async () => {
   await runBackgroundSync(environment);
 
   expect(environment.api.getRequests('GET /me/notifications')).toEqual([]);
+});
+
+test('saves a new registration’s token before the task ends', async () => {
+  const registration = buildRegistration();
+  const environment = await createTestEnvironment({
+    routes: { 'GET /me/registrations': buildPage([registration]) },
+  });
+
+  await runBackgroundSync(environment);
+
+  const savedCache = await environment.services.storage.getItem('queryCache');
+  expect(savedCache).toContain(registration.checkInToken);
+});
+
+test('erases the saved tokens of an organizer who was removed while the app was closed', async () => {
+  const user = buildOrganizer();
+  const environment = await createTestEnvironment({
+    user,
+    routes: { 'GET /me': { ...user, storeId: null } },
+    queryData: [[queryKeys.event('event-1', 'registrations'), [{ checkInToken: 'player-token' }]]],
+  });
+  await environment.sessionManager.flushCache();
+
+  await runBackgroundSync(environment);
+
+  expect(await environment.services.storage.getItem('queryCache')).not.toContain('player-token');
 });

@@ -1,4 +1,4 @@
-import { callControl, expect, openApp, test, TEST_PASSWORD } from './support';
+import { callControl, expect, openApp, setAirplaneMode, test, TEST_PASSWORD } from './support';
 import {
   fillField,
   getButton,
@@ -95,4 +95,21 @@ test('changing the password signs out the other phone only', async ({
 
   await expect(otherPage.getByText('You’ve been signed out.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('a sign-out in airplane mode revokes the session on reconnection', async ({ page, api }) => {
+  const player = await api.createPlayer();
+  await openApp(page, player);
+  await openSettings(page);
+  await setAirplaneMode(page, true);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign out anyway').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await page.reload();
+
+  await setAirplaneMode(page, false);
+
+  await expect(() =>
+    expect(api.sendRequest(player, 'GET /me')).rejects.toThrow('status=401'),
+  ).toPass();
 });

@@ -27,7 +27,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onFailure }
   });
 
   function prepareRequest(request) {
-    const token = getToken();
+    const token = request.headers.Authorization ? null : getToken();
     if (token) {
       request.headers.Authorization = `Bearer ${token}`;
     }
@@ -35,7 +35,12 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onFailure }
   }
 
   function handleResponse(response) {
-    recordServerTime(response.headers['x-server-time'], response.config.metadata.sentAt);
+    const { token, sentAt } = response.config.metadata;
+    recordServerTime(response.headers['x-server-time'], sentAt);
+    // A mutation would write one account's late response into the next account's cache.
+    if (token && getToken() && token !== getToken()) {
+      throw new ApiError({ status: response.status, code: 'session_replaced' });
+    }
     return response;
   }
 

@@ -110,3 +110,10 @@ test('ignores a 401 for a token that has been replaced', async () => {
 
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
+
+test('rejects a response for a token that has been replaced', async () => {
+  const getToken = jest.fn().mockReturnValueOnce('token-1').mockReturnValue('token-2');
+  const { client } = createClient({ 'PATCH /me': {} }, { getToken });
+
+  await expect(client.patch('/me', {})).rejects.toMatchObject({ code: 'session_replaced' });
+});

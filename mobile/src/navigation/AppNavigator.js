@@ -7,6 +7,7 @@ import { onboardingRoutes } from '../features/accounts/routes';
 import { authRoutes } from '../features/auth/routes';
 import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
 import { selectIsSignedIn } from '../features/auth/sessionSlice';
+import { usePendingRevocation } from '../features/auth/usePendingRevocation';
 import { AccountSync } from '../features/notifications/components/AccountSync';
 import { useTheme } from '../theme';
 import { PlayerNavigator } from './PlayerNavigator';
@@ -49,6 +50,7 @@ export function AppNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = useSelector(selectIsSignedIn);
+  usePendingRevocation();
 
   return (
     // The key discards one account's navigation history before the next signs in.

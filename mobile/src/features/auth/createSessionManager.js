@@ -6,9 +6,12 @@ import {
   sessionRestored,
   sessionStarted,
 } from './sessionSlice';
-import { getServerNow, ignoreApiError } from '../../api';
+import { getServerNow } from '../../api';
 import { createQueryPersistence } from '../../api/createQueryPersistence';
 import { CURRENT_USER_KEY } from '../accounts/queries';
+
+// The keychain entry of a token that was signed out on this device but not yet on the server.
+const PENDING_REVOCATION = 'pendingRevocation';
 
 /** Owns the session token, and erases an account's data from the device when its session ends. */
 export function createSessionManager({ services, store, persistor, queryClient, apiClient }) {
@@ -51,9 +54,28 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     return clearSession(sessionEnded({ deletedUserId }));
   }
 
-  /** Ends the session at once. Without a network, the server's copy is left to expire. */
+  async function sendPendingRevocation() {
+    const pendingToken = await keychain.getToken(PENDING_REVOCATION);
+    if (!pendingToken) {
+      return;
+    }
+    const isRevoked = await revokeSession(apiClient, pendingToken).then(
+      () => true,
+      error => error.status === 401,
+    );
+    if (isRevoked) {
+      await keychain.clearToken(PENDING_REVOCATION);
+    }
+  }
+
+  /** Ends the session on the device at once, and on the server as soon as that is reachable. */
   function signOut() {
-    revokeSession(apiClient).catch(ignoreApiError);
+    if (token) {
+      keychain
+        .setToken(token, PENDING_REVOCATION)
+        .then(sendPendingRevocation)
+        .catch(crashReports.captureError);
+    }
     return clearSession(sessionEnded());
   }
 
@@ -70,6 +92,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     restoreSession,
     startSession,
     signOut,
+    sendPendingRevocation,
     clearDeletedAccount,
     expireSession,
   };

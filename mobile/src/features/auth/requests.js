@@ -22,8 +22,8 @@ export async function renewSession(client) {
 }
 
 /** @see {import('../../api/schema').paths['/auth/session']['delete']} */
-export async function revokeSession(client) {
-  await client.delete('/auth/session');
+export async function revokeSession(client, token) {
+  await client.delete('/auth/session', { headers: { Authorization: `Bearer ${token}` } });
 }
 
 /** @see {import('../../api/schema').paths['/auth/email-confirmation/code']['post']} */

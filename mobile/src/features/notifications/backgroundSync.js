@@ -16,6 +16,7 @@ export async function runBackgroundSync({ services, config }) {
   await runtime.restoration;
   const { apiClient, queryClient, sessionManager } = runtime;
   if (!sessionManager.getToken()) {
+    await sessionManager.sendPendingRevocation();
     return;
   }
   const isPlayer = queryClient.getQueryData(CURRENT_USER_KEY)?.role === 'player';

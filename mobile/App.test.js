@@ -54,6 +54,21 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['an organizer with a store', 'granted', buildOrganizer()],
+  ['an organizer without a store', 'denied', buildOrganizer({ storeId: null })],
+  ['a player without a registration', 'denied', buildPlayer()],
+])(
+  'after the launch of %s, notification permission is %s',
+  async (description, expectedStatus, user) => {
+    const serviceOptions = { permissions: { notifications: 'denied' } };
+
+    const { services } = await renderApp({ user, serviceOptions });
+
+    expect(services.controls.getPermission('notifications')).toBe(expectedStatus);
+  },
+);
+
 test('shows the saved QR code after a cold start with no network', async () => {
   const { waitForSavedText, closeApp } = await renderApp({ routes: ROUTES });
   await waitForSavedText(REGISTRATION.checkInToken);

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/accounts/routes';
@@ -7,6 +9,7 @@ import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { eventEditorRoutes } from '../features/eventEditor/routes';
 import { eventManagementRoutes } from '../features/eventManagement/routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { useNotificationPermissionRequest } from '../features/notifications/useNotificationPermissionRequest';
 import { reportRoutes } from '../features/reports/routes';
 import { resultRoutes } from '../features/results/routes';
 import { roundOrganizerRoutes } from '../features/rounds/organizerRoutes';
@@ -28,6 +31,13 @@ const TAB_ROUTES = [
 ];
 
 function OrganizerTabs() {
+  const requestNotificationPermission = useNotificationPermissionRequest();
+
+  // The tabs first appear after store setup, when the organizer is waiting for the approval.
+  useEffect(() => {
+    requestNotificationPermission();
+  }, [requestNotificationPermission]);
+
   return <TabNavigator routes={TAB_ROUTES} />;
 }
 

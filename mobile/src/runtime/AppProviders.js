@@ -9,13 +9,20 @@ import { ApiContext } from '../api/ApiContext';
 import { OverlayProvider } from '../components';
 import { selectAppearance } from '../features/accounts/appearanceSlice';
 import { useReachabilityMonitor } from '../features/connectivity/useReachabilityMonitor';
-import { ServicesProvider } from '../services/ServicesContext';
+import { ServicesProvider, useServices } from '../services/ServicesContext';
 import { ThemeProvider } from '../theme';
 import { RuntimeContext } from './RuntimeContext';
 import { useIsForeground } from './useIsForeground';
 
 function InterfaceProviders({ children }) {
   const appearance = useSelector(selectAppearance);
+  const { device } = useServices();
+
+  // The system draws pickers and the keyboard, so it needs the setting too.
+  useEffect(() => {
+    device.setAppearance(appearance);
+  }, [appearance, device]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

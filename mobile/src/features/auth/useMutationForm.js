@@ -2,12 +2,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 /** `useForm` plus `submitForm`, which sends the values that pass `schema` through `mutation`. */
-export function useMutationForm({ schema, defaultValues, mutation, onSuccess }) {
+export function useMutationForm({ schema, defaultValues, mutation, beforeSubmit, onSuccess }) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues });
 
-  const submitForm = form.handleSubmit(values => {
+  const submitForm = form.handleSubmit(async values => {
     // The keyboard's return key stays active during a request.
     if (!mutation.isPending) {
+      await beforeSubmit?.();
       mutation.mutate(values, { onSuccess: () => onSuccess?.(values) });
     }
   });

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { permissionRequested, selectHasRequestedPermission } from './notificationsSlice';
 import { reconcileReminders } from './reconcileReminders';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -12,8 +14,11 @@ async function requestPermissionOnce(runtime) {
   }
 }
 
-/** Returns a function to call after each registration; only the first shows the system's prompt. */
+/** Returns a function that shows the system's prompt on its first call in a session. */
 export function useNotificationPermissionRequest() {
   const runtime = useRuntime();
-  return () => requestPermissionOnce(runtime).catch(runtime.services.crashReports.captureError);
+  return useCallback(
+    () => requestPermissionOnce(runtime).catch(runtime.services.crashReports.captureError),
+    [runtime],
+  );
 }

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { Button, Card, Icon, MapArt, Tag, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { usePermissionSetting } from '../usePermissionSetting';
 
 function IllustrationPin({ category, style }) {
   const styles = useStyles(createStyles);
@@ -15,9 +14,8 @@ function IllustrationPin({ category, style }) {
   );
 }
 
-export function LocationPermissionCard() {
+export function LocationPermissionCard({ status, onChange }) {
   const styles = useStyles(createStyles);
-  const { status, changePermission } = usePermissionSetting('location');
   const descriptions = {
     granted: 'Events are sorted by distance.',
     blocked: 'Location is off. You can pick a city instead.',
@@ -47,7 +45,7 @@ export function LocationPermissionCard() {
             variant="secondary"
             compact
             label={status === 'blocked' ? 'Open settings' : 'Allow'}
-            onPress={changePermission}
+            onPress={onChange}
           />
         )}
       </View>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -11,19 +12,35 @@ import { DisplayNameField } from '../components/DisplayNameField';
 import { LocationPermissionCard } from '../components/LocationPermissionCard';
 import { useUpdateProfileMutation } from '../queries';
 import { displayNameSchema } from '../schemas';
+import { usePermissionSetting } from '../usePermissionSetting';
 
 /** `AppNavigator` replaces this screen with the map once the player has a display name. */
 export function OnboardingScreen() {
   const styles = useStyles(createStyles);
   const confirm = useConfirm();
   const signOut = useSignOut();
+  const location = usePermissionSetting('location');
+  const hasRequestedLocationRef = useRef(false);
   const mutation = useUpdateProfileMutation();
   const { control, submitForm } = useMutationForm({
     schema: displayNameSchema,
     defaultValues: { displayName: '', favouriteGames: [] },
     mutation,
+    beforeSubmit: requestLocationOnce,
   });
   const { field: gamesField } = useController({ control, name: 'favouriteGames' });
+
+  function requestLocation() {
+    hasRequestedLocationRef.current = true;
+    return location.changePermission();
+  }
+
+  // The location card is out of view on a small screen and behind the keyboard.
+  async function requestLocationOnce() {
+    if (location.status === 'denied' && !hasRequestedLocationRef.current) {
+      await requestLocation();
+    }
+  }
 
   async function leaveOnboarding() {
     const isConfirmed = await confirm({
@@ -53,7 +70,7 @@ export function OnboardingScreen() {
         <SectionHeader title="Favourite games" detail="Optional" />
         <GameChips selectedIds={gamesField.value} onChange={gamesField.onChange} />
       </View>
-      <LocationPermissionCard />
+      <LocationPermissionCard status={location.status} onChange={requestLocation} />
     </FormScreen>
   );
 }

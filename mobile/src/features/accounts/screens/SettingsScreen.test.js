@@ -54,6 +54,14 @@ test('reverts a reminder toggle that fails to save', async () => {
   expect(screen.getByRole('switch', { name: '24 hours before' })).toBeChecked();
 });
 
+test('passes the chosen appearance to the system', async () => {
+  const { services } = await renderSettings();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Light' }));
+
+  expect(services.controls.getCalls('device.setAppearance')).toEqual([['system'], ['light']]);
+});
+
 test('opens the system settings when notifications are blocked', async () => {
   const { services } = await renderSettings(BLOCKED_NOTIFICATIONS);
 

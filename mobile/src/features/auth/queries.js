@@ -9,7 +9,8 @@ import {
   sendConfirmationCode,
   sendResetCode,
 } from './requests';
-import { useApiClient } from '../../api';
+import { confirmationCodeSent } from './sessionSlice';
+import { getServerNow, useApiClient } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CURRENT_USER_KEY } from '../accounts/queries';
 
@@ -44,8 +45,11 @@ export function useChangePasswordMutation() {
 }
 
 export function useSendConfirmationCodeMutation() {
-  const client = useApiClient();
-  return useMutation({ mutationFn: () => sendConfirmationCode(client) });
+  const { apiClient, store } = useRuntime();
+  return useMutation({
+    mutationFn: () => sendConfirmationCode(apiClient),
+    onSuccess: () => store.dispatch(confirmationCodeSent(getServerNow())),
+  });
 }
 
 export function useConfirmEmailMutation() {

@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 
 import { countCodePoints } from '../../utils/text';
 
+export const CODE_LIFETIME_MINUTES = 15;
 export const MIN_PASSWORD_LENGTH = 8;
 // The limit of bcrypt.
 const MAX_PASSWORD_BYTES = 72;

@@ -6,6 +6,8 @@ const initialState = {
   status: 'signed_out',
   /** `null` for a session restored from the keychain alone, as after a reinstall on iOS. */
   userId: null,
+  /** Epoch milliseconds, or `null` while the sign-up's code is the only one. */
+  confirmationCodeSentAt: null,
 };
 
 /** The organizer no longer belongs to the store that the saved scans and drafts are for. */
@@ -17,6 +19,7 @@ export const sessionSlice = createSlice({
   reducers: {
     /** Payload: `{ userId, startedAt }`. */
     sessionStarted: (state, { payload }) => ({
+      ...initialState,
       status: 'active',
       userId: payload.userId,
     }),
@@ -25,13 +28,21 @@ export const sessionSlice = createSlice({
     sessionExpired: () => ({ ...initialState, status: 'expired' }),
     /** Payload after an account deletion: `{ deletedUserId }`. */
     sessionEnded: () => initialState,
+    confirmationCodeSent: (state, { payload }) => ({ ...state, confirmationCodeSentAt: payload }),
   },
   selectors: {
     selectIsSignedIn: state => state.status === 'active',
     selectIsSessionExpired: state => state.status === 'expired',
+    selectConfirmationCodeSentAt: state => state.confirmationCodeSentAt,
   },
 });
 
-export const { sessionStarted, sessionRestored, sessionExpired, sessionEnded } =
-  sessionSlice.actions;
-export const { selectIsSignedIn, selectIsSessionExpired } = sessionSlice.selectors;
+export const {
+  sessionStarted,
+  sessionRestored,
+  sessionExpired,
+  sessionEnded,
+  confirmationCodeSent,
+} = sessionSlice.actions;
+export const { selectIsSignedIn, selectIsSessionExpired, selectConfirmationCodeSentAt } =
+  sessionSlice.selectors;

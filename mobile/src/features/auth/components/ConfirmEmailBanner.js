@@ -17,7 +17,7 @@ export function ConfirmEmailBanner({ style }) {
     <Banner
       tone="brand"
       icon="email-alert-outline"
-      message="Confirm your address to get email updates."
+      message="Confirm your email to get updates in your inbox."
       actionLabel="Confirm"
       onAction={() => navigation.navigate('ConfirmEmail')}
       style={style}

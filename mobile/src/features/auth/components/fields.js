@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { CodeField, FormTextField } from '../../../components';
-import { MIN_PASSWORD_LENGTH } from '../schemas';
+import { CODE_LIFETIME_MINUTES, MIN_PASSWORD_LENGTH } from '../schemas';
 
 export function EmailField(props) {
   return (
@@ -56,7 +56,7 @@ export function MailedCodeField({ control, ...props }) {
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
-      hint="A code works for 15 minutes"
+      hint={`A code works for ${CODE_LIFETIME_MINUTES} minutes`}
       autoFocus
       {...props}
     />

@@ -10,7 +10,7 @@ import { selectIsSignedIn } from '../auth/sessionSlice';
  * @type {(runtime: import('../../runtime/getRuntime').Runtime) => Promise<void>}
  */
 export const reconcileReminders = serializeCalls(async ({ queryClient, store, services }) => {
-  const { device, push } = services;
+  const { crashReports, device, push } = services;
   const registrations = queryClient.getQueryData(queryKeys.me('registrations'));
   const preferences = queryClient.getQueryData(REMINDER_PREFERENCES_KEY);
   if (!registrations || !preferences) {
@@ -33,7 +33,8 @@ export const reconcileReminders = serializeCalls(async ({ queryClient, store, se
 
   for (const { id, date, text, title, data } of upcomingReminders) {
     if (selectIsSignedIn(store.getState())) {
-      await push.scheduleLocal(id, date, text, { title, data });
+      // The system rejects a `date` that passed during this run, which must not block the others.
+      await push.scheduleLocal(id, date, text, { title, data }).catch(crashReports.captureError);
     }
   }
 });

@@ -124,3 +124,13 @@ test('leaves no reminder when the user signs out during a run', async () => {
 
   expect(getReminders()).toEqual([]);
 });
+
+test('schedules the next reminder after the system rejects one', async () => {
+  jest
+    .spyOn(environment.services.push, 'scheduleLocal')
+    .mockRejectedValueOnce(new Error('timestamp is in the past'));
+
+  await applyRegistrations([{ event: EVENT }]);
+
+  expect(getReminderDates()).toEqual([TWO_HOURS_BEFORE]);
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 
 import { Card, CategoryCover, Icon, Text } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -21,13 +22,13 @@ const ROLE_OPTIONS = [
 ];
 
 // The covers shrink on a short screen, so that both roles are in view.
-const COVER_HEIGHTS = { regular: 124, short: 36 };
-const MIN_REGULAR_SCREEN_HEIGHT = 720;
+const SCREEN_HEIGHT_RANGE = [568, 744];
+const COVER_HEIGHT_RANGE = [36, 124];
 
 function RoleCard({ option, isSelected, onPress }) {
   const styles = useStyles(createStyles);
-  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
-  const height = isShortScreen ? COVER_HEIGHTS.short : COVER_HEIGHTS.regular;
+  const screenHeight = useWindowDimensions().height;
+  const height = interpolate(screenHeight, SCREEN_HEIGHT_RANGE, COVER_HEIGHT_RANGE, 'clamp');
 
   return (
     <Card role="radio" selected={isSelected} padded={false} onPress={onPress} style={styles.card}>

@@ -1,4 +1,4 @@
-import { ScreenList, SectionHeader, SkeletonList } from '../../../components';
+import { getPaginationProps, ScreenList, SectionHeader } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
 import { useNewNotificationIds } from '../useNewNotificationIds';
@@ -35,12 +35,6 @@ export function NotificationList({ query, userRole, emptyState }) {
     );
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <ScreenList
       data={[
@@ -50,10 +44,9 @@ export function NotificationList({ query, userRole, emptyState }) {
       keyExtractor={item => item.id}
       getItemType={item => item.type}
       renderItem={renderItem}
-      onEndReached={loadNextPage}
-      ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={2} /> : null}
       onRefresh={query.refetch}
       emptyState={emptyState}
+      {...getPaginationProps(query)}
     />
   );
 }

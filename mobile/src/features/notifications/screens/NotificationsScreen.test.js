@@ -71,3 +71,13 @@ test('loads the list when a failed request is retried', async () => {
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
+
+test('offers a retry when the next page fails', async () => {
+  const firstPage = buildPage([buildNotification({ readAt: buildInstant(0) })], {
+    nextCursor: 'cursor-1',
+  });
+
+  await renderNotifications(({ query }) => (query.cursor ? buildErrorResponse(500) : firstPage));
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

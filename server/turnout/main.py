@@ -1,5 +1,6 @@
 """The API's entry point: `uvicorn turnout.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -52,6 +53,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full garbage collection walks every imported module and pauses all requests.
+    gc.freeze()
     async with app.state.live_hub.run_listener():
         yield
     await app.state.database.engine.dispose()

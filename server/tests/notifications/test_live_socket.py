@@ -14,7 +14,7 @@ from tests.factories.events import create_event
 from tests.factories.notifications import list_notification_types, notify_users
 from tests.factories.registrations import create_registration, create_registrations
 from tests.factories.stores import create_store_owner
-from turnout.live_updates import Channel, publish_event_changes
+from turnout.live_updates import Channel, publish_event_change_to_users, publish_event_changes
 from turnout.models.registration import RegistrationStatus
 from turnout.notifications import live_socket
 
@@ -86,6 +86,23 @@ async def test_subscriber_receives_event_change(socket, hub, session):
     await publish_event_changes(session, [EVENT_ID])
 
     assert await receive_message(socket) == EVENT_CHANGED
+
+
+async def test_subscriber_receives_change_addressed_to_them(socket, hub, session, player):
+    await subscribe_to_event(socket, hub, EVENT_ID)
+
+    await publish_event_change_to_users(session, EVENT_ID, [uuid.uuid4(), player.id])
+
+    assert await receive_message(socket) == EVENT_CHANGED
+
+
+async def test_change_addressed_to_other_user_is_not_sent(socket, hub, session, player):
+    await subscribe_to_event(socket, hub, EVENT_ID)
+
+    await publish_event_change_to_users(session, EVENT_ID, [uuid.uuid4()])
+    await notify_users(session, [player])
+
+    assert await receive_message(socket) == NOTIFICATION_CREATED
 
 
 async def test_subscription_replaces_previous_one(socket, hub, session):

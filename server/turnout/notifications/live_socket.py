@@ -8,6 +8,7 @@ access is checked. Close codes: 4401 invalid session, 1008 invalid message, 1013
 
 import asyncio
 import contextlib
+import uuid
 from typing import TypeVar
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -18,7 +19,7 @@ from turnout.auth.dependencies import get_session_user
 from turnout.auth.tokens import decode_session_token
 from turnout.database import convert_transient_errors
 from turnout.errors import ServiceUnavailableError, UnauthorizedError
-from turnout.live_updates import Channel
+from turnout.live_updates import Channel, build_user_event_payload, parse_event_id
 from turnout.notifications.hub import WS_4401_UNAUTHORIZED, LiveHub, Subscriber, Topic
 from turnout.schemas.common import ApiModel
 from turnout.schemas.notifications import AuthenticateMessage, SubscribeMessage
@@ -33,7 +34,7 @@ MessageT = TypeVar("MessageT", bound=ApiModel)
 def build_message(topic: Topic) -> dict[str, str]:
     channel, payload = topic
     if channel is Channel.EVENT_CHANGED:
-        return {"type": channel, "eventId": payload}
+        return {"type": channel, "eventId": parse_event_id(payload)}
     return {"type": channel}
 
 
@@ -44,7 +45,8 @@ async def receive_message(socket: WebSocket, message_class: type[MessageT]) -> M
     return message_class.model_validate_json(frame.get("text") or "")
 
 
-async def authenticate_socket(socket: WebSocket, hub: LiveHub, subscriber: Subscriber) -> None:
+async def authenticate_socket(socket: WebSocket, hub: LiveHub, subscriber: Subscriber) -> uuid.UUID:
+    """Subscribe to the topics of the session and its user, and return the user's id."""
     state = socket.app.state
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         message = await receive_message(socket, AuthenticateMessage)
@@ -56,13 +58,20 @@ async def authenticate_socket(socket: WebSocket, hub: LiveHub, subscriber: Subsc
         async with state.database.create_read_session() as session:
             user = await get_session_user(session, session_id, state.clock())
     hub.set_topics(subscriber, {*subscriber.topics, (Channel.NOTIFICATION_CREATED, str(user.id))})
+    return user.id
 
 
-async def receive_subscriptions(socket: WebSocket, hub: LiveHub, subscriber: Subscriber) -> None:
+async def receive_subscriptions(
+    socket: WebSocket, hub: LiveHub, subscriber: Subscriber, user_id: uuid.UUID
+) -> None:
     account_topics = subscriber.topics
     while True:
         message = await receive_message(socket, SubscribeMessage)
-        event_topics = {(Channel.EVENT_CHANGED, str(event_id)) for event_id in message.event_ids}
+        event_topics = {
+            (Channel.EVENT_CHANGED, payload)
+            for event_id in message.event_ids
+            for payload in (str(event_id), build_user_event_payload(event_id, user_id))
+        }
         hub.set_topics(subscriber, account_topics | event_topics)
 
 
@@ -82,10 +91,10 @@ async def serve_socket(socket: WebSocket) -> None:
     await socket.accept()
     with hub.create_subscriber() as subscriber, contextlib.suppress(WebSocketDisconnect):
         try:
-            await authenticate_socket(socket, hub, subscriber)
+            user_id = await authenticate_socket(socket, hub, subscriber)
             await socket.send_json({"type": "ready"})
             async with asyncio.TaskGroup() as tasks:
-                tasks.create_task(receive_subscriptions(socket, hub, subscriber))
+                tasks.create_task(receive_subscriptions(socket, hub, subscriber, user_id))
                 tasks.create_task(send_changes(socket, subscriber))
         except* WebSocketDisconnect:
             pass

@@ -130,6 +130,28 @@ def test_report_is_read_without_its_alignment(separator):
     assert read_matched_rows(text) == get_expected_rows(REPORT_SAMPLE)
 
 
+@pytest.mark.parametrize("title", ["Last Place Draft", "No Ban List for new players"])
+def test_event_title_with_header_words_is_not_the_header(title):
+    text = read_sample_text(REPORT_SAMPLE).replace("Friday Draft", title)
+
+    assert read_matched_rows(text) == get_expected_rows(REPORT_SAMPLE)
+
+
+def test_report_is_read_across_a_printed_page_break():
+    *first_page, last_line = read_sample_text(REPORT_SAMPLE).splitlines()
+    page_break = ["about:blank 1/2", "09.01.27, 22:41 Round 3 Standings", *first_page[:7]]
+
+    text = "\n".join([*first_page, *page_break, last_line, "Page 2 of 2"])
+
+    assert read_matched_rows(text) == get_expected_rows(REPORT_SAMPLE)
+
+
+def test_row_numbers_are_placements_when_the_other_columns_agree():
+    rows = read_standings("#,Name,Points,W,Table\n2,Bo,3,1,1\n1,Ada,9,3,1")
+
+    assert [(row.placement, *row.names) for row in rows] == [(1, "Ada"), (2, "Bo")]
+
+
 @pytest.mark.parametrize(
     "text",
     [
@@ -137,7 +159,13 @@ def test_report_is_read_without_its_alignment(separator):
         "Rank Name Points\n2 Player 2 4",
         "Rank Player Name Match Points OMW %\n2 Player 2 4 55.5%",
         "Rank Name Round 1 Round 2\n2 Player 2 3 1",
+        "Rank Name Points OMW% GW%\n2 Player 2 4 55,6 % 50,0\N{NARROW NO-BREAK SPACE}%",
         "Name Rank\nPlayer 2 2nd",
+        "The Players Place\nRank Name\n2 Player 2",
+        "Rank,Name,Surname\n2,Player,2",
+        "Rank,Name,First name\n2,2,Player",
+        "Rank,Name,First name\n2,Player 2,Player",
+        "Rank\tPlayers/Teams\tGame Record\n2\tPlayer 2\t6-1-0",
         "Rank   Name        Pod   Points\n2      Player 2          4",
         "#,Name,Rank\n1,Player 2,2",
         "#,Username\n#2,Player 2",
@@ -152,7 +180,12 @@ def test_layout_without_a_record_is_read(text):
 
 @pytest.mark.parametrize(
     "text",
-    ["Finish,Participant,Won,Lost,Tied\n2,Player 2,3,1,0", "Place Player W/L\n2 Player 2 3–1"],
+    [
+        "Finish,Participant,Won,Lost,Tied\n2,Player 2,3,1,0",
+        "Place Player W/L\n2 Player 2 3–1",
+        "Rank,Name,Win/Loss/Draw\n2,Player 2,3/1/0",
+        "Rank,Name,Record (W-D-L)\n2,Player 2,3-0-1",
+    ],
 )
 def test_record_is_read_under_its_synonyms(text):
     assert read_matched_rows(text) == [(2, "Player 2", 3, 1, 0)]
@@ -184,6 +217,12 @@ def test_utf8_name_in_any_script_is_read_unchanged(name):
         ("Rank,Name,Record\n1,Ada,1/1/2001", 'Row 2 has "1/1/2001" as its record'),
         ("Rank,Name\n1,Quill, Zoë", "Row 2 has more values"),
         ('Rank,Name,Notes\n1,Ada,"paid\n2,Bo,late', "Row 2 is too long"),
+        ("Rank,Name\n1,Ada\n2;Bo", "Row 3 doesn't have one value under each heading"),
+        ("Place Name\n1. Ada Lee\n2) Bo", "Row 3 doesn't have one value under each heading"),
+        ("Rank  Name  Deck\n1     Ada   Red\nT2 Bo Kim Blue", "Row 3 doesn't have one value"),
+        ("Rank Name Points OMW%\n1 Ada 9 50\nBo Kim 6 50", "Row 3 doesn't have one value"),
+        ("#,Name,Points\n1,Ada,3\n2,Bo,9", '"#" and "Points" give different orders'),
+        ("Nr;Name;Platz\n1;Ada;2.\n2;Bo;1.", '"Nr" and "Platz" give different orders'),
         ("Rank Name Pod Points\n1 Zoë Quill 9", "Row 2 doesn't have one value under each heading"),
     ],
 )

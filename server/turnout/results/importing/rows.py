@@ -2,17 +2,23 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Set
 from dataclasses import dataclass
 
 from turnout.results.errors import UnreadableStandingsError
 from turnout.results.importing.columns import NAME_COLUMNS, Column, identify_column
+from turnout.results.importing.numbers import (
+    parse_integer,
+    parse_leading_placement,
+    parse_placement,
+)
+from turnout.results.importing.row_numbering import validate_row_numbering
 from turnout.results.importing.tables import Table
 from turnout.schemas.results import MAX_IMPORTED_NAME_LENGTH, MAX_RECORD_COUNT
 
-NUMBER = re.compile(r"\d{1,4}(?:[.,]\d{1,2})?(?:e\+0?\d)?", re.IGNORECASE)
-ORDINAL_AFFIX = re.compile(r"^# ?| ?(?:st|nd|rd|th|[.)º°])$", re.IGNORECASE)
 # No leading zeros and no four-digit part: those are records that a spreadsheet turned into dates.
 RECORD = re.compile(r"([1-9]?\d)[-/]([1-9]?\d)(?:[-/]([1-9]?\d))?")
+WORD = re.compile(r"\w+")
 DASHES = str.maketrans("\N{EN DASH}\N{EM DASH}\N{MINUS SIGN}", "---")
 EMPTY_VALUES = ("", "-", "n/a", "N/A")
 COUNT_COLUMNS = (Column.WINS, Column.LOSSES, Column.DRAWS)
@@ -57,10 +63,11 @@ class TableRow:
 def parse_standings(table: Table) -> list[StandingsRow]:
     """Return the table's players in placement order."""
     indexes_by_column = index_columns(table.headers)
+    rows = [TableRow(*item, indexes_by_column) for item in table.cells_by_row_number.items()]
     standings: dict[int, StandingsRow] = {}
-    for row_number, cells in table.cells_by_row_number.items():
-        row = TableRow(row_number, cells, indexes_by_column)
-        if any(cells[len(table.headers) :]) and not row.has_only_numbers_after_name():
+    cells_by_placement = {}
+    for row in rows:
+        if any(row.cells[len(table.headers) :]) and not row.has_only_numbers_after_name():
             raise row.create_error("has more values than there are headings.")
         if standing := parse_row(row):
             if standing.placement in standings:
@@ -68,15 +75,26 @@ def parse_standings(table: Table) -> list[StandingsRow]:
                     f"repeats rank {standing.placement}. Give every player their own rank."
                 )
             standings[standing.placement] = standing
+            cells_by_placement[standing.placement] = row.cells
+    require_no_skipped_player(rows, standings.keys())
     if not standings:
         raise UnreadableStandingsError("There are no players below the headings.", row_count=0)
+    validate_row_numbering(table.headers, cells_by_placement)
     return [standings[placement] for placement in sorted(standings)]
+
+
+def require_no_skipped_player(rows: list[TableRow], placements: Set[int]) -> None:
+    """A note that starts with a missing placement is a player's row in a single cell."""
+    missing_placements = set(range(1, len(placements) + 2)) - placements
+    for row in rows:
+        if parse_leading_placement(row.get_value(Column.PLACEMENT)) in missing_placements:
+            raise row.create_error("doesn't have one value under each heading.")
 
 
 def index_columns(headers: list[str]) -> dict[Column, list[int]]:
     indexes_by_column: dict[Column, list[int]] = defaultdict(list)
     for index, header in enumerate(headers):
-        if column := identify_column(header):
+        if (column := identify_column(header)) and column is not Column.POINTS:
             indexes_by_column[column].append(index)
     row_number_indexes = indexes_by_column.pop(Column.ROW_NUMBER, [])
     indexes_by_column.setdefault(Column.PLACEMENT, row_number_indexes)
@@ -94,7 +112,7 @@ def parse_row(row: TableRow) -> StandingsRow | None:
     """Return None for a row with neither a name nor a placement, such as a total or a note."""
     names = parse_names(row)
     placement_text = row.get_value(Column.PLACEMENT)
-    placement = parse_integer(ORDINAL_AFFIX.sub("", placement_text))
+    placement = parse_placement(placement_text)
     if names and placement:
         return StandingsRow(names, placement, *parse_record(row))
     if placement:
@@ -107,26 +125,38 @@ def parse_row(row: TableRow) -> StandingsRow | None:
 
 
 def parse_names(row: TableRow) -> tuple[str, ...]:
-    full_name = f"{row.get_value(Column.FIRST_NAME)} {row.get_value(Column.LAST_NAME)}".strip()
-    names = [*row.get_values(Column.NAME), full_name, *row.get_values(Column.USERNAME)]
+    names = row.get_values(Column.NAME)
+    first_name, last_name = row.get_value(Column.FIRST_NAME), row.get_value(Column.LAST_NAME)
+    # Beside "Surname" alone, "Name" is the first name, and beside "First name" alone, the last.
+    has_one_part = bool(first_name) != bool(last_name)
+    if has_one_part and names and not contains_words(names[0], first_name or last_name):
+        other_part = names.pop(0)
+        first_name, last_name = first_name or other_part, last_name or other_part
+    names += [f"{first_name} {last_name}".strip(), *row.get_values(Column.USERNAME)]
     if any(len(name) > MAX_IMPORTED_NAME_LENGTH for name in names):
         raise row.create_error(f"has a name of more than {MAX_IMPORTED_NAME_LENGTH} characters.")
     return tuple(" ".join(name.split()) for name in names if name)
 
 
+def contains_words(text: str, words: str) -> bool:
+    return set(WORD.findall(words.casefold())) <= set(WORD.findall(text.casefold()))
+
+
 def parse_record(row: TableRow) -> list[int | None]:
     """Return wins, losses and draws from their own columns or else from a "3-1-0" column."""
     counts = [parse_count(row, column) for column in COUNT_COLUMNS]
-    text = row.get_value(Column.RECORD)
+    win_draw_loss_text = row.get_value(Column.WIN_DRAW_LOSS_RECORD)
+    text = win_draw_loss_text or row.get_value(Column.RECORD)
     compact_text = "".join(text.translate(DASHES).split())
     if None not in counts or compact_text in EMPTY_VALUES:
         return counts
     record = RECORD.fullmatch(compact_text)
-    if not record:
+    if not record or (win_draw_loss_text and not record[3]):
         raise row.create_error(
             f'has "{text:.20}" as its record. Write it like 3-1-0, in a column formatted as text.'
         )
-    return [int(count) for count in record.groups(default="0")]
+    wins, second, third = (int(count) for count in record.groups(default="0"))
+    return [wins, third, second] if win_draw_loss_text else [wins, second, third]
 
 
 def parse_count(row: TableRow, column: Column) -> int | None:
@@ -139,11 +169,3 @@ def parse_count(row: TableRow, column: Column) -> int | None:
             f'has "{text:.20}" as its {column}. Use a number from 0 to {MAX_RECORD_COUNT}.'
         )
     return count
-
-
-def parse_integer(text: str) -> int | None:
-    """Read a whole number in any of a spreadsheet's formats: "3", "3,00" or "3.0E+00"."""
-    if not NUMBER.fullmatch(text):
-        return None
-    number = float(text.replace(",", "."))
-    return int(number) if number.is_integer() else None

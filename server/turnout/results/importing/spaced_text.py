@@ -1,13 +1,17 @@
 """Splits a report whose columns are separated by spaces, whether or not they are aligned."""
 
+import itertools
 import re
 
 from turnout.results.errors import UnreadableStandingsError
 from turnout.results.importing.columns import (
+    MAX_COLUMN_COUNT,
     NAME_COLUMNS,
     PLACEMENT_COLUMNS,
     identify_column,
+    is_header_row,
 )
+from turnout.results.importing.numbers import parse_leading_placement, parse_placement
 
 ALIGNED_CELL = re.compile(r"\S+(?: \S+)*")
 UNALIGNED_HEADER_CELL = re.compile(
@@ -16,6 +20,10 @@ UNALIGNED_HEADER_CELL = re.compile(
     re.IGNORECASE,
 )
 NUMERIC_CELL = re.compile(r"[-\N{EN DASH}+#\d.,%/]+(?:st|nd|rd|th)?", re.IGNORECASE)
+# Tells a title such as "Players by rank" or "Event # 12, 8 players" from a header line.
+TITLE_PHRASE = re.compile(r"\bby\b|[#:] ?\d|\d players", re.IGNORECASE)
+# French and German write "55,6 %".
+SPACE_BEFORE_PERCENT = re.compile(r"\s(?=%)")
 
 
 class SpacedLayout:
@@ -30,12 +38,24 @@ class SpacedLayout:
             for header in [cell] if identify_column(cell[0]) else parts:
                 self.headers.append(header[0])
                 self.spans.append(range(*header.span()))
+        self.columns = [identify_column(header) for header in self.headers]
+
+    @property
+    def name_index(self) -> int:
+        return [column in NAME_COLUMNS for column in self.columns].index(True)
+
+    def is_player_line(self, line: str) -> bool:
+        cells = self.split_by_position(line) or self.split_by_count(line) or []
+        return any(
+            column in PLACEMENT_COLUMNS and parse_placement(cell)
+            for column, cell in zip(self.columns, cells, strict=False)
+        )
 
     def split_line(self, line: str, row_number: int) -> list[str]:
-        """Return one cell per header, or no cells for a footer."""
+        """Return one cell per header, or no cells for a page's header or footer."""
         if cells := self.split_by_position(line) or self.split_by_count(line):
             return cells
-        if self.is_footer(line):
+        if self.is_note(line):
             return []
         raise UnreadableStandingsError(
             f"Row {row_number} doesn't have one value under each heading.", row_number=row_number
@@ -59,22 +79,37 @@ class SpacedLayout:
 
     def split_by_count(self, line: str) -> list[str] | None:
         """Give every column but the name one numeric word, and the name the remaining words."""
-        words = line.split()
-        name_start = [identify_column(header) in NAME_COLUMNS for header in self.headers].index(
-            True
-        )
+        words = split_words(line)
+        name_start = self.name_index
         name_end = name_start + len(words) - len(self.headers) + 1
         leading, trailing = words[:name_start], words[name_end:]
         if name_end <= name_start or not all(map(NUMERIC_CELL.fullmatch, leading + trailing)):
             return None
         return [*leading, " ".join(words[name_start:name_end]), *trailing]
 
-    def is_footer(self, line: str) -> bool:
-        """Whether `line` starts and ends with words where a player's row has numbers."""
-        words = line.split()
+    def is_note(self, line: str) -> bool:
+        """Whether `line` has neither a placement at its start nor a player's numbers at its end."""
+        trailing_count = len(self.headers) - self.name_index - 1
         return (
-            identify_column(self.headers[0]) in PLACEMENT_COLUMNS
-            and identify_column(self.headers[-1]) not in NAME_COLUMNS
-            and not NUMERIC_CELL.fullmatch(words[0])
-            and not NUMERIC_CELL.fullmatch(words[-1])
+            self.columns[0] in PLACEMENT_COLUMNS
+            and trailing_count > 0
+            and parse_leading_placement(line) is None
+            and not all(map(NUMERIC_CELL.fullmatch, split_words(line)[-trailing_count:]))
         )
+
+
+def split_words(line: str) -> list[str]:
+    return SPACE_BEFORE_PERCENT.sub("", line).split()
+
+
+def find_header_index(lines: list[str]) -> int | None:
+    """Of the lines that could be the header, such as "The Players Place", choose the likeliest."""
+    scores_by_index = {}
+    for index, (line, next_line) in enumerate(itertools.pairwise([*lines, ""])):
+        if len(line.split()) > MAX_COLUMN_COUNT or TITLE_PHRASE.search(line):
+            continue
+        layout = SpacedLayout(line)
+        if is_header_row(layout.headers):
+            known_column_count = sum(column is not None for column in layout.columns)
+            scores_by_index[index] = (layout.is_player_line(next_line), known_column_count)
+    return max(scores_by_index, key=lambda index: scores_by_index[index], default=None)

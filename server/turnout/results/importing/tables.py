@@ -16,23 +16,21 @@ from openpyxl.worksheet.worksheet import Worksheet
 from turnout.middleware import MAX_STANDINGS_FILE_BYTES, check_file_size
 from turnout.results.errors import UnreadableStandingsError
 from turnout.results.importing.columns import (
+    MAX_COLUMN_COUNT,
     NAME_COLUMNS,
     PLACEMENT_COLUMNS,
     identify_column,
     is_header_row,
 )
-from turnout.results.importing.spaced_text import SpacedLayout
+from turnout.results.importing.spaced_text import SpacedLayout, find_header_index
 
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_STANDINGS_FILE_BYTES
 MAX_ROW_COUNT = 2000
 MAX_SHEET_ROW_NUMBER = 5 * MAX_ROW_COUNT
-MAX_COLUMN_COUNT = 200
 MAX_HEADER_ROW_NUMBER = 100
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t,;|"
 ZIP_SIGNATURE = b"PK\x03\x04"
-# Tells a title such as "Players by rank" or "Event # 12, 8 players" from a header line.
-TITLE_PHRASE = re.compile(r"\bby\b|[#:] ?\d|\d players", re.IGNORECASE)
 LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 
 
@@ -137,19 +135,18 @@ def find_delimited_table(text: str, delimiter: str) -> Table | None:
 
 
 def find_spaced_table(lines: list[str]) -> Table | None:
-    numbered_lines = enumerate(lines, start=1)
-    for _, header_line in itertools.islice(numbered_lines, MAX_HEADER_ROW_NUMBER):
-        if len(header_line.split()) > MAX_COLUMN_COUNT or TITLE_PHRASE.search(header_line):
-            continue
-        layout = SpacedLayout(header_line)
-        if is_header_row(layout.headers):
-            rows = (
-                (row_number, layout.split_line(line, row_number))
-                for row_number, line in numbered_lines
-                if LETTER_OR_DIGIT.search(line) and line != header_line
-            )
-            return build_table(layout.headers, rows)
-    return None
+    numbered_lines = [item for item in enumerate(lines, start=1) if LETTER_OR_DIGIT.search(item[1])]
+    header_index = find_header_index([line for _, line in numbered_lines[:MAX_HEADER_ROW_NUMBER]])
+    if header_index is None:
+        return None
+    _, header_line = numbered_lines[header_index]
+    layout = SpacedLayout(header_line)
+    rows = (
+        (row_number, layout.split_line(line, row_number))
+        for row_number, line in numbered_lines[header_index:]
+        if line.split() != header_line.split()
+    )
+    return build_table(layout.headers, rows)
 
 
 def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:

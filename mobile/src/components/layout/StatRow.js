@@ -21,7 +21,7 @@ export function StatRow({ stats, align = 'center', style }) {
           <Text variant="headingMedium" align={align} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="caption" tone="muted" align={align}>
+          <Text variant="caption" tone="muted" align={align} maxFontSizeMultiplier={1.5}>
             {label}
           </Text>
         </View>

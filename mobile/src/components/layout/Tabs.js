@@ -85,6 +85,7 @@ const createStyles = theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing[1.5],
+    paddingVertical: theme.spacing[1.5],
   },
   indicator: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   BadgeArt,
@@ -12,7 +12,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useScaledWidth, useStyles } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -62,9 +62,8 @@ export function BadgeListSkeleton() {
 
 function BadgeTile({ badge, onPress }) {
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
   const isLocked = !badge.earnedAt;
-  const fitsOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const fitsOneRow = useScaledWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <Touchable
       aria-label={`${badge.name}, ${isLocked ? describeProgress(badge) : 'earned'}`}

@@ -1,7 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar, Tag, Text } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useScaledWidth, useStyles } from '../../../theme';
 import { ReportablePlayer } from '../../reports/components/ReportablePlayer';
 
 const COLUMN_WIDTHS = { rank: 28, detail: 52, score: 52 };
@@ -10,8 +10,7 @@ const MAX_NUMBER_FONT_SCALE = 1.4;
 
 /** On a narrow screen or with large text, the detail moves below the name. */
 function useHasDetailColumn() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_WIDTH_FOR_DETAIL_COLUMN;
+  return useScaledWidth() >= MIN_WIDTH_FOR_DETAIL_COLUMN;
 }
 
 export function PlayerRowHeader({ detail, score }) {
@@ -74,7 +73,7 @@ export function PlayerRow({ player, rank, detail, score, label, isCurrentUser })
           <Text
             variant={player.isDeleted ? 'body' : 'bodyStrong'}
             tone={player.isDeleted ? 'muted' : 'default'}
-            numberOfLines={1}
+            numberOfLines={hasDetailColumn ? 1 : 2}
             style={styles.name}
           >
             {player.displayName}
@@ -113,8 +112,13 @@ const createStyles = theme => ({
   ownRow: { borderColor: theme.color.brand.fill, backgroundColor: theme.color.brand.subtle },
   rank: { minWidth: COLUMN_WIDTHS.rank, textAlign: 'center' },
   player: { flex: 1 },
-  names: { marginLeft: theme.spacing[1] },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
+  names: { paddingVertical: theme.spacing[1], marginLeft: theme.spacing[1] },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: theme.spacing[2],
+  },
   name: { flexShrink: 1 },
   detail: { minWidth: COLUMN_WIDTHS.detail, textAlign: 'right' },
   score: { minWidth: COLUMN_WIDTHS.score, textAlign: 'right' },

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { FittedName } from './FittedName';
 import { Avatar, Icon, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { formatRecord } from '../../../utils/numbers';
@@ -63,16 +64,14 @@ function PodiumStep({ standing, placement, height, avatarSize, isCurrentUser }) 
         deleted={standing.isDeleted}
         style={[styles.avatar, { borderColor: colors.ring }]}
       />
-      <Text
+      <FittedName
+        name={standing.displayName}
         variant="bodyStrong"
         tone={standing.isDeleted ? 'muted' : 'default'}
         align="center"
-        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
         style={styles.name}
-      >
-        {standing.displayName}
-      </Text>
+      />
       {details ? (
         <Text variant="caption" tone="muted" align="center">
           {details}

@@ -2,26 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { AvatarButton } from './AvatarButton';
+import { FittedName } from './FittedName';
 import { Card, IconButton, ProgressBar, Skeleton, StatRow, Text } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useScaledWidth, useStyles } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatNumber, formatOrdinal } from '../../../utils/numbers';
 import { useCurrentUser } from '../../accounts/queries';
+
+const MIN_WIDTH_FOR_LARGE_NAME = 360;
 
 /** `progress` is undefined while it loads. */
 export function ProfileCard({ progress }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const nameVariant =
+    useScaledWidth() >= MIN_WIDTH_FOR_LARGE_NAME ? 'headingMedium' : 'headingSmall';
   const joinMonth = formatDate(user.createdAt, 'monthYear');
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
         <AvatarButton user={user} />
         <View style={styles.names}>
-          <Text variant="headingMedium" numberOfLines={2}>
-            {user.displayName}
-          </Text>
+          <FittedName variant={nameVariant} name={user.displayName} />
           <Text variant="bodySmall" tone="muted" numberOfLines={2}>
             {progress?.homeStore ? `Plays at ${progress.homeStore.name}` : `Joined ${joinMonth}`}
           </Text>
@@ -99,5 +102,6 @@ const createStyles = theme => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: theme.spacing[2],
   },
 });

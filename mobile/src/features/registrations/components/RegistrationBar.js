@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getStatusAppearance } from './RegistrationTag';
 import { Button, IconLabel, Text } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useScaledWidth, useStyles } from '../../../theme';
 import { formatFee } from '../../../utils/money';
 import { useNow } from '../../../utils/useNow';
 import { useIsServerReachable } from '../../connectivity/reachability';
@@ -75,8 +75,7 @@ function RegistrationControls({ registration, isPending, onCancel }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const isReachable = useIsServerReachable();
-  const { width, fontScale } = useWindowDimensions();
-  const compact = width / fontScale < MIN_WIDTH_FOR_LARGE_CONTROLS;
+  const compact = useScaledWidth() < MIN_WIDTH_FOR_LARGE_CONTROLS;
   const cancelProps = { disabled: !isReachable, loading: isPending, onPress: onCancel };
   return (
     <>

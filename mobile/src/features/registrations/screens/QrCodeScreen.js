@@ -27,7 +27,7 @@ export function QrCodeScreen({ navigation, route }) {
       <Header leading="close" title="Your pass" />
       <QueryView query={query} skeleton={<PassSkeleton />}>
         {() => (
-          <ScreenScrollView onRefresh={query.refetch}>
+          <ScreenScrollView tabIndex={0} onRefresh={query.refetch}>
             {registration ? (
               <EventPass registration={registration} />
             ) : (

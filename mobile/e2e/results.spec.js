@@ -1,4 +1,4 @@
-import { callControl, expect, test } from './support';
+import { callControl, expect, setAirplaneMode, test } from './support';
 import {
   clickButton,
   clickDialogButton,
@@ -88,6 +88,28 @@ test('a reopened event is corrected and its XP moves', async ({ api, page }) => 
   await finalizeResults(page);
 
   expect(await fetchXp(api, players)).toEqual([60, 70]);
+});
+
+test('results entered offline survive a restart and are finalized online', async ({
+  api,
+  page,
+}) => {
+  const { organizer, players } = await createRunningEvent(api, FINISHING_ORDER);
+  const resultsResponse = page.waitForResponse('**/api/events/*/results');
+  await openEventManagement(page, organizer);
+  await resultsResponse;
+  await setAirplaneMode(page, true);
+  await clickButton(page, 'Enter results');
+  await placePlayers(page, FINISHING_ORDER);
+  await expect(page.getByText('Ready to finalize')).toBeVisible();
+
+  await page.reload();
+  await setAirplaneMode(page, false);
+  await clickButton(page, 'Manage');
+  await clickButton(page, 'Enter results');
+  await finalizeResults(page);
+
+  expect(await fetchXp(api, players)).toEqual([90, 80, 70, 60]);
 });
 
 test('a picked standings file fills placements and records', async ({ api, page }) => {

@@ -1,11 +1,13 @@
+import { createRandomId } from '../../utils/randomId';
 import { normalizeText } from '../../utils/text';
 import { filterByStatus } from '../checkins/registrationList';
 
 /**
  * A row of imported standings with the organizer's decision. `resolution` is `matched` by the
- * server, `picked` by the organizer, `guest`, `skipped`, or null while undecided.
+ * server, `picked` by the organizer, `guest`, `skipped`, or null while undecided. `requestId`
+ * keeps a retry from adding the row's guest twice.
  *
- * @typedef {import('../../api/schema').ImportedResult & {index: number, resolution: string | null}} ImportRow
+ * @typedef {import('../../api/schema').ImportedResult & {index: number, requestId: string, resolution: string | null}} ImportRow
  */
 
 function filterAbsentPlayers(registrations) {
@@ -27,6 +29,7 @@ export function createImportRows(importedResults, registrations) {
   return importedResults.map((result, index) => ({
     ...result,
     index,
+    requestId: createRandomId(),
     candidates: [...result.candidates, ...findAbsentIds(normalizeText(result.name))],
     resolution: result.registrationId ? 'matched' : null,
   }));

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  usePrefetchQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
 
 import { queryKeys, useApiClient } from '../../api';
@@ -34,18 +40,26 @@ export async function saveNameMatches(client, eventId, matches) {
   await client.put(`/events/${eventId}/results/name-matches`, { matches });
 }
 
-export function useResultsQuery(eventId) {
-  const client = useApiClient();
-  return useQuery({
+function getResultsOptions(client, eventId) {
+  return queryOptions({
     queryKey: queryKeys.event(eventId, 'results'),
     queryFn: () => fetchResults(client, eventId),
   });
 }
 
+export function useResultsQuery(eventId) {
+  return useQuery(getResultsOptions(useApiClient(), eventId));
+}
+
+/** Saves the results ahead of time, so that their entry can start without a network. */
+export function usePrefetchResults(eventId) {
+  usePrefetchQuery(getResultsOptions(useApiClient(), eventId));
+}
+
 export function useSaveResultsMutation(eventId) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const queryKey = queryKeys.event(eventId, 'results');
+  const { queryKey } = getResultsOptions(client, eventId);
   return useMutation({
     mutationFn: update => saveResults(client, eventId, update),
     async onSuccess(savedResults) {

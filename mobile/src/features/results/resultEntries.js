@@ -19,6 +19,10 @@ function getPlacement(entries, player) {
   return parseCount((entries[player.id] ?? EMPTY_ENTRY).placement);
 }
 
+function isSameEntry(left = EMPTY_ENTRY, right = EMPTY_ENTRY) {
+  return Object.keys(EMPTY_ENTRY).every(field => left[field] === right[field]);
+}
+
 export function toEntries(results) {
   return Object.fromEntries(
     results.map(result => [
@@ -103,10 +107,14 @@ export function describeErrors(errors) {
 }
 
 /** Tests for a record without a placement, which the server cannot store. */
-export function hasUnplacedRecord(entries) {
-  return Object.values(entries).some(
-    entry => entry.placement === '' && Object.values(entry).some(Boolean),
+export function hasUnplacedRecord(entries, players) {
+  return findUnplacedPlayers(entries, players).some(
+    ({ id }) => !isSameEntry(entries[id], EMPTY_ENTRY),
   );
+}
+
+export function areEntriesEqual(left, right) {
+  return Object.keys({ ...left, ...right }).every(id => isSameEntry(left[id], right[id]));
 }
 
 /** Sorts by placement. Unplaced players come last, in their given order. */

@@ -5,7 +5,7 @@ import { useEventMutation } from '../eventManagement/useEventMutation';
 
 /**
  * Remembers the organizer's picks, checks in `playersToAdmit` and the guests, and resolves to the
- * results. `onRowsChange` receives each added guest, so that a retry does not add them again.
+ * results. `onRowsChange` receives each added guest, so that a retry continues after them.
  */
 export function useApplyImportMutation(eventId, onRowsChange) {
   return useEventMutation(eventId, async (client, { rows, playersToAdmit, raiseCapacity }) => {
@@ -23,8 +23,12 @@ export function useApplyImportMutation(eventId, onRowsChange) {
     }
 
     let resolvedRows = rows;
-    for (const { index, name } of filterByResolution(rows, 'guest')) {
-      const guest = await addGuest(client, eventId, { displayName: name, raiseCapacity });
+    for (const { index, name, requestId } of filterByResolution(rows, 'guest')) {
+      const guest = await addGuest(client, eventId, {
+        displayName: name,
+        requestId,
+        raiseCapacity,
+      });
       resolvedRows = resolveRow(resolvedRows, index, 'matched', guest.id);
       onRowsChange(resolvedRows);
     }

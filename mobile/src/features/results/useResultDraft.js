@@ -1,6 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
 
+import { removeResultDraft, selectResultDraft, setResultDraft } from './resultDraftsSlice';
 import {
+  areEntriesEqual,
   hasUnplacedRecord,
   setEntryField,
   sortByPlacement,
@@ -8,51 +11,62 @@ import {
   togglePlacement,
 } from './resultEntries';
 
+/** The actions read the draft from `store`, so they do not change, or re-render rows, with it. */
+function createDraftActions(store, eventId, savedDraft, players) {
+  const getDraft = () => selectResultDraft(store.getState(), eventId) ?? savedDraft;
+  const updateDraft = changes =>
+    store.dispatch(setResultDraft({ eventId, draft: { ...getDraft(), ...changes } }));
+  const discardEdits = () => store.dispatch(removeResultDraft(eventId));
+
+  return {
+    discardEdits,
+    changeField: (registrationId, field, text) =>
+      updateDraft({ entries: setEntryField(getDraft().entries, registrationId, field, text) }),
+    togglePlayer: registrationId =>
+      updateDraft({ entries: togglePlacement(getDraft().entries, players, registrationId) }),
+    replaceResults(results) {
+      const entries = toEntries(results);
+      updateDraft({ entries, sortEntries: entries });
+    },
+    /** Keeps the draft if it was edited during the request or has input that was not sent. */
+    markSaved: (savedEntries, revision) =>
+      getDraft().entries !== savedEntries || hasUnplacedRecord(savedEntries, players)
+        ? updateDraft({ revision })
+        : discardEdits(),
+  };
+}
+
 /**
- * The entries being edited. Without edits they follow `savedResults`; with edits they keep the
- * `revision` that they started from, so that the server can detect a conflict.
+ * The entries being edited. Without edits they follow `savedResults`. Edits stay on the device
+ * until saved or discarded, with the `revision` that they started from, which reveals a conflict.
  *
  * Rows must not move under the organizer's finger, so only a save or an import reorders them.
  */
-export function useResultDraft(savedResults, players) {
-  const [editedDraft, setEditedDraft] = useState(null);
+export function useResultDraft(eventId, savedResults, players) {
+  const store = useStore();
+  const editedDraft = useSelector(state => selectResultDraft(state, eventId));
   const savedDraft = useMemo(() => {
     const entries = toEntries(savedResults.results);
     return { entries, sortEntries: entries, revision: savedResults.revision };
   }, [savedResults]);
-  const { entries, sortEntries, revision } = editedDraft ?? savedDraft;
-
-  const updateDraft = useCallback(
-    getChanges =>
-      setEditedDraft(previous => {
-        const draft = previous ?? savedDraft;
-        return { ...draft, ...getChanges(draft.entries) };
-      }),
-    [savedDraft],
-  );
-
   const actions = useMemo(
-    () => ({
-      changeField: (registrationId, field, text) =>
-        updateDraft(current => ({ entries: setEntryField(current, registrationId, field, text) })),
-      togglePlayer: registrationId =>
-        updateDraft(current => ({ entries: togglePlacement(current, players, registrationId) })),
-      replaceResults: results =>
-        updateDraft(() => ({ entries: toEntries(results), sortEntries: toEntries(results) })),
-      /** Keeps the draft if it was edited during the request or has input that was not sent. */
-      markSaved: (savedEntries, savedRevision) =>
-        setEditedDraft(draft =>
-          draft && (draft.entries !== savedEntries || hasUnplacedRecord(savedEntries))
-            ? { ...draft, revision: savedRevision }
-            : null,
-        ),
-    }),
-    [players, updateDraft],
+    () => createDraftActions(store, eventId, savedDraft, players),
+    [store, eventId, savedDraft, players],
   );
+  const { entries, sortEntries, revision } = editedDraft ?? savedDraft;
+  const isDirty = !areEntriesEqual(entries, savedDraft.entries);
+
+  // After a save whose response was lost, the draft's old revision would cause a false conflict.
+  useEffect(() => {
+    if (editedDraft && !isDirty) {
+      actions.discardEdits();
+    }
+  }, [actions, editedDraft, isDirty]);
 
   const sortedPlayers = useMemo(
     () => sortByPlacement(sortEntries, players),
     [sortEntries, players],
   );
-  return { entries, revision, sortedPlayers, isDirty: editedDraft !== null, ...actions };
+  const isOutdated = isDirty && revision < savedDraft.revision;
+  return { entries, revision, sortedPlayers, isDirty, isOutdated, ...actions };
 }

@@ -47,7 +47,7 @@ export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized 
     const shouldOverwrite = await confirm({
       icon: 'cellphone-link',
       title: 'Results changed on another device',
-      message: 'Saving now replaces them. To see them instead, go back and discard your changes.',
+      message: 'Saving now replaces them. To see them instead, discard your changes.',
       confirmLabel: 'Replace with mine',
       cancelLabel: 'Don’t save',
       destructive: true,
@@ -97,6 +97,7 @@ export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized 
     });
     if (isConfirmed && (await saveDraft())) {
       await finalizeMutation.mutateAsync();
+      draft.discardEdits();
       showToast('Results are final and XP is awarded');
       onFinalized();
     }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Button, Card, IconLabel, ProgressBar, Text, useConfirm } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
@@ -8,6 +9,8 @@ import { useNow } from '../../../utils/useNow';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { countAttendance } from '../../checkins/registrationList';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { usePrefetchResults } from '../../results/queries';
+import { selectResultDraft } from '../../results/resultDraftsSlice';
 import { useStartEventMutation } from '../queries';
 import { useActionFeedback } from '../useActionFeedback';
 
@@ -15,7 +18,7 @@ import { useActionFeedback } from '../useActionFeedback';
 export function AttendanceCard({ event, registrations }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
-  const { navigate } = useNavigation();
+  const hasResultDraft = useSelector(state => Boolean(selectResultDraft(state, event.id)));
   const { formatDateTime } = useTimeFormatter(event.store.timeZone);
   const opensAt = getCheckInOpensAt(event);
   const isEarly = useNow() < opensAt;
@@ -51,13 +54,7 @@ export function AttendanceCard({ event, registrations }) {
         {event.state === 'published' ? (
           <StartEventButton eventId={event.id} isEarly={isEarly} />
         ) : (
-          <Button
-            compact
-            variant="secondary"
-            icon="podium"
-            label="Enter results"
-            onPress={() => navigate('ResultsEntry', { eventId: event.id })}
-          />
+          <EnterResultsButton eventId={event.id} />
         )}
       </View>
       <ProgressBar value={count / total} color={color} />
@@ -67,7 +64,24 @@ export function AttendanceCard({ event, registrations }) {
           label={`Check in and start from ${formatDateTime(opensAt)}`}
         />
       )}
+      {hasResultDraft && (
+        <IconLabel icon="pencil-outline" tone="warning" label="Unsaved results on this phone" />
+      )}
     </Card>
+  );
+}
+
+function EnterResultsButton({ eventId }) {
+  const { navigate } = useNavigation();
+  usePrefetchResults(eventId);
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="podium"
+      label="Enter results"
+      onPress={() => navigate('ResultsEntry', { eventId })}
+    />
   );
 }
 

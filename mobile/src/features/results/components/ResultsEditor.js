@@ -5,14 +5,26 @@ import { AccessibilityInfo, View } from 'react-native';
 import { ResultList } from './ResultList';
 import { ResultsFooter } from './ResultsFooter';
 import { Button, Header, ProgressBar, SearchField, Text, useConfirm } from '../../../components';
-import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
 import { useStyles } from '../../../theme';
-import { matchesSearchText } from '../../../utils/text';
+import { joinDetails, matchesSearchText } from '../../../utils/text';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { filterByStatus } from '../../checkins/registrationList';
 import { describeErrors, findRowErrors, findUnplacedPlayers } from '../resultEntries';
 import { useResultDraft } from '../useResultDraft';
 import { useResultSubmission } from '../useResultSubmission';
+
+const DISCARD_CONFIRMATION = {
+  icon: 'pencil-off-outline',
+  title: 'Discard your changes?',
+  message: 'The results go back to how they were last saved.',
+  confirmLabel: 'Discard changes',
+};
+const CLEAR_CONFIRMATION = {
+  icon: 'eraser',
+  title: 'Clear all results?',
+  message: 'Every placement and record on this screen is emptied.',
+  confirmLabel: 'Clear results',
+};
 
 /** Moves the `importedResults` route parameter, set by the import screen, into the draft. */
 function useImportedResults(replaceResults) {
@@ -37,8 +49,7 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
   const [shouldRevealError, setShouldRevealError] = useState(false);
 
   const players = useMemo(() => filterByStatus(registrations, 'checked_in'), [registrations]);
-  const draft = useResultDraft(savedResults, players);
-  const leaveScreen = useDiscardConfirmation(draft.isDirty);
+  const draft = useResultDraft(event.id, savedResults, players);
   useImportedResults(draft.replaceResults);
 
   const visiblePlayers = useMemo(
@@ -73,29 +84,39 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
 
   const submission = useResultSubmission(event.id, draft, {
     onIncomplete: revealMissingPlacements,
-    onFinalized: () =>
-      leaveScreen(() => navigation.popTo('EventManagement', { eventId: event.id })),
+    onFinalized: () => navigation.popTo('EventManagement', { eventId: event.id }),
   });
 
-  async function clearResults() {
-    const isConfirmed = await confirm({
-      icon: 'eraser',
-      title: 'Clear all results?',
-      message: 'Every placement and record on this screen is emptied.',
-      confirmLabel: 'Clear results',
-      destructive: true,
-    });
-    if (isConfirmed) {
+  async function resetEntries(confirmation, applyReset) {
+    if (await confirm({ ...confirmation, cancelLabel: 'Keep editing', destructive: true })) {
       setRequiresAllPlacements(false);
-      draft.replaceResults([]);
+      applyReset();
     }
+  }
+
+  function getNoticeAction() {
+    if (errorSummary && !draft.isOutdated) {
+      return { label: 'Show', onPress: revealError };
+    }
+    if (draft.isDirty) {
+      return {
+        label: 'Discard',
+        onPress: () => resetEntries(DISCARD_CONFIRMATION, draft.discardEdits),
+      };
+    }
+    return placedCount > 0
+      ? {
+          label: 'Clear',
+          onPress: () => resetEntries(CLEAR_CONFIRMATION, () => draft.replaceResults([])),
+        }
+      : null;
   }
 
   return (
     <>
       <Header
         title="Enter results"
-        subtitle={event.title}
+        subtitle={joinDetails(draft.isDirty && 'Unsaved', event.title)}
         trailing={
           <Text variant="bodySmall" tone="muted" maxFontSizeMultiplier={1.2}>
             <Text variant="label" maxFontSizeMultiplier={1.2}>
@@ -138,10 +159,10 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
       <ResultsFooter
         errorSummary={errorSummary}
         isComplete={isComplete}
+        isOutdated={draft.isOutdated}
         isSaving={submission.isSaving}
         isFinalizing={submission.isFinalizing}
-        onShowError={revealError}
-        onClear={placedCount > 0 ? clearResults : undefined}
+        noticeAction={getNoticeAction()}
         onSave={() =>
           describeErrors(findRowErrors(draft.entries, players))
             ? revealError()

@@ -5,7 +5,10 @@ import { Button, Footer, IconLabel } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useIsServerReachable } from '../../connectivity/reachability';
 
-function getNotice(errorSummary, isComplete) {
+function getNotice({ errorSummary, isComplete, isOutdated }) {
+  if (isOutdated) {
+    return { icon: 'cellphone-link', tone: 'warning', label: 'Newer results have been saved' };
+  }
   if (errorSummary) {
     return { icon: 'alert-circle', tone: 'danger', label: errorSummary };
   }
@@ -14,23 +17,20 @@ function getNotice(errorSummary, isComplete) {
     : { icon: 'gesture-tap', label: 'Tap players in finishing order' };
 }
 
-/** `onClear` is undefined while there is nothing to clear. */
+/** `noticeAction` has the `label` and `onPress` of the button beside the notice, or is null. */
 export function ResultsFooter({
   errorSummary,
   isComplete,
+  isOutdated,
   isSaving,
   isFinalizing,
-  onShowError,
-  onClear,
+  noticeAction,
   onSave,
   onFinalize,
 }) {
   const styles = useStyles(createStyles);
   const isServerReachable = useIsServerReachable();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const noticeAction = errorSummary
-    ? { label: 'Show', onPress: onShowError }
-    : { label: 'Clear', onPress: onClear };
 
   // Above the keyboard, the footer would cover every row of a small phone.
   if (isKeyboardVisible) {
@@ -43,10 +43,10 @@ export function ResultsFooter({
         <View style={styles.notice}>
           <IconLabel
             variant="label"
-            {...getNotice(errorSummary, isComplete)}
+            {...getNotice({ errorSummary, isComplete, isOutdated })}
             style={styles.label}
           />
-          {noticeAction.onPress && <Button compact variant="ghost" {...noticeAction} />}
+          {noticeAction && <Button compact variant="ghost" {...noticeAction} />}
         </View>
       }
     >

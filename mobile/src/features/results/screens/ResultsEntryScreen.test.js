@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ResultsEntryScreen } from './ResultsEntryScreen';
+import { createMemoryStorage } from '../../../../dev/fakes/deviceState';
 import { buildErrorResponse, buildPage } from '../../../../testing';
 import {
   buildCheckedInRegistration,
@@ -92,14 +93,54 @@ test('a duplicate placement is marked and blocks the save', async () => {
   expect(api.getRequests('PUT /events/:id/results')).toEqual([]);
 });
 
-test("another device's save does not overwrite unsaved edits", async () => {
-  const { api, queryClient } = await renderResults();
+test('unsaved edits survive a restart', async () => {
+  const serviceOptions = { backingStorage: createMemoryStorage() };
+  const { persistor } = await renderResults({ serviceOptions });
   await pressButton('Player 2');
-  api.setRoutes({ 'GET /events/:id/results': { results: completeResults, revision: 5 } });
+  await persistor.flush();
+  screen.unmount();
 
-  await act(() => queryClient.invalidateQueries());
+  await renderResults({ serviceOptions, user: null });
 
   expect(screen.getByLabelText('Placement of Player 2')).toHaveDisplayValue('1');
+});
+
+describe('when newer results arrive after an edit', () => {
+  async function renderEditedResults(newerResults) {
+    const environment = await renderResults();
+    await pressButton('Player 2');
+    environment.api.setRoutes({
+      'GET /events/:id/results': { results: newerResults, revision: 5 },
+    });
+    await act(() => environment.queryClient.invalidateQueries());
+    return environment;
+  }
+
+  test('the edit stays, with a notice', async () => {
+    await renderEditedResults(completeResults);
+
+    expect(await screen.findByText('Newer results have been saved')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Placement of Player 2')).toHaveDisplayValue('1');
+  });
+
+  test('discarding the edit shows them', async () => {
+    await renderEditedResults(completeResults);
+    await pressButton('Discard');
+
+    await pressButton('Discard changes');
+
+    expect(screen.getByLabelText('Placement of Player 2')).toHaveDisplayValue('2');
+  });
+
+  test('results that equal the edit, as after a lost response, are no conflict', async () => {
+    const { api } = await renderEditedResults([{ registrationId: players[1].id, placement: 1 }]);
+    await waitFor(() => expect(screen.queryByText(/^Unsaved/)).not.toBeOnTheScreen());
+
+    await pressButton('Save');
+
+    await screen.findByText('Results saved');
+    expect(api.getRequests('PUT /events/:id/results')[0].body.revision).toBe(5);
+  });
 });
 
 test('a conflict is overwritten only after confirmation', async () => {

@@ -1,13 +1,6 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  Header,
-  QueryView,
-  Screen,
-  ScreenScrollView,
-  SkeletonList,
-} from '../../../components';
+import { Button, FormSkeleton, Header, QueryView, Screen } from '../../../components';
 import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
 import { useManagedEvent } from '../../checkins/useManagedEvent';
 import { ImportPreview } from '../components/ImportPreview';
@@ -35,14 +28,7 @@ export function StandingsImportScreen({ navigation, route }) {
           rows && <Button compact variant="link" label="Start over" onPress={() => setRows(null)} />
         }
       />
-      <QueryView
-        query={query}
-        skeleton={
-          <ScreenScrollView>
-            <SkeletonList />
-          </ScreenScrollView>
-        }
-      >
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={2} />}>
         {() =>
           rows ? (
             <ImportPreview

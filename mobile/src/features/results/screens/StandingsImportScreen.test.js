@@ -12,13 +12,17 @@ const unmatchedRows = ['Ada', 'Bo'].map((name, index) => ({
   candidates: [],
 }));
 
-async function previewStandings(routes) {
-  const environment = await renderEventScreen(StandingsImportScreen, {
+function renderImport(routes) {
+  return renderEventScreen(StandingsImportScreen, {
     event: buildOpenEvent({ state: 'in_progress' }),
     registrations: [],
     routeNames: ['ResultsEntry'],
     routes: { 'POST /events/:id/results/import': buildPage(unmatchedRows), ...routes },
   });
+}
+
+async function previewStandings(routes) {
+  const environment = await renderImport(routes);
   await userEvent.paste(await screen.findByLabelText('Or paste the standings'), STANDINGS_TEXT);
   await userEvent.press(screen.getByRole('button', { name: 'Preview standings' }));
   return environment;
@@ -27,6 +31,18 @@ async function previewStandings(routes) {
 // FlashList renders on animation frames, which would otherwise fire outside `act`.
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+test('a skeleton shows while the players load', async () => {
+  await renderImport({ 'GET /events/:id/registrations': () => new Promise(() => {}) });
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a player list that fails to load offers a retry', async () => {
+  await renderImport({ 'GET /events/:id/registrations': buildErrorResponse(500) });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
 
 test("unreadable standings show the server's message and keep the text", async () => {
   const message = 'Row 3 has no rank.';
@@ -65,4 +81,5 @@ test('a retry after a partial failure does not add a guest twice', async () => {
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('ResultsEntry'));
   const guestRequests = api.getRequests('POST /events/:id/guests');
   expect(guestRequests.map(({ body }) => body.displayName)).toEqual(['Ada', 'Bo', 'Bo']);
+  expect(new Set(guestRequests.map(({ body }) => body.requestId)).size).toBe(2);
 });

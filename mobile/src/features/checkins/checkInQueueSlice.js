@@ -10,6 +10,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
  * @property {string} eventTitle
  * @property {string} timeZone
  * @property {string} scannedAt
+ * @property {boolean} wasSent The server may have the check-in, although no response arrived.
  * @property {string} [token]
  * @property {string} [registrationId]
  * @property {string} [displayName]
@@ -26,6 +27,11 @@ const checkInQueueSlice = createSlice({
     removeScan(state, { payload: requestId }) {
       state.scans = state.scans.filter(scan => scan.requestId !== requestId);
     },
+    /** Also moves the scan to the end, so that one which keeps failing blocks no other. */
+    markScanSent(state, { payload: scan }) {
+      const otherScans = state.scans.filter(({ requestId }) => requestId !== scan.requestId);
+      state.scans = [...otherScans, { ...scan, wasSent: true }];
+    },
     rejectScan(state, { payload: { requestId, error } }) {
       state.scans = state.scans.map(scan =>
         scan.requestId === requestId ? { ...scan, error } : scan,
@@ -40,7 +46,8 @@ const checkInQueueSlice = createSlice({
 });
 
 export const checkInQueueReducer = checkInQueueSlice.reducer;
-export const { enqueueScan, removeScan, rejectScan, requeueLateScans } = checkInQueueSlice.actions;
+export const { enqueueScan, removeScan, markScanSent, rejectScan, requeueLateScans } =
+  checkInQueueSlice.actions;
 
 /** Tests whether `scan` reached the server after its event was finalized. */
 export function isLateScan(scan) {

@@ -1,4 +1,5 @@
 import {
+  markScanSent,
   rejectScan,
   removeScan,
   selectQueuedEventScans,
@@ -69,10 +70,30 @@ export function sendScan(runtime, scan) {
   return activeRequests.get(requestId);
 }
 
-/** Sends the queued scans, oldest first, until none is left or one gets no decision. */
+/** Sends the queued scans until none is left or one gets no decision. Any order is correct. */
 export async function syncCheckInQueue(runtime) {
   const [scan] = selectQueuedScans(runtime.store.getState());
-  if (scan && (await sendScan(runtime, scan))) {
+  if (!scan) {
+    return;
+  }
+  runtime.store.dispatch(markScanSent(scan));
+  if (await sendScan(runtime, scan)) {
     await syncCheckInQueue(runtime);
   }
+}
+
+/** Removes a player's queued scan. Resolves to whether the server may have their check-in. */
+export async function cancelQueuedScan(runtime, registrationId) {
+  const scan = selectQueuedScans(runtime.store.getState()).find(
+    queuedScan => queuedScan.registrationId === registrationId,
+  );
+  if (!scan) {
+    return true;
+  }
+  if (scan.wasSent) {
+    // Joins a request in progress, which could otherwise arrive after the undo.
+    await sendScan(runtime, scan);
+  }
+  runtime.store.dispatch(removeScan(scan.requestId));
+  return scan.wasSent;
 }

@@ -149,6 +149,23 @@ test('a rejected scan does not block the scans behind it', async () => {
   expect(selectQueuedScans(store.getState())).toEqual([]);
 });
 
+test.each([500, 503])(
+  'a scan that always gets status %i does not block a later one',
+  async status => {
+    const { runtime, store } = await createEnvironment({
+      checkInResponse: ({ body }) =>
+        body.token === 'failing' ? buildErrorResponse(status) : buildCheckedInRegistration(),
+    });
+    await scanPlayer(runtime, { token: 'failing' });
+    await scanPlayer(runtime);
+    await syncCheckInQueue(runtime);
+
+    await syncCheckInQueue(runtime);
+
+    expect(selectQueuedScans(store.getState())).toMatchObject([{ token: 'failing' }]);
+  },
+);
+
 test('two concurrent syncs send a scan once', async () => {
   const { runtime, api } = await createEnvironment();
   await scanPlayer(runtime);

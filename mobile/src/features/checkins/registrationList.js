@@ -21,12 +21,7 @@ export function applyQueuedScans(registrations, queuedScans) {
   return registrations.map(registration => {
     const scan = scansByRegistrationId.get(registration.id);
     return scan && registration.status === 'registered'
-      ? {
-          ...registration,
-          status: 'checked_in',
-          checkedInAt: scan.scannedAt,
-          queuedRequestId: scan.requestId,
-        }
+      ? { ...registration, status: 'checked_in', checkedInAt: scan.scannedAt, queuedScan: scan }
       : registration;
   });
 }

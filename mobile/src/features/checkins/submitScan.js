@@ -60,7 +60,7 @@ function resolveWithin(promise, timeoutMs) {
  * a slow response contradicts the saved list.
  */
 export async function submitScan(runtime, { isServerReachable, ...target }, onResult) {
-  const scan = createScan(target);
+  const scan = { ...createScan(target), wasSent: isServerReachable };
   const localResult = evaluateScan(target.event, target.registration, scan.scannedAt);
   if (isAlreadyQueued(runtime.store, scan)) {
     onResult(localResult);

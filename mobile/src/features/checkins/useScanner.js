@@ -23,18 +23,24 @@ export function useScanner(event, registrations) {
   const [isNewCode] = useState(createRepeatFilter);
   const [result, setResult] = useState(null);
   const scanCountRef = useRef(0);
+  // Scanning a personal code again during its request would repeat the capacity question.
+  const [pendingWalkInTokens] = useState(() => new Set());
 
   async function checkInWalkIn(personalToken) {
+    pendingWalkInTokens.add(personalToken);
     try {
       const registration = await addWalkIn({ personalToken });
       return registration && toScanResult({ registration });
     } catch (error) {
       return { ...toScanResult({ error }), reason: getErrorMessage(error) };
+    } finally {
+      pendingWalkInTokens.delete(personalToken);
     }
   }
 
   async function handleCode(code) {
-    if (!isNewCode(code, Date.now())) {
+    const { type, eventId, token } = parseQrPayload(code);
+    if (!isNewCode(code, Date.now()) || pendingWalkInTokens.has(token)) {
       return;
     }
     scanCountRef.current += 1;
@@ -47,7 +53,6 @@ export function useScanner(event, registrations) {
       }
     }
 
-    const { type, eventId, token } = parseQrPayload(code);
     showResult({ type: 'pending' });
     if (type === 'personal') {
       showResult(isServerReachable ? await checkInWalkIn(token) : WALK_IN_OFFLINE);

@@ -1,7 +1,10 @@
 import { filterByStatus } from '../checkins/registrationList';
 
-/** Groups `registrations` into the list's tabs. The waitlist is in order and comes last in All. */
-export function createRegistrationTabs(registrations, event) {
+/**
+ * Groups `registrations` into the list's tabs. The waitlist is in order and comes last in All.
+ * Players in `retainedIds` stay among the absent ones, uncounted, after their check-in.
+ */
+export function createRegistrationTabs(registrations, event, retainedIds) {
   const seated = filterByStatus(registrations, 'registered', 'checked_in', 'no_show');
   const waitlist = filterByStatus(registrations, 'waitlisted').sort(
     (left, right) => left.waitlistPosition - right.waitlistPosition,
@@ -11,7 +14,10 @@ export function createRegistrationTabs(registrations, event) {
     {
       value: 'absent',
       label: event.state === 'finalized' ? 'No-shows' : 'To arrive',
-      registrations: filterByStatus(seated, 'registered', 'no_show'),
+      registrations: seated.filter(
+        ({ id, status }) => status !== 'checked_in' || retainedIds.includes(id),
+      ),
+      count: filterByStatus(seated, 'registered', 'no_show').length,
     },
     {
       value: 'checked_in',
@@ -22,5 +28,5 @@ export function createRegistrationTabs(registrations, event) {
   if (waitlist.length > 0) {
     tabs.push({ value: 'waitlist', label: 'Waitlist', registrations: waitlist });
   }
-  return tabs.map(tab => ({ ...tab, count: tab.registrations.length }));
+  return tabs.map(tab => ({ count: tab.registrations.length, ...tab }));
 }

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import { isEventActive } from './eventStates';
 import {
   useAdmitPlayerMutation,
@@ -12,14 +15,16 @@ import { useConfirm, useToast } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatFee } from '../../utils/money';
 import { useTimeFormatter } from '../../utils/useTimeFormatter';
-import { removeScan } from '../checkins/checkInQueueSlice';
-import { syncCheckInQueue } from '../checkins/checkInSync';
+import { cancelQueuedScan } from '../checkins/checkInSync';
 import { describeScanResult } from '../checkins/describeScanResult';
 import { describePlayer } from '../checkins/registrationList';
 import { submitScan } from '../checkins/submitScan';
 import { useIsServerReachable } from '../connectivity/reachability';
 
-/** What staff can do with one registration of `event`. Each function takes the registration. */
+/**
+ * What staff can do with one registration of `event`. Each function takes the registration.
+ * `pendingIds` has the ids of the registrations with a request in progress.
+ */
 export function useRegistrationActions(event) {
   const runtime = useRuntime();
   const isServerReachable = useIsServerReachable();
@@ -32,11 +37,19 @@ export function useRegistrationActions(event) {
   const feeMutation = useSetFeePaidMutation(event.id);
   const undoMutation = useUndoCheckInMutation(event.id);
   const removalMutation = useRemovePlayerMutation(event.id);
+  const [pendingIds, setPendingIds] = useState([]);
+
+  async function trackRequest(registrationId, request, successMessage) {
+    setPendingIds(ids => [...ids, registrationId]);
+    await reportOutcome(request, successMessage);
+    setPendingIds(ids => ids.filter(id => id !== registrationId));
+  }
 
   function checkInPlayer(registration) {
     submitScan(runtime, { event, registration, isServerReachable }, result => {
       if (result.type === 'checked_in') {
         runtime.services.haptics.triggerFeedback('success');
+        AccessibilityInfo.announceForAccessibility(`${registration.displayName} is checked in`);
         return;
       }
       const { title, subtitle, message, tone } = describeScanResult(
@@ -54,14 +67,10 @@ export function useRegistrationActions(event) {
     }
   }
 
-  async function undoCheckIn({ id, queuedRequestId }) {
-    if (queuedRequestId && !isServerReachable) {
-      runtime.store.dispatch(removeScan(queuedRequestId));
-      return;
+  async function undoCheckIn(registrationId) {
+    if (await cancelQueuedScan(runtime, registrationId)) {
+      await undoMutation.mutateAsync(registrationId);
     }
-    // A check-in that is still on its way would otherwise arrive after its undo.
-    await syncCheckInQueue(runtime);
-    await undoMutation.mutateAsync(id);
   }
 
   async function removePlayer({ id, displayName, userId }) {
@@ -74,12 +83,12 @@ export function useRegistrationActions(event) {
       destructive: true,
     });
     if (isConfirmed) {
-      reportOutcome(removalMutation.mutateAsync(id), `${displayName} was removed`);
+      trackRequest(id, removalMutation.mutateAsync(id), `${displayName} was removed`);
     }
   }
 
   function openPlayerMenu(registration) {
-    const { id: registrationId, status, feePaid } = registration;
+    const { id: registrationId, status, feePaid, queuedScan } = registration;
     const isActive = isEventActive(event);
     showActionSheet({
       title: registration.displayName,
@@ -89,14 +98,18 @@ export function useRegistrationActions(event) {
           icon: feePaid ? 'cash-remove' : 'cash-check',
           label: `Mark ${formatFee(event)} fee as ${feePaid ? 'unpaid' : 'paid'}`,
           onPress: () =>
-            reportOutcome(feeMutation.mutateAsync({ registrationId, feePaid: !feePaid })),
+            trackRequest(
+              registrationId,
+              feeMutation.mutateAsync({ registrationId, feePaid: !feePaid }),
+            ),
         },
         isActive &&
           status === 'checked_in' && {
             icon: 'undo-variant',
             label: 'Undo check-in',
-            worksOffline: Boolean(registration.queuedRequestId),
-            onPress: () => reportOutcome(undoCheckIn(registration), 'Check-in undone'),
+            worksOffline: queuedScan?.wasSent === false,
+            onPress: () =>
+              trackRequest(registrationId, undoCheckIn(registrationId), 'Check-in undone'),
           },
         isActive &&
           status !== 'checked_in' && {
@@ -110,8 +123,9 @@ export function useRegistrationActions(event) {
   }
 
   return {
+    pendingIds,
     onCheckIn: checkInPlayer,
-    onAdmit: registration => reportOutcome(admitPlayer(registration)),
+    onAdmit: registration => trackRequest(registration.id, admitPlayer(registration)),
     onOpenMenu: openPlayerMenu,
   };
 }

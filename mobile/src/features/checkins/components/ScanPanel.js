@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useStyles, useTheme } from '../../../theme';
 
 // Shared by every panel, so that the frame above does not move between scans.
-const PANEL_MIN_HEIGHT = 152;
+export const PANEL_MIN_HEIGHT = 152;
 const ICON_CIRCLE_SIZE = 52;
 const HAPTIC_TYPES = { success: 'success', warning: 'warning', danger: 'error' };
 

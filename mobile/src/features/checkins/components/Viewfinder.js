@@ -4,10 +4,10 @@ import { FeeReminder } from './FeeReminder';
 import { QueueBanner } from './QueueBanner';
 import { RejectedScansBanner } from './RejectedScansBanner';
 import { ScanFrame } from './ScanFrame';
-import { ScanPanel, ScanPrompt } from './ScanPanel';
-import { Button } from '../../../components';
+import { PANEL_MIN_HEIGHT, ScanPanel, ScanPrompt } from './ScanPanel';
+import { Button, Skeleton } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { useStyles } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { describeScanResult } from '../describeScanResult';
 import { useScanner } from '../useScanner';
@@ -67,6 +67,19 @@ export function Viewfinder({ event, registrations, onCheckInByName, ...cameraPro
   );
 }
 
+export function ViewfinderSkeleton() {
+  const { radius } = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.viewfinder, styles.skeleton]}>
+      <ScanFrame />
+      <View style={styles.resultContent}>
+        <Skeleton height={PANEL_MIN_HEIGHT} radius={radius.sheet} />
+      </View>
+    </View>
+  );
+}
+
 const createStyles = theme => ({
   viewfinder: {
     flex: 1,
@@ -75,6 +88,7 @@ const createStyles = theme => ({
     borderRadius: theme.radius.sheet + theme.spacing[2],
     backgroundColor: theme.color.bg.sheet,
   },
+  skeleton: { marginBottom: theme.size.button + theme.spacing[2] },
   banner: { marginTop: theme.spacing[3], marginHorizontal: theme.spacing[3] },
   result: { flexGrow: 0 },
   resultContent: { padding: theme.spacing[3], paddingTop: 0 },

@@ -14,8 +14,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { usePermission } from '../../../services/usePermission';
 import { ThemeProvider } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { ScanFrame } from '../components/ScanFrame';
-import { Viewfinder } from '../components/Viewfinder';
+import { Viewfinder, ViewfinderSkeleton } from '../components/Viewfinder';
 import { countAttendance } from '../registrationList';
 import { useManagedEvent } from '../useManagedEvent';
 
@@ -67,7 +66,7 @@ export function ScannerScreen({ navigation, route }) {
 
   function renderContent() {
     if (status === null) {
-      return <ScanFrame />;
+      return <ViewfinderSkeleton />;
     }
     if (status !== 'granted') {
       return renderCameraProblem({
@@ -121,7 +120,7 @@ export function ScannerScreen({ navigation, route }) {
           }
         />
         {/* Scanning needs only the event: without the list, passes queue as not verified. */}
-        <QueryView query={{ ...query, data: event }} skeleton={<ScanFrame />}>
+        <QueryView query={{ ...query, data: event }} skeleton={<ViewfinderSkeleton />}>
           {renderContent}
         </QueryView>
       </Screen>

@@ -10,6 +10,7 @@ import {
   renderEventScreen,
 } from '../../../../testing/counterFixtures';
 import { DAY_MS } from '../../../utils/durations';
+import { CODE_ABSENCE_MS } from '../createRepeatFilter';
 
 const event = buildOpenEvent();
 const player = buildOrganizerRegistration({ displayName: 'NovaFinch' });
@@ -38,6 +39,28 @@ async function renderOfflineScanner(options) {
   return environment;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('the camera stays off while the event loads', async () => {
+  const { services } = await renderEventScreen(ScannerScreen, {
+    event,
+    routes: { 'GET /events/:id': () => new Promise(() => {}) },
+  });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(services.controls.isScannerActive()).toBe(false);
+});
+
+test('an event that fails to load offers a retry', async () => {
+  await renderEventScreen(ScannerScreen, {
+    event,
+    routes: { 'GET /events/:id': buildErrorResponse(500) },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 describe('online', () => {
   test('an invalid code and then a valid one need no tap between them', async () => {
     const { scanCode } = await renderScanner();
@@ -57,6 +80,18 @@ describe('online', () => {
 
     expect(await screen.findByText(/^Checked in at/)).toBeOnTheScreen();
     expect(api.getRequests('POST /checkins')).toHaveLength(1);
+  });
+
+  test('a personal code that returns to the frame during its request is sent once', async () => {
+    const { scanCode, api } = await renderScanner({
+      routes: { 'POST /events/:id/walk-ins': () => new Promise(() => {}) },
+    });
+    await scanCode('player:token');
+    jest.setSystemTime(Date.now() + CODE_ABSENCE_MS);
+
+    await scanCode('player:token');
+
+    expect(api.getRequests('POST /events/:id/walk-ins')).toHaveLength(1);
   });
 
   test('a result is announced and vibrates', async () => {

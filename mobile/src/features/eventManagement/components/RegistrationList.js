@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -58,8 +58,13 @@ export function RegistrationList({
   const searchRef = useRequestedFocus();
   const [searchText, setSearchText] = useState('');
   const [tabValue, setTabValue] = useState('all');
+  // A checked-in row stays until the tab changes, or a double tap would check in the next row too.
+  const [retainedIds, setRetainedIds] = useState([]);
 
-  const tabs = useMemo(() => createRegistrationTabs(registrations, event), [registrations, event]);
+  const tabs = useMemo(
+    () => createRegistrationTabs(registrations, event, retainedIds),
+    [registrations, event, retainedIds],
+  );
   const [allTab] = tabs;
   const tab = tabs.find(({ value }) => value === tabValue) ?? allTab;
   const searchedName = searchText.trim();
@@ -68,6 +73,19 @@ export function RegistrationList({
     : tab.registrations;
   const canCheckIn = isEventActive(event) && isCheckInOpen(event, now);
   const canAdmit = isEventActive(event) && now >= getCheckInOpensAt(event);
+
+  const checkInPlayer = useCallback(
+    registration => {
+      setRetainedIds(ids => [...ids, registration.id]);
+      actions.onCheckIn(registration);
+    },
+    [actions],
+  );
+
+  function selectTab(value) {
+    setTabValue(value);
+    setRetainedIds([]);
+  }
 
   const emptyContent = searchedName
     ? {
@@ -87,8 +105,9 @@ export function RegistrationList({
           registration={item}
           timeFormatter={timeFormatter}
           isServerReachable={isServerReachable}
+          isPending={actions.pendingIds.includes(item.id)}
           onOpenMenu={actions.onOpenMenu}
-          onCheckIn={canCheckIn ? actions.onCheckIn : undefined}
+          onCheckIn={canCheckIn ? checkInPlayer : undefined}
           onAdmit={canAdmit ? actions.onAdmit : undefined}
         />
       )}
@@ -103,7 +122,7 @@ export function RegistrationList({
               placeholder={canCheckIn ? 'Check in by name' : 'Find a player'}
             />
           </View>
-          {searchedName ? null : <Tabs options={tabs} value={tab.value} onChange={setTabValue} />}
+          {searchedName ? null : <Tabs options={tabs} value={tab.value} onChange={selectTab} />}
         </>
       }
       ListEmptyComponent={<EmptyState actionVariant="secondary" {...emptyContent} />}

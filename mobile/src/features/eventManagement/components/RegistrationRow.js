@@ -14,7 +14,7 @@ function describeStatus(registration, hasCheckInOpened, { formatTime }) {
       return joinDetails(
         registration.isWalkIn ? 'Walk-in' : 'Checked in',
         formatTime(registration.checkedInAt),
-        registration.queuedRequestId && 'Queued',
+        registration.queuedScan && 'Queued',
       );
     case 'waitlisted':
       return `Waitlist #${registration.waitlistPosition}`;
@@ -33,12 +33,13 @@ export const RegistrationRow = memo(function RegistrationRowContent({
   registration,
   timeFormatter,
   isServerReachable,
+  isPending,
   onOpenMenu,
   onCheckIn,
   onAdmit,
 }) {
   const styles = useStyles(createStyles);
-  const { displayName, status, queuedRequestId } = registration;
+  const { displayName, status, queuedScan } = registration;
   const needsAdmission = status === 'waitlisted' || (status === 'registered' && !onCheckIn);
   return (
     <View style={styles.row}>
@@ -49,7 +50,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
             {displayName}
           </Text>
           <Text variant="bodySmall" tone={status === 'waitlisted' ? 'warning' : 'muted'}>
-            {describeStatus(registration, Boolean(onAdmit), timeFormatter)}
+            {isPending ? 'Saving…' : describeStatus(registration, Boolean(onAdmit), timeFormatter)}
           </Text>
           {registration.hasDuplicateName && (
             <Text variant="caption" tone="muted">
@@ -60,8 +61,8 @@ export const RegistrationRow = memo(function RegistrationRowContent({
         {registration.feePaid && <Tag label="Paid" />}
         {status === 'checked_in' && (
           <Icon
-            name={queuedRequestId ? 'clock-check-outline' : 'check-circle'}
-            tone={queuedRequestId ? 'warning' : 'success'}
+            name={queuedScan ? 'clock-check-outline' : 'check-circle'}
+            tone={queuedScan ? 'warning' : 'success'}
             size={26}
           />
         )}
@@ -72,6 +73,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
           variant="secondary"
           label="Check in"
           aria-label={`Check in ${displayName}`}
+          disabled={isPending}
           onPress={() => onCheckIn(registration)}
         />
       )}
@@ -82,7 +84,7 @@ export const RegistrationRow = memo(function RegistrationRowContent({
           label="Admit"
           aria-label={`Admit ${displayName}`}
           icon={isServerReachable ? undefined : 'cloud-off-outline'}
-          disabled={!isServerReachable}
+          disabled={isPending || !isServerReachable}
           onPress={() => onAdmit(registration)}
         />
       )}

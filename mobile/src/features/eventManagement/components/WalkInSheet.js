@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -10,8 +11,10 @@ import {
   IconTile,
   ListRow,
   Sheet,
+  useConfirm,
   useToast,
 } from '../../../components';
+import { createRandomId } from '../../../utils/randomId';
 import { createTextSchema } from '../../../utils/textSchema';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { useAddGuestMutation } from '../queries';
@@ -26,16 +29,20 @@ const guestSchema = object({
 /** Adds a guest by name, or leads to the scanner for a player's personal code. Open while mounted. */
 export function WalkInSheet({ eventId, initialName, onScanCode, onClose }) {
   const isServerReachable = useIsServerReachable();
+  const confirm = useConfirm();
   const showToast = useToast();
+  // Makes a retry after a lost response return the guest instead of adding them again.
+  const [requestId] = useState(createRandomId);
   const addGuest = useSeatRequest(useAddGuestMutation(eventId));
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { displayName: initialName },
     resolver: yupResolver(guestSchema),
   });
+  const { isDirty, isSubmitting } = formState;
 
   const submitGuest = handleSubmit(async guest => {
     try {
-      if (await addGuest(guest)) {
+      if (await addGuest({ ...guest, requestId })) {
         onClose();
         showToast(`${guest.displayName} is checked in`);
       }
@@ -44,12 +51,28 @@ export function WalkInSheet({ eventId, initialName, onScanCode, onClose }) {
     }
   });
 
+  async function leaveSheet(onLeave) {
+    const canLeave =
+      !isDirty ||
+      (await confirm({
+        icon: 'pencil-off-outline',
+        title: 'Discard this name?',
+        message: 'The guest hasn’t been added yet.',
+        confirmLabel: 'Discard name',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (canLeave) {
+      onLeave();
+    }
+  }
+
   return (
     <Sheet
       visible
       title="Add a walk-in"
       message="They’re checked in straight away."
-      onClose={onClose}
+      onClose={() => leaveSheet(onClose)}
     >
       <FormTextField
         control={control}
@@ -65,11 +88,11 @@ export function WalkInSheet({ eventId, initialName, onScanCode, onClose }) {
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={formState.isSubmitting ? undefined : submitGuest}
+        onSubmitEditing={isSubmitting ? undefined : submitGuest}
       />
       <Button
         label="Add guest"
-        loading={formState.isSubmitting}
+        loading={isSubmitting}
         disabled={!isServerReachable}
         onPress={submitGuest}
       />
@@ -78,7 +101,7 @@ export function WalkInSheet({ eventId, initialName, onScanCode, onClose }) {
         leading={<IconTile icon="qrcode-scan" />}
         title="Scan a personal code"
         subtitle="Players with Turnout show it from their profile, and earn XP."
-        onPress={onScanCode}
+        onPress={() => leaveSheet(onScanCode)}
       />
     </Sheet>
   );

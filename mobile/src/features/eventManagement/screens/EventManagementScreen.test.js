@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { EventManagementScreen } from './EventManagementScreen';
 import { buildErrorResponse, buildInstant, buildPage } from '../../../../testing';
 import {
+  buildCheckedInRegistration,
   buildNumberedPlayers,
   buildOpenEvent,
   buildOrganizerRegistration,
@@ -22,10 +23,16 @@ function renderManagement(options) {
   });
 }
 
-async function renderOfflineManagement() {
-  const { setOnline } = await renderManagement();
+async function renderOfflineManagement(options) {
+  const environment = await renderManagement(options);
   await screen.findByText('Zoë Quill');
-  await setOnline(false);
+  await environment.setOnline(false);
+  return environment;
+}
+
+async function typeGuestName(displayName) {
+  await userEvent.press(await screen.findByRole('button', { name: 'Add walk-in' }));
+  await userEvent.paste(screen.getByLabelText('Guest’s name'), displayName);
 }
 
 // FlashList renders on animation frames, which would otherwise fire outside `act`.
@@ -108,13 +115,42 @@ test("a rejected guest shows the server's message and keeps the name", async () 
   await renderManagement({
     routes: { 'POST /events/:id/guests': buildErrorResponse(409, { message }) },
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Add walk-in' }));
-  await userEvent.paste(screen.getByLabelText('Guest’s name'), 'Ada');
+  await typeGuestName('Ada');
 
   await userEvent.press(screen.getByRole('button', { name: 'Add guest' }));
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Guest’s name')).toHaveDisplayValue('Ada');
+});
+
+test('closing the walk-in sheet asks about a typed name', async () => {
+  await renderManagement();
+  await typeGuestName('Ada');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Discard this name?')).toBeOnTheScreen();
+});
+
+test('a row stays in the To arrive tab after its check-in', async () => {
+  await renderOfflineManagement();
+  await userEvent.press(screen.getByRole('tab', { name: /^To arrive/ }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Check in Bramblejack' }));
+
+  expect(screen.getByText('Bramblejack')).toBeOnTheScreen();
+});
+
+test('Admit is disabled while its request is in progress', async () => {
+  await renderManagement({
+    registrations: [{ ...players[0], status: 'waitlisted', waitlistPosition: 1 }],
+    routes: { 'POST /registrations/:id/admission': () => new Promise(() => {}) },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Admit Zoë Quill' }));
+
+  expect(screen.getByRole('button', { name: 'Admit Zoë Quill' })).toBeDisabled();
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
 });
 
 describe('offline', () => {
@@ -135,6 +171,36 @@ describe('offline', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Undo check-in' }));
 
     expect(screen.queryByText('1 check-in queued')).toBeNull();
+  });
+
+  test('a check-in whose response was lost cannot be undone', async () => {
+    const { api } = await renderManagement({
+      routes: { 'POST /checkins': () => api.setReachable(false) },
+    });
+    await userEvent.press(await screen.findByRole('button', { name: 'Check in Zoë Quill' }));
+    await screen.findByText('Offline – will sync later');
+
+    await userEvent.press(screen.getByText('Zoë Quill'));
+
+    expect(screen.getByRole('button', { name: 'Undo check-in' })).toBeDisabled();
+  });
+
+  test('a check-in that syncs while its menu is open is undone on the server', async () => {
+    const { api, setOnline } = await renderOfflineManagement({
+      routes: {
+        'POST /checkins': buildCheckedInRegistration(players[0]),
+        'DELETE /registrations/:id/checkin': null,
+      },
+    });
+    await userEvent.press(screen.getByRole('button', { name: 'Check in Zoë Quill' }));
+    await userEvent.press(screen.getByText('Zoë Quill'));
+    await setOnline(true);
+    await waitFor(() => expect(api.getRequests('POST /checkins')).toHaveLength(1));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Undo check-in' }));
+
+    await screen.findByText('Check-in undone');
+    expect(api.getRequests('DELETE /registrations/:id/checkin')).toHaveLength(1);
   });
 
   test.each(['Start event', 'Add walk-in'])('%s is disabled', async name => {

@@ -3,6 +3,7 @@ import {
   clickButton,
   clickDialogButton,
   createOpenEvent,
+  dropNextResponse,
   fetchRegistrations,
   getScanResult,
   getVisibleText,
@@ -82,14 +83,7 @@ test('three offline scans survive a restart and sync with their scan times', asy
 test('a scan whose response is lost succeeds again on retry', async ({ api, page }) => {
   const { organizer, registrations } = await createOpenEvent(api, ['NovaFinch']);
   await openScanner(page, organizer);
-  await page.route(
-    '**/api/checkins',
-    async route => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, 'POST', '**/api/checkins');
   const retryResponse = page.waitForResponse('**/api/checkins');
 
   await scanPass(page, registrations[0]);

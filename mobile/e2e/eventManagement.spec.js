@@ -4,6 +4,7 @@ import {
   clickDialogButton,
   createOpenEvent,
   createRunningEvent,
+  dropNextResponse,
   fetchRegistrations,
   getScanResult,
   getVisibleText,
@@ -54,6 +55,22 @@ test('a guest is added by name and checked in', async ({ api, page }) => {
   await addGuest(page, 'Ada Lovelace');
 
   await expect(getPlayerRow(page, 'Ada Lovelace')).toContainText('Walk-in');
+});
+
+test('a guest is added once when the response is lost and the request is retried', async ({
+  api,
+  page,
+}) => {
+  const { organizer } = await createOpenEvent(api, []);
+  await openEventManagement(page, organizer);
+  await dropNextResponse(page, 'POST', '**/api/events/*/guests');
+  await addGuest(page, 'Ada Lovelace');
+  await expect(page.getByRole('dialog')).toContainText('Can’t reach Turnout');
+
+  await clickButton(page, 'Add guest');
+
+  await expect(page.getByText('Ada Lovelace is checked in')).toBeVisible();
+  await expect(getPlayerRow(page, 'Ada Lovelace Walk-in')).toHaveCount(1);
 });
 
 test('a walk-in to a full event gets the raised seat ahead of the waitlist', async ({

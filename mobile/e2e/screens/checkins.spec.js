@@ -1,8 +1,10 @@
-import { expect, setAirplaneMode, test } from '../support';
+import { callControl, expect, setAirplaneMode, test } from '../support';
 import {
   clickButton,
   createOpenEvent,
   getScanResult,
+  getVisibleText,
+  openEventManagement,
   openScanner,
   scanCode,
   scanPass,
@@ -46,4 +48,29 @@ test('scanner without camera access', async ({ api, page, reviewScreen }) => {
   await openScanner(page, organizer, { permissions: { camera: 'blocked' } });
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await reviewScreen('scanner-camera-blocked');
+});
+
+test('scanner loading and unavailable', async ({ api, page, reviewScreen }) => {
+  const { organizer, event } = await createOpenEvent(api, []);
+  await openEventManagement(page, organizer);
+  await page.evaluate(() => {
+    window.turnoutServices.permissions.requestPermission = () => new Promise(() => {});
+  });
+  await clickButton(page, 'Scan QR');
+  await reviewScreen('scanner-loading');
+
+  await clickButton(page, 'Close');
+  await page.route(`**/api/events/${event.id}`, route => route.fulfill({ status: 404 }));
+  await clickButton(page, 'Scan QR');
+  await expect(getVisibleText(page, 'Not available')).toBeVisible();
+  await reviewScreen('scanner-error');
+});
+
+test('scanner with a failed camera', async ({ api, page, reviewScreen }) => {
+  const { organizer } = await createOpenEvent(api, []);
+  await openScanner(page, organizer);
+  await expect(page.getByText('Point at a player’s pass')).toBeVisible();
+  await callControl(page, 'failCamera');
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await reviewScreen('scanner-camera-failed');
 });

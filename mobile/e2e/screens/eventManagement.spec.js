@@ -5,6 +5,7 @@ import {
   createOpenEvent,
   getVisibleText,
   openEventManagement,
+  reviewLoadFailure,
 } from '../support/counter';
 
 const PLAYER_NAMES = [
@@ -46,6 +47,10 @@ test('event management with players, online and offline', async ({ api, page, re
   await clickButton(page, 'Check in Emberwick');
   await expect(getVisibleText(page, '1 check-in queued')).toBeVisible();
   await reviewScreen('management-offline');
+
+  await clickButton(page, /^Emberwick/);
+  await expect(page.getByRole('button', { name: 'Undo check-in' })).toBeEnabled();
+  await reviewScreen('management-player-menu');
 });
 
 test('event menu, announcement and finalized event', async ({ api, page, reviewScreen }) => {
@@ -60,6 +65,11 @@ test('event menu, announcement and finalized event', async ({ api, page, reviewS
   await expect(page.getByLabel('Message')).toBeVisible();
   await reviewScreen('announcement');
 
+  await setAirplaneMode(page, true);
+  await expect(page.getByRole('button', { name: 'Send announcement' })).toBeDisabled();
+  await reviewScreen('announcement-offline');
+
+  await setAirplaneMode(page, false);
   await clickButton(page, 'Close');
   await api.completeEvent(organizer, event, registrations);
   await expect(page.getByText('+100 XP')).toBeVisible();
@@ -93,19 +103,12 @@ test('a future event with rounds, then cancelled', async ({ api, page, reviewScr
 
 test('event management loading, failed and empty', async ({ api, page, reviewScreen }) => {
   const { organizer } = await createOpenEvent(api, []);
-  const pendingRoutes = [];
-  await page.route('**/api/events/*/registrations', route => pendingRoutes.push(route));
-  await openEventManagement(page, organizer);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await reviewScreen('management-loading');
-
-  await Promise.allSettled(pendingRoutes.map(route => route.fulfill({ status: 500 })));
-  await page.route('**/api/events/*/registrations', route => route.fulfill({ status: 500 }));
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await reviewScreen('management-error');
-
-  await page.unroute('**/api/events/*/registrations');
-  await clickButton(page, 'Try again');
+  await reviewLoadFailure(
+    { page, reviewScreen },
+    'management',
+    '**/api/events/*/registrations',
+    () => openEventManagement(page, organizer),
+  );
   await expect(page.getByText('No players yet')).toBeVisible();
   await reviewScreen('management-empty');
 });

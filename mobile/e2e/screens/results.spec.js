@@ -4,8 +4,10 @@ import {
   clickDialogButton,
   createOpenEvent,
   createRunningEvent,
+  getVisibleText,
   openResultsEntry,
   previewPastedStandings,
+  reviewLoadFailure,
 } from '../support/counter';
 
 test('results entry, blocked and confirmed', async ({ api, page, reviewScreen }) => {
@@ -43,6 +45,49 @@ test('results entry, blocked and confirmed', async ({ api, page, reviewScreen })
   await setAirplaneMode(page, true);
   await expect(page.getByRole('button', { name: 'Finalize' })).toBeDisabled();
   await reviewScreen('results-offline');
+});
+
+test('results entry loading, failed and empty', async ({ api, page, reviewScreen }) => {
+  const { organizer } = await createRunningEvent(api, []);
+  await reviewLoadFailure({ page, reviewScreen }, 'results', '**/api/events/*/results', () =>
+    openResultsEntry(page, organizer),
+  );
+  await expect(getVisibleText(page, 'Nobody has checked in yet')).toBeVisible();
+  await reviewScreen('results-empty');
+});
+
+test('unsaved results, overtaken by another device', async ({ api, page, reviewScreen }) => {
+  const { organizer, event, registrations } = await createRunningEvent(api, ['Quillon', 'Sam']);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Sam');
+  await clickButton(page, 'Back');
+  await expect(page.getByText('Unsaved results on this phone')).toBeVisible();
+  await reviewScreen('management-unsaved-results');
+
+  await clickButton(page, 'Enter results');
+  await api.sendRequest(organizer, `PUT /events/${event.id}/results`, {
+    results: registrations.map(({ id }, index) => ({ registrationId: id, placement: index + 1 })),
+  });
+  await expect(page.getByText('Newer results have been saved')).toBeVisible();
+  await reviewScreen('results-outdated');
+
+  await api.sendRequest(organizer, `POST /events/${event.id}/finalize`);
+  await expect(page.getByText('These results are final')).toBeVisible();
+  await reviewScreen('results-final');
+});
+
+test('standings import offline and unavailable', async ({ api, page, reviewScreen }) => {
+  const { organizer, event } = await createRunningEvent(api, []);
+  await openResultsEntry(page, organizer);
+  await clickButton(page, 'Import');
+  await setAirplaneMode(page, true);
+  await expect(page.getByRole('button', { name: /^Choose a file/ })).toBeDisabled();
+  await reviewScreen('import-offline');
+
+  await page.route(`**/api/events/${event.id}`, route => route.fulfill({ status: 404 }));
+  await setAirplaneMode(page, false);
+  await expect(getVisibleText(page, 'Not available')).toBeVisible();
+  await reviewScreen('import-error');
 });
 
 test('standings import', async ({ api, page, reviewScreen }) => {

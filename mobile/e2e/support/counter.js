@@ -70,3 +70,34 @@ export async function previewPastedStandings(page, text) {
   await page.getByLabel('Or paste the standings').fill(text);
   await clickButton(page, 'Preview standings');
 }
+
+/** Lets the next `method` request to `urlPattern` reach the server, and drops its response. */
+export function dropNextResponse(page, method, urlPattern) {
+  return page.route(urlPattern, async function dropResponse(route) {
+    if (route.request().method() !== method) {
+      return route.fallback();
+    }
+    await route.fetch();
+    await route.abort('connectionreset');
+    return page.unroute(urlPattern, dropResponse);
+  });
+}
+
+/** Reviews `name`-loading and `name`-error of the screen that `openScreen` opens, then retries. */
+export async function reviewLoadFailure({ page, reviewScreen }, name, urlPattern, openScreen) {
+  let failRequests;
+  const failure = new Promise(resolve => {
+    failRequests = resolve;
+  });
+  await page.route(urlPattern, route => failure.then(() => route.fulfill({ status: 500 })));
+  await openScreen();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await reviewScreen(`${name}-loading`);
+
+  failRequests();
+  await expect(getVisibleText(page, 'That didn’t load')).toBeVisible();
+  await reviewScreen(`${name}-error`);
+
+  await page.unroute(urlPattern);
+  await clickButton(page, 'Try again');
+}

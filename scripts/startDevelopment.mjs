@@ -5,23 +5,25 @@ import { createServer } from 'node:net';
 
 import { exitWithError, PYTHON_PATH, runPython, SERVER_DIRECTORY } from './python.mjs';
 
-async function getFreePort(variableName, defaultPort) {
+async function requireFreePort(variableName, defaultPort) {
   const port = Number(process.env[variableName] ?? defaultPort);
   const server = createServer();
   try {
     await once(server.listen(port, '127.0.0.1'), 'listening');
   } catch {
-    exitWithError(`Port ${port} is busy. Stop what uses it, or set ${variableName} to a free port.`);
+    exitWithError(
+      `Port ${port} is busy. Stop what uses it, or set ${variableName} to a free port.`,
+    );
   }
   await once(server.close(), 'close');
   return port;
 }
 
 const apiHost = process.env.API_HOST ?? '127.0.0.1';
-const apiPort = await getFreePort('API_PORT', 8000);
-const metroPort = await getFreePort('METRO_PORT', 8081);
-const previewPort = await getFreePort('PREVIEW_PORT', 5173);
-const apiUrl = `http://${apiHost}:${apiPort}`;
+const apiPort = await requireFreePort('API_PORT', 8000);
+const metroPort = await requireFreePort('METRO_PORT', 8081);
+const previewPort = await requireFreePort('PREVIEW_PORT', 5173);
+const apiUrl = `http://127.0.0.1:${apiPort}`;
 
 runPython(['-m', 'dev.prepare_database']);
 console.log(`

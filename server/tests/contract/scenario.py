@@ -122,6 +122,19 @@ def build_bodies_by_route(event_id, registration_ids, personal_token):
     }
 
 
+def parse_path_token(path):
+    return path.split("/")[-1].removesuffix(".ics")
+
+
+async def get_personal_token(client, player):
+    return (await client.get("/me/personal-code", headers=player.headers)).json()["token"]
+
+
+async def get_calendar_token(client, player):
+    response = await client.get("/me/calendar", headers=player.headers)
+    return parse_path_token(response.json()["path"])
+
+
 async def create_scenario(client, session):
     attended = await create_tournament(session, player_count=2)
     await create_finalized_event(session, players=attended.players, game_id="catan")
@@ -130,15 +143,11 @@ async def create_scenario(client, session):
     other_player = await create_player(session, email="player@example.com")
     await create_avatar(session, other_player)
 
-    async def get_field(path, field_name):
-        return (await client.get(path, headers=other_player.headers)).json()[field_name]
-
-    def get_token(path):
-        return path.split("/")[-1].removesuffix(".ics")
+    profile = (await client.get("/me", headers=other_player.headers)).json()
 
     event_id = str(attended.event.id)
     path_values = {
-        "avatar_id": get_token(await get_field("/me", "avatarUrl")),
+        "avatar_id": parse_path_token(profile["avatarUrl"]),
         "badge_id": "first-tournament",
         "event_id": event_id,
         "game_id": "catan",
@@ -148,9 +157,9 @@ async def create_scenario(client, session):
         "store_id": attended.organizer.store_id,
         "user_id": staff_member.id,
     }
-    calendar_token = get_token(await get_field("/me/calendar", "path"))
-    display_token = get_token((await get_overview(client, attended))["displayPath"])
-    personal_token = await get_field("/me/personal-code", "token")
+    calendar_token = await get_calendar_token(client, other_player)
+    display_token = parse_path_token((await get_overview(client, attended))["displayPath"])
+    personal_token = await get_personal_token(client, other_player)
     bodies_by_route = build_bodies_by_route(event_id, attended.registration_ids, personal_token)
     inputs_by_route = {
         **{route: {"body": body} for route, body in bodies_by_route.items()},

@@ -2,7 +2,7 @@ import pytest
 
 from tests.contract.access_rules import ALLOWED, RULES_BY_ROUTE
 from tests.contract.openapi import ROUTES
-from tests.contract.scenario import send_request
+from tests.contract.scenario import get_calendar_token, get_personal_token, send_request
 from tests.factories.results import create_results, post_finalize
 from tests.factories.stores import create_store_owner
 
@@ -47,11 +47,19 @@ async def test_response_to_player_has_no_email_or_token_of_another_user(
 ):
     attended = scenario.attended
     player, opponent = attended.players
-    secrets = [opponent.email, attended.organizer.email, attended.registrations[1].check_in_token]
+    secrets = [
+        opponent.email,
+        attended.organizer.email,
+        attended.registrations[1].check_in_token,
+        await get_personal_token(client, opponent),
+        await get_calendar_token(client, opponent),
+        scenario.build_inputs("GET /tv/{token}")["path"]["token"],
+    ]
     if is_finalized:
         await create_results(session, attended.event, attended.registrations)
         (await post_finalize(client, attended)).raise_for_status()
 
     response = await send_request(client, route, scenario.build_inputs(route), player)
 
+    assert get_access_outcome(response) == ALLOWED
     assert [secret for secret in secrets if secret in response.text] == []

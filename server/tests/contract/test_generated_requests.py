@@ -15,6 +15,8 @@ from tests.contract.generated_inputs import (
 )
 from tests.contract.openapi import ROUTES, get_body_schema
 from tests.contract.scenario import send_request
+from tests.factories.accounts import create_organizer
+from tests.factories.rounds import put_match_result
 
 SEED = int(os.environ.get("GENERATED_REQUEST_SEED", "1"))
 RANDOM_REQUEST_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "10"))
@@ -32,10 +34,15 @@ WRONG_CONTENT_TYPES = [
 
 
 @pytest.fixture
-def send_as_allowed_caller(client, scenario, route):
+async def send_as_allowed_caller(client, session, scenario, route):
     attended = scenario.attended
+    # Deciding the only match lets the next round be paired.
+    match = {"id": scenario.path_values["match_id"], "registrationIds": attended.registration_ids}
+    await put_match_result(client, attended.organizer, match, (2, 0))
     is_organizer_route = RULES_BY_ROUTE[route].store_organizer == ALLOWED
     account = attended.organizer if is_organizer_route else attended.players[0]
+    if route in ("POST /stores", "POST /me/store-membership"):
+        account = await create_organizer(session)
     return lambda inputs, **options: send_request(client, route, inputs, account, **options)
 
 

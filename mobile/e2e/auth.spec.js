@@ -113,3 +113,18 @@ test('a sign-out in airplane mode revokes the session on reconnection', async ({
     expect(api.sendRequest(player, 'GET /me')).rejects.toThrow('status=401'),
   ).toPass();
 });
+
+test('a double tap changes the password once', async ({ page, api }) => {
+  await openApp(page, await api.createPlayer());
+  await openSettings(page);
+  await getButton(page, 'Change password').click();
+  await fillField(page, 'Current password', TEST_PASSWORD);
+  await fillField(page, 'New password', 'a different password');
+  const requestUrls = [];
+  page.on('request', request => requestUrls.push(request.url()));
+
+  await getButton(page, 'Save password').dblclick();
+
+  await expect(page.getByText('Password changed.')).toBeVisible();
+  expect(requestUrls.filter(url => url.endsWith('/auth/password'))).toHaveLength(1);
+});

@@ -29,7 +29,7 @@ function PhoneFrame() {
 
   return (
     <main className="workspace">
-      <div className="phone" style={{ scale }}>
+      <div className="phone" style={{ transform: `scale(${scale})` }}>
         <iframe ref={frameRef} title="Turnout" src={window.location.href} />
       </div>
       <aside className="controls">

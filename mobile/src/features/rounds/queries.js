@@ -8,6 +8,12 @@ async function fetchRounds(client, eventId) {
   return response.data;
 }
 
+/** @returns {Promise<import('../../api/schema').RoundStanding[]>} */
+async function fetchRoundStandings(client, eventId) {
+  const response = await client.get(`/events/${eventId}/rounds/standings`);
+  return response.data.items;
+}
+
 /** @param {import('../../api/schema').MatchResultUpdate} result */
 async function saveMatchResult(client, matchId, result) {
   await client.put(`/matches/${matchId}/result`, result);
@@ -26,6 +32,15 @@ export function useRoundsQuery(eventId) {
     queryKey: queryKeys.event(eventId, 'rounds'),
     queryFn: () => fetchRounds(client, eventId),
     enabled: Boolean(eventId),
+  });
+}
+
+/** Every player in rank order. A player's overview lists only them and their opponents. */
+export function useRoundStandingsQuery(eventId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.event(eventId, 'rounds', 'standings'),
+    queryFn: () => fetchRoundStandings(client, eventId),
   });
 }
 

@@ -21,8 +21,8 @@ import { PendingApprovalCard } from '../../stores/components/PendingApprovalCard
 import { StoreSkeleton } from '../../stores/components/StoreSkeleton';
 import { StoreStatusLabel } from '../../stores/components/StoreStatusLabel';
 import { useOwnStoreQuery } from '../../stores/organizerQueries';
-import { useStoreAccessMonitor } from '../../stores/storeAccess';
 import { useOwnStoreRefresh } from '../../stores/useOwnStoreRefresh';
+import { useStoreAccessMonitor } from '../../stores/useStoreAccessMonitor';
 import { StoreEventRow } from '../components/StoreEventRow';
 import { TodayCard } from '../components/TodayCard';
 import { useEventCounts, useStoreEventsQuery } from '../queries';

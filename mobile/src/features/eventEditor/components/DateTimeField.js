@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { SelectField } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDateWithYear } from '../../../utils/dates';
+import { resolveTimeZone } from '../../../utils/timeZones';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 
 /** Asks for a date and then a time in `timeZone`. `value` is in epoch milliseconds. */
@@ -31,7 +32,7 @@ export function DateTimeField({ label, value, timeZone, onChange, ...fieldProps 
           mode={pickerMode}
           title={pickerMode === 'date' ? `${label} on` : `${label} at`}
           value={new Date(value)}
-          timeZone={timeZone}
+          timeZone={resolveTimeZone(timeZone)}
           onConfirm={handleConfirm}
           onCancel={() => setPickerMode(null)}
         />

@@ -18,6 +18,7 @@ import { useIsServerReachable } from '../../connectivity/reachability';
 import { PlayerListSkeleton } from '../components/RoundSkeleton';
 import { StandingRow } from '../components/StandingRow';
 import { TiebreakerSheet } from '../components/TiebreakerSheet';
+import { useRoundStandingsQuery } from '../queries';
 import { useDropConfirmation } from '../useDropConfirmation';
 import { useLiveRounds } from '../useLiveRounds';
 
@@ -26,12 +27,13 @@ export function RoundStandingsScreen({ route }) {
   const { eventId } = route.params;
   const styles = useStyles(createStyles);
   const query = useLiveRounds(eventId);
+  const standingsQuery = useRoundStandingsQuery(eventId);
+  const { event, overview } = query.data ?? {};
   const isOrganizer = useCurrentUser().role === 'organizer';
   const isServerReachable = useIsServerReachable();
   const confirmDropChange = useDropConfirmation(eventId);
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
-  const canDropPlayers =
-    isOrganizer && isServerReachable && query.data?.event.state === 'in_progress';
+  const canDropPlayers = isOrganizer && isServerReachable && event?.state === 'in_progress';
 
   const header = (
     <View style={styles.header}>
@@ -51,12 +53,12 @@ export function RoundStandingsScreen({ route }) {
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <Header title="Standings" subtitle={query.data?.event.title} />
-      <QueryView query={query} skeleton={<PlayerListSkeleton />}>
-        {({ overview }) => (
+      <Header title="Standings" subtitle={event?.title} />
+      <QueryView query={overview ? standingsQuery : query} skeleton={<PlayerListSkeleton />}>
+        {players => (
           <>
             <ScreenList
-              data={overview.players}
+              data={players}
               keyExtractor={player => player.registrationId}
               renderItem={({ item }) => (
                 <StandingRow
@@ -66,7 +68,7 @@ export function RoundStandingsScreen({ route }) {
                   onPress={canDropPlayers ? confirmDropChange : undefined}
                 />
               )}
-              onRefresh={query.refetch}
+              onRefresh={standingsQuery.refetch}
               ListHeaderComponent={header}
               emptyState={
                 <EmptyState

@@ -9,14 +9,13 @@ import {
 } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { StoreForm } from '../components/StoreForm';
-import { useCreateStoreMutation } from '../organizerQueries';
-import { useFormerStore } from '../storeAccess';
+import { useCreateStoreMutation, useOwnStoreQuery } from '../organizerQueries';
 import { getNewStoreValues } from '../storeForm';
 
 export function StoreSetupScreen({ navigation }) {
   const { device } = useServices();
   const createStore = useCreateStoreMutation();
-  const formerStore = useFormerStore();
+  const formerStore = useOwnStoreQuery().data;
   return (
     <Screen>
       <Header

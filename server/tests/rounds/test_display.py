@@ -1,5 +1,7 @@
 import re
 
+import pytest
+
 from tests.factories.registrations import create_guest
 from tests.factories.results import post_finalize
 from tests.factories.rounds import create_tournament, get_overview, pair_round, play_round
@@ -33,6 +35,16 @@ async def test_display_has_the_remaining_time_by_the_server_clock(client, sessio
     clock.advance(minutes=49)
 
     assert 'data-seconds="60.0"' in await get_display_html(client, attended)
+
+
+@pytest.mark.parametrize(("start_round", "is_shown"), [(pair_round, False), (play_round, True)])
+async def test_display_shows_standings_only_after_a_played_match(
+    client, session, start_round, is_shown
+):
+    attended = await create_tournament(session, player_count=3)
+    await start_round(client, attended)
+
+    assert ("Standings" in await get_display_html(client, attended)) is is_shown
 
 
 async def test_display_escapes_names(client, session):

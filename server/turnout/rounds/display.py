@@ -47,12 +47,15 @@ async def render_display_page(session: AsyncSession, token: str, now: datetime) 
         return render_page("tv/not_found.html", status_code=404)
     settings, event, store_name = row
     tournament = await load_tournament(session, event, settings)
+    standings = build_standings(tournament)
     return render_page(
         "tv/page.html",
         event=event,
         store_name=store_name,
         round=build_current_round(tournament, now),
-        standings=build_standings(tournament),
+        standings=standings,
+        # Before the first result, the standings are only a bye and the seeded draw.
+        has_played_match=any(player.losses or player.draws for player in standings),
         final_standings=await list_final_standings(session, event),
     )
 

@@ -43,7 +43,7 @@
     {% if seat.match.is_decided %}<span class="check" role="img" aria-label="Reported"></span>{% endif %}
   </li>
   {% endcall %}
-  {% if standings | selectattr("match_points") | list %}
+  {% if has_played_match %}
   {% call(player) render_panel("standings", "Standings", standings, 1) %}
   <li>
     {{ render_ranked_name(player.rank, player) }}

@@ -112,6 +112,16 @@ def test_swiss_uses_the_full_graph_when_all_neighbors_are_past_opponents():
     assert pair_swiss_round(players, seed=1)[0] == [leader_id, last_id]
 
 
+def test_swiss_gives_the_bye_to_the_fewest_points_even_when_that_adds_a_point_gap():
+    players = [
+        PairingPlayer(UUID(int=index), points) for index, points in enumerate([3, 3, 3, 0, 0])
+    ]
+
+    *_, [bye_id] = pair_swiss_round(players, seed=1)
+
+    assert players[bye_id.int].match_points == 0
+
+
 def test_swiss_lists_the_bye_last():
     assert [len(table) for table in pair_swiss_round(build_players(7), seed=1)] == [2, 2, 2, 1]
 

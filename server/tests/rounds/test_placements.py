@@ -1,3 +1,5 @@
+import pytest
+
 from tests.factories.results import (
     get_error,
     get_saved_results,
@@ -69,13 +71,15 @@ async def test_dispute_in_the_last_round_blocks_finalize(client, session):
     assert get_error(await post_finalize(client, attended)) == (409, "results_incomplete")
 
 
-async def test_agreeing_report_keeps_placements_that_the_organizer_edited(client, session):
+@pytest.mark.parametrize("role", ["opponent", "organizer"])
+async def test_unchanged_result_keeps_placements_that_the_organizer_edited(client, session, role):
     attended = await create_tournament(session, player_count=2, round_count=1)
+    account = attended.organizer if role == "organizer" else attended.players[1]
     [match] = await pair_round(client, attended)
     await put_match_result(client, attended.players[0], match, (2, 0))
     edited = (await put_results(client, attended, match["registrationIds"][::-1])).json()
 
-    await put_match_result(client, attended.players[1], match, (2, 0))
+    await put_match_result(client, account, match, (2, 0))
 
     assert await get_saved_results(client, attended) == edited
 

@@ -75,6 +75,27 @@ async def test_player_overview_has_only_their_match_and_no_display_path(client, 
     assert overview["displayPath"] is None
 
 
+async def test_player_overview_has_the_standings_of_only_them_and_their_opponents(client, session):
+    attended = await create_tournament(session)
+    _, match = await play_round(client, attended)
+
+    overview = await get_overview(client, attended, get_seated_players(attended, match)[0])
+
+    standings = (await get_overview(client, attended))["players"]
+    assert overview["players"] == [
+        item for item in standings if item["registrationId"] in match["registrationIds"]
+    ]
+
+
+async def test_spectator_overview_has_the_round_but_no_players(client, session, player):
+    attended = await create_tournament(session)
+    await pair_round(client, attended)
+
+    overview = await get_overview(client, attended, player)
+
+    assert (overview["players"], overview["rounds"][0]["matches"]) == ([], [])
+
+
 async def test_standings_have_points_and_the_tiebreakers_of_the_preset(client, session):
     attended = await create_tournament(session, player_count=2)
     await play_round(client, attended, scores=(2, 1))

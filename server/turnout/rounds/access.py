@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth.dependencies import AuthenticatedUser
 from turnout.locking import lock_event, lock_store_event
-from turnout.models.event import Event
+from turnout.models.event import Event, EventState
 from turnout.models.registration import Registration
 from turnout.models.round import Match
-from turnout.registrations.errors import RegistrationNotFoundError
+from turnout.registrations.errors import RegistrationNotFoundError, check_event_state
 from turnout.rounds.errors import MatchNotFoundError
 from turnout.rounds.tournament import Tournament, get_running_tournament
 
@@ -41,13 +41,14 @@ async def lock_registration_tournament(
     return await get_running_tournament(session, await lock_event(session, event_id))
 
 
-async def lock_match_tournament(
+async def lock_match_event(
     session: AsyncSession, user: AuthenticatedUser, match_id: uuid.UUID
-) -> tuple[Tournament, Match]:
+) -> tuple[Event, Match]:
     event = await lock_event(session, (await get_match(session, user, match_id)).event_id)
     # Read again under the lock: the round may have been undone or the table reseated.
     match = await get_match(session, user, match_id)
-    return await get_running_tournament(session, event), match
+    check_event_state(event, EventState.IN_PROGRESS)
+    return event, match
 
 
 async def get_match(session: AsyncSession, user: AuthenticatedUser, match_id: uuid.UUID) -> Match:

@@ -10,15 +10,16 @@ from turnout.database import DatabaseSession
 from turnout.locking import lock_occurrences
 from turnout.rounds import matches, service, settings, views
 from turnout.rounds.access import (
-    lock_match_tournament,
+    lock_match_event,
     lock_registration_tournament,
     lock_store_tournament,
 )
 from turnout.rounds.display import render_display_page
+from turnout.rounds.overview import build_overview, find_snapshot
 from turnout.rounds.pairing import suggest_round_count
 from turnout.rounds.placements import fill_results
 from turnout.rounds.timer import set_timer
-from turnout.rounds.tournament import find_tournament
+from turnout.rounds.tournament import get_running_tournament
 from turnout.schemas.common import SingleLineText
 from turnout.schemas.events import EventScope
 from turnout.schemas.results import SavedResults
@@ -83,16 +84,16 @@ async def delete_round_settings(
 async def get_rounds(
     session: DatabaseSession, user: CurrentUser, event_id: uuid.UUID
 ) -> RoundsOverview:
-    tournament = await find_tournament(session, await get_visible_event(session, user, event_id))
-    return views.build_overview(tournament, user) if tournament else RoundsOverview()
+    snapshot = await find_snapshot(session, await get_visible_event(session, user, event_id))
+    return build_overview(snapshot, user) if snapshot else RoundsOverview()
 
 
 @router.get("/events/{event_id}/rounds/standings")
 async def list_round_standings(
     session: DatabaseSession, user: CurrentUser, event_id: uuid.UUID
 ) -> RoundStandingPage:
-    tournament = await find_tournament(session, await get_visible_event(session, user, event_id))
-    return RoundStandingPage(items=views.build_standings(tournament) if tournament else [])
+    snapshot = await find_snapshot(session, await get_visible_event(session, user, event_id))
+    return RoundStandingPage(items=snapshot.standings if snapshot else [])
 
 
 @router.post("/events/{event_id}/rounds", status_code=201)
@@ -168,11 +169,12 @@ async def save_match_result(
     now: Now,
 ) -> MatchDetail:
     """A player at the table reports the result; an organizer confirms or overrides it."""
-    tournament, match = await lock_match_tournament(session, user, match_id)
-    if user.store_id == tournament.event.store_id:
+    event, match = await lock_match_event(session, user, match_id)
+    if user.store_id == event.store_id:
+        tournament = await get_running_tournament(session, event)
         await matches.confirm_result(session, tournament, match, body, now)
     else:
-        await matches.report_result(session, tournament, match, user.id, body)
+        await matches.report_result(session, event, match, user.id, body)
     return views.build_match_detail(match)
 
 
@@ -180,8 +182,8 @@ async def save_match_result(
 async def clear_match_result(
     session: DatabaseSession, organizer: CurrentStoreOrganizer, match_id: uuid.UUID
 ) -> MatchDetail:
-    tournament, match = await lock_match_tournament(session, organizer, match_id)
-    await matches.clear_result(session, tournament, match)
+    event, match = await lock_match_event(session, organizer, match_id)
+    await matches.clear_result(session, await get_running_tournament(session, event), match)
     return views.build_match_detail(match)
 
 

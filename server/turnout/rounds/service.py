@@ -21,7 +21,7 @@ from turnout.rounds.errors import (
 from turnout.rounds.placements import propagate_round_change
 from turnout.rounds.scoring import SCORING_RULES
 from turnout.rounds.seating import choose_tables
-from turnout.rounds.tournament import Tournament
+from turnout.rounds.tournament import Tournament, require_round_number
 from turnout.rounds.views import get_round_title
 from turnout.schemas.rounds import RoundRequest
 
@@ -85,9 +85,9 @@ async def notify_seated_players(
 
 
 async def undo_round(session: AsyncSession, tournament: Tournament, round_number: int) -> None:
-    tournament.require_current_round(round_number)
-    matches = tournament.get_current_round().matches
-    if any(match.scores and not match.is_bye for match in matches):
+    round_ = tournament.get_current_round()
+    require_round_number(round_, round_number)
+    if any(match.scores and not match.is_bye for match in round_.matches):
         raise RoundHasResultsError(f"round_number={round_number} has results")
     await session.delete(tournament.rounds.pop())
     await propagate_round_change(session, tournament)

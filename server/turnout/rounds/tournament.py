@@ -61,20 +61,6 @@ class Tournament:
             raise NoRoundError(f"event_id={self.event.id} has no rounds")
         return self.rounds[-1]
 
-    def find_registration_id(self, user_id: uuid.UUID) -> uuid.UUID | None:
-        participants = self.participants_by_id.values()
-        return next(
-            (item.registration_id for item in participants if item.user_id == user_id), None
-        )
-
-    def require_current_round(self, round_number: int) -> None:
-        current_round_number = self.get_current_round().round_number
-        if round_number != current_round_number:
-            raise RoundNotCurrentError(
-                f"round_number={round_number} is not current_round_number={current_round_number}",
-                current_round_number=current_round_number,
-            )
-
     def require_decided_matches(self) -> None:
         if table_numbers := [match.table_number for match in self.undecided_matches]:
             raise RoundIncompleteError(
@@ -99,6 +85,14 @@ class Tournament:
             for round_ in self.get_rounds(RoundStage.TOP_CUT)
         ]
         return [players_by_id[id_] for id_ in order_by_top_cut(list(players_by_id), top_cut)]
+
+
+def require_round_number(current_round: Round, round_number: int) -> None:
+    if round_number != current_round.round_number:
+        raise RoundNotCurrentError(
+            f"round_number={round_number} is not current_round_number={current_round.round_number}",
+            current_round_number=current_round.round_number,
+        )
 
 
 def get_table_result(match: Match) -> TableResult | None:
@@ -141,6 +135,13 @@ async def load_tournament(
         participants_by_id={item.registration_id: item for item in participants},
         dropped_ids=set(dropped_ids),
     )
+
+
+async def load_current_round(session: AsyncSession, event_id: uuid.UUID) -> Round:
+    rounds = await session.scalars(
+        select(Round).where(Round.event_id == event_id).order_by(Round.round_number.desc()).limit(1)
+    )
+    return rounds.unique().one()
 
 
 async def get_running_tournament(session: AsyncSession, event: Event) -> Tournament:

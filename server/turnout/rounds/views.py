@@ -1,21 +1,15 @@
 """Builds the API's responses from a tournament."""
 
-import uuid
 from collections.abc import Sequence
 
-from turnout.auth.dependencies import AuthenticatedUser
 from turnout.models.round import Match, Round
 from turnout.models.round_format import PairingSystem, RoundStage
-from turnout.rounds.pairing import suggest_round_count
-from turnout.rounds.scoring import SCORING_RULES
 from turnout.rounds.tournament import Tournament
 from turnout.schemas.rounds import (
     MatchDetail,
     MatchReport,
     PlayerScore,
     RoundDetail,
-    RoundSettingsBody,
-    RoundsOverview,
     RoundStanding,
 )
 
@@ -100,35 +94,3 @@ def build_standings(tournament: Tournament) -> list[RoundStanding]:
         )
         for rank, player in enumerate(tournament.calculate_ranking(), start=1)
     ]
-
-
-def find_player_matches(round_: Round, registration_id: uuid.UUID | None) -> list[Match]:
-    return [match for match in round_.matches if registration_id in match.registration_ids]
-
-
-def build_overview(tournament: Tournament, user: AuthenticatedUser) -> RoundsOverview:
-    settings = tournament.settings
-    is_organizer = user.store_id == tournament.event.store_id
-    registration_id = tournament.find_registration_id(user.id)
-    next_stage = tournament.next_stage
-    next_round_number = len(tournament.rounds) + 1
-    return RoundsOverview(
-        settings=RoundSettingsBody.model_validate(settings),
-        suggested_round_count=suggest_round_count(
-            settings.pairing_system, len(tournament.participants_by_id)
-        ),
-        tiebreakers=list(SCORING_RULES[settings.scoring_preset].tiebreakers),
-        players=build_standings(tournament),
-        my_registration_id=registration_id,
-        rounds=[
-            build_round_detail(
-                tournament,
-                round_,
-                round_.matches if is_organizer else find_player_matches(round_, registration_id),
-            )
-            for round_ in tournament.rounds
-        ],
-        next_stage=next_stage,
-        next_round_title=get_round_title(tournament, next_round_number) if next_stage else None,
-        display_path=f"/tv/{settings.display_token}" if is_organizer else None,
-    )

@@ -130,7 +130,10 @@ class RoundsOverview(ApiModel):
     settings: RoundSettingsBody | None = None
     suggested_round_count: int | None = None
     tiebreakers: list[Tiebreaker] = Field(default=[], description="In order of priority.")
-    players: list[RoundStanding] = Field(default=[], description="In rank order.")
+    players: list[RoundStanding] = Field(
+        default=[],
+        description="In rank order. A player gets only their own row and their opponents'.",
+    )
     my_registration_id: uuid.UUID | None = None
     rounds: list[RoundDetail] = Field(default=[], description="A player gets only their matches.")
     next_stage: RoundStage | None = Field(default=None, description="Null after the last round.")

@@ -149,3 +149,22 @@ test('the Light appearance overrides a dark system theme', async ({ page, api })
     'rgb(17, 17, 17)',
   );
 });
+
+test('a background fetch erases a removed organizer’s saved tokens', async ({ page, api }) => {
+  const owner = await api.createOrganizer();
+  const event = await api.createEvent(owner, { startsInHours: 1 });
+  const [{ registration }] = await api.createRegisteredPlayers(event, ['NovaFinch']);
+  const staffMember = await api.createAccount('organizer');
+  const { code } = await api.sendRequest(owner, `POST /stores/${owner.storeId}/invitations`);
+  await api.sendRequest(staffMember, 'POST /me/store-membership', { code });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await openApp(page, staffMember);
+  await getButton(page, 'Scan QR').click();
+  await expect.poll(readStorage).toContain(registration.checkInToken);
+  await api.sendRequest(owner, `DELETE /stores/${owner.storeId}/staff/${staffMember.id}`);
+
+  await callControl(page, 'runBackgroundFetch');
+
+  await expect(page.getByRole('heading', { name: 'Set up your store' })).toBeVisible();
+  expect(await readStorage()).not.toContain(registration.checkInToken);
+});

@@ -128,3 +128,12 @@ test('a double tap changes the password once', async ({ page, api }) => {
   await expect(page.getByText('Password changed.')).toBeVisible();
   expect(requestUrls.filter(url => url.endsWith('/auth/password'))).toHaveLength(1);
 });
+
+test('a session revoked while the app was closed leads to sign-in', async ({ page, api }) => {
+  const player = await api.createPlayer();
+  await api.sendRequest(player, 'DELETE /auth/session');
+
+  await openApp(page, player);
+
+  await expect(page.getByText(/You’ve been signed out/)).toBeVisible();
+});

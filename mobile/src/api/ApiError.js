@@ -14,6 +14,8 @@ export class ApiError extends Error {
     this.code = code ?? (isUnreachable ? 'server_unreachable' : 'unexpected_response');
     this.details = details ?? {};
     this.isUnreachable = isUnreachable;
+    /** `false` for a proxy's or a captive portal's response, whose `status` decides nothing. */
+    this.hasErrorBody = Boolean(code);
   }
 }
 

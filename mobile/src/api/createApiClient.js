@@ -53,7 +53,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, onFailure }
     const error = new ApiError({ status: response?.status, code, message, details });
     onFailure?.(error, { method: request.method.toUpperCase(), route: request.url });
     // A late 401 for an earlier token must not end the session that replaced it.
-    if (error.status === 401 && request.metadata.token === getToken()) {
+    if (error.status === 401 && error.hasErrorBody && request.metadata.token === getToken()) {
       onUnauthorized();
     }
     throw error;

@@ -99,6 +99,16 @@ test('calls onUnauthorized when the current token is rejected', async () => {
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
 });
 
+test('ignores a 401 without the API’s error code', async () => {
+  const { client, onUnauthorized } = createClient({
+    'GET /me': buildErrorResponse(401, { code: null }),
+  });
+
+  await expect(client.get('/me')).rejects.toThrow();
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
 test('ignores a 401 for a token that has been replaced', async () => {
   const getToken = jest.fn().mockReturnValueOnce('token-1').mockReturnValue('token-2');
   const { client, onUnauthorized } = createClient(

@@ -67,11 +67,19 @@ test('keeps saved data after a refetch fails offline', async () => {
 
 test('drops saved data that the server no longer allows', async () => {
   queryClient.setQueryData(queryKeys.event('a'), { title: 'Draft night' });
-  await failQuery(queryKeys.event('a'), new ApiError({ status: 404 }));
+  await failQuery(queryKeys.event('a'), new ApiError({ status: 404, code: 'not_found' }));
 
   const restoredClient = await restoreClient();
 
   expect(restoredClient.getQueryData(queryKeys.event('a'))).toBeUndefined();
+});
+
+test('keeps saved data after a proxy responds with status 403', async () => {
+  await failQuery(REGISTRATIONS_KEY, new ApiError({ status: 403 }));
+
+  const restoredClient = await restoreClient();
+
+  expect(restoredClient.getQueryData(REGISTRATIONS_KEY)).toEqual(REGISTRATIONS);
 });
 
 test('keeps the latest 12 unused searches', async () => {

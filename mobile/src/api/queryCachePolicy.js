@@ -31,8 +31,9 @@ export function evictInactiveQueries(queryCache, keyPrefix) {
  * React Query's default saves successful queries only, so one failed refetch without a network
  * would erase the saved data. Here data is dropped only when the server denies access to it.
  */
-export function shouldSaveQuery({ state }) {
-  return state.data !== undefined && ![403, 404].includes(state.error?.status);
+export function shouldSaveQuery({ state: { data, error } }) {
+  const isDenied = error?.hasErrorBody && [403, 404].includes(error.status);
+  return data !== undefined && !isDenied;
 }
 
 /** Returns the dehydrated `queries` that fit in storage, without errors and marked as stale. */

@@ -61,7 +61,7 @@ export function createSessionManager({ services, store, persistor, queryClient, 
     }
     const isRevoked = await revokeSession(apiClient, pendingToken).then(
       () => true,
-      error => error.status === 401,
+      error => error.status === 401 && error.hasErrorBody,
     );
     if (isRevoked) {
       await keychain.clearToken(PENDING_REVOCATION);

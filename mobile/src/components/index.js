@@ -23,6 +23,7 @@ export { FormSkeleton } from './feedback/FormSkeleton';
 export { ProgressBar } from './feedback/ProgressBar';
 export { hasUsableData, QueryView } from './feedback/QueryView';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
+export { useLiveRegion } from './feedback/useLiveRegion';
 
 export { ChoiceRow } from './forms/ChoiceRow';
 export { CodeField } from './forms/CodeField';
@@ -51,6 +52,7 @@ export { ScreenList } from './layout/ScreenList';
 export { FormScrollView, ScreenScrollView } from './layout/ScrollViews';
 export { SectionHeader } from './layout/SectionHeader';
 export { StatRow } from './layout/StatRow';
+export { TabList } from './layout/TabList';
 export { Tabs } from './layout/Tabs';
 export { useRefreshControl } from './layout/useRefreshControl';
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useLiveRegion } from './useLiveRegion';
 import { useStyles, useTheme } from '../../theme';
 import { Button } from '../basic/Button';
 import { Icon } from '../basic/Icon';
@@ -19,10 +20,12 @@ export function Banner({
 }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  // Other tones are part of a screen's content, and inactive screens mount them too.
+  const liveRegionProps = useLiveRegion(tone === 'danger' ? message : null);
   return (
     <View
       role="alert"
-      aria-live="polite"
+      {...liveRegionProps}
       style={[styles.banner, { backgroundColor: getToneColors(theme, tone).subtle }, style]}
     >
       <Icon name={icon} size={20} tone={tone} />

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { TabList } from './TabList';
 import { useStyles, useTheme } from '../../theme';
 import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
@@ -33,7 +34,7 @@ export function Tabs({ options, value, onChange, style }) {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
           {options.map(option => (
             <Touchable
               key={option.value}
@@ -56,7 +57,7 @@ export function Tabs({ options, value, onChange, style }) {
               )}
             </Touchable>
           ))}
-        </View>
+        </TabList>
         {selectedLayout && <TabIndicator x={selectedLayout.x} width={selectedLayout.width} />}
       </ScrollView>
     </View>

@@ -12,6 +12,10 @@ const MAX_FONT_SCALES = {
 };
 export const MAX_BODY_FONT_SCALE = 2;
 
+// iOS shrinks the font but not a fixed line height. In a frame that is lower than that line height
+// no size fits, and the text is drawn at 4 points.
+const AUTOMATIC_LINE_HEIGHT = { lineHeight: undefined };
+
 /** `variant` is a key of `theme.typography`. `color` overrides `tone`. */
 export function Text({ variant = 'body', tone = 'default', color, align, style, ...props }) {
   const theme = useTheme();
@@ -21,6 +25,7 @@ export function Text({ variant = 'body', tone = 'default', color, align, style, 
       style={[
         theme.typography[variant],
         { color: color ?? getToneColors(theme, tone).text, textAlign: align },
+        props.adjustsFontSizeToFit && AUTOMATIC_LINE_HEIGHT,
         style,
       ]}
       {...props}

@@ -26,8 +26,12 @@ export function OverlayProvider({ children }) {
   );
 
   function resolveConfirmation(isConfirmed) {
-    setConfirmations(queue => queue.filter(queued => queued !== confirmation));
-    confirmation.resolve(isConfirmed);
+    // A double tap requests the same confirmation twice. Only the first request is confirmed.
+    const requests = confirmations.filter(
+      ({ options }) => options.title === confirmation.options.title,
+    );
+    setConfirmations(queue => queue.filter(request => !requests.includes(request)));
+    requests.forEach(request => request.resolve(isConfirmed && request === confirmation));
   }
 
   return (

@@ -50,6 +50,19 @@ test('a second confirmation is shown after the first is answered', async () => {
   expect(screen.getByText('Second?')).toBeOnTheScreen();
 });
 
+test('a confirmation that is requested twice is shown and confirmed once', async () => {
+  const confirm = renderOverlayHook(useConfirm);
+  const results = [
+    requestConfirmation(confirm, 'Delete?'),
+    requestConfirmation(confirm, 'Delete?'),
+  ];
+
+  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.queryByText('Delete?')).not.toBeOnTheScreen();
+  expect(await Promise.all(results)).toEqual([true, false]);
+});
+
 test('choosing an action runs it and closes the sheet', async () => {
   const onPress = jest.fn();
   const showActionSheet = renderOverlayHook(useActionSheet);

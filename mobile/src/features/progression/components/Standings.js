@@ -18,20 +18,7 @@ export function Standings({ eventId }) {
   const query = useStandingsQuery(eventId);
   return (
     <QueryView query={query} skeleton={<StandingsSkeleton />}>
-      {standings =>
-        standings.length > 0 ? (
-          <StandingList standings={standings} onRefresh={query.refetch} />
-        ) : (
-          <EmptyState
-            icon="podium"
-            title="No results yet"
-            message="Standings appear when the store publishes the results."
-            actionLabel="Check again"
-            actionVariant="secondary"
-            onAction={() => query.refetch()}
-          />
-        )
-      }
+      {standings => <StandingList standings={standings} onRefresh={query.refetch} />}
     </QueryView>
   );
 }
@@ -48,6 +35,16 @@ function StandingList({ standings, onRefresh }) {
         <StandingRow standing={item} isCurrentUser={item.userId === currentUserId} />
       )}
       onRefresh={onRefresh}
+      emptyState={
+        standings.length === 0 && (
+          <EmptyState
+            plain
+            icon="podium"
+            title="No standings"
+            message="This event finished without results."
+          />
+        )
+      }
       ListHeaderComponent={
         <>
           <Podium standings={standings} currentUserId={currentUserId} />

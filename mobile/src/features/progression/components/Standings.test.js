@@ -70,3 +70,9 @@ test('a guest cannot be reported', async () => {
 
   expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
+
+test('an event that was finalized without players says that it has no results', async () => {
+  await renderStandings([]);
+
+  expect(await screen.findByText('This event finished without results.')).toBeOnTheScreen();
+});

@@ -39,7 +39,7 @@ export function BadgeEarnedScreen({ navigation, route }) {
   return (
     <Screen edges={['top', 'bottom']}>
       <ScreenScrollView key={badgeId} contentContainerStyle={styles.content}>
-        <BadgeSpotlight badgeId={badgeId} size={height < MIN_HEIGHT_FOR_LARGE_BADGE ? 112 : 200} />
+        <BadgeSpotlight badgeId={badgeId} size={height < MIN_HEIGHT_FOR_LARGE_BADGE ? 88 : 200} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" tone="brand" align="center">
             Badge earned

@@ -22,7 +22,7 @@ export function Skeleton({ width = '100%', height = 14, radius, style }) {
     width,
     height,
     borderRadius: radius ?? theme.radius.tag,
-    backgroundColor: theme.color.skeleton.base,
+    backgroundColor: theme.color.skeleton,
   };
   return <Animated.View style={[shape, pulseStyle, style]} />;
 }

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme';
  * Returns the `refreshControl` element of a list, or undefined without `refetch`. The spinner
  * follows the user's pull only, not background refetches.
  */
-export function useRefreshControl(refetch) {
+export function useRefreshControl(refetch, controlProps) {
   const { color } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -27,6 +27,7 @@ export function useRefreshControl(refetch) {
       tintColor={color.fg.muted}
       colors={[color.brand.onFill]}
       progressBackgroundColor={color.brand.fill}
+      {...controlProps}
     />
   ) : undefined;
 }

@@ -8,37 +8,28 @@ import { useSearchPosition } from '../../search/useSearchPosition';
 import { useOpenDirections } from '../directions';
 
 /** @param {{store: {name: string, address: string, lat: number, lng: number}}} props */
-export function StoreCard({ store, onPress, style }) {
+export function StoreCard({ store, onPress }) {
   const styles = useStyles(createStyles);
   const { position } = useSearchPosition();
   const openDirections = useOpenDirections();
   const distance = position && formatDistance(getDistanceKm(position, store));
-  const summary = (
-    <>
-      <MapArt style={styles.map}>
-        <StorePin size={30} />
-      </MapArt>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{store.name}</Text>
-        <Text variant="bodySmall" tone="muted">
-          {joinDetails(distance, store.address)}
-        </Text>
-      </View>
-    </>
-  );
   return (
-    <Card style={[styles.card, style]}>
-      {onPress ? (
-        <Touchable
-          accessibilityHint="Opens the store’s page"
-          onPress={onPress}
-          style={styles.summary}
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
-      )}
+    <Card style={styles.card}>
+      <Touchable
+        accessibilityHint="Opens the store’s page"
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <MapArt style={styles.map}>
+          <StorePin size={30} />
+        </MapArt>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{store.name}</Text>
+          <Text variant="bodySmall" tone="muted">
+            {joinDetails(distance, store.address)}
+          </Text>
+        </View>
+      </Touchable>
       <Touchable role="link" onPress={() => openDirections(store)} style={styles.directions}>
         <Icon name="directions" size={26} tone="brand" />
         <Text variant="captionStrong" tone="brand" maxFontSizeMultiplier={1.2}>

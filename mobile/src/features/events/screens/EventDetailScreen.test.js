@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { EventDetailScreen } from './EventDetailScreen';
 import {
@@ -80,6 +81,19 @@ test('the QR code is available although the refetch after registering fails', as
   await pressButton('Register');
 
   expect(await screen.findByRole('button', { name: 'Show QR' })).toBeOnTheScreen();
+});
+
+test('pulling to refresh also updates the registration', async () => {
+  const registration = buildRegistration();
+  const { api } = await renderEventDetail(registration.event, {
+    registrations: [{ ...registration, status: 'waitlisted', waitlistPosition: 1 }],
+  });
+  await screen.findByText('Waitlisted #1');
+  api.setRoutes({ 'GET /me/registrations': buildPage([registration]) });
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Registered')).toBeOnTheScreen();
 });
 
 test('declining the confirmation keeps the registration', async () => {

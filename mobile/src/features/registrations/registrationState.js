@@ -1,6 +1,10 @@
 import { hasEventEnded, isRegistrationOpen } from '../../utils/eventWindows';
 import { getSeatAvailability } from '../events/seats';
 
+export function hasEventStarted(event, now) {
+  return event.state === 'in_progress' || now >= Date.parse(event.startsAt);
+}
+
 /**
  * Returns the player's relation to `event`, given their active `registration` if they have one.
  *

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { RegistrationTag } from './RegistrationTag';
-import { Button, Card, CategoryCover, IconButton, Tag, Text, Touchable } from '../../../components';
+import { ShowQrButton } from './ShowQrButton';
+import { TimeAndStore } from './TimeAndStore';
+import { Card, CategoryCover, IconButton, Tag, Text, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { formatDuration } from '../../../utils/durations';
-import { joinDetails } from '../../../utils/text';
 import { useNow } from '../../../utils/useNow';
-import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { GameLabel } from '../../events/components/GameLabel';
 import { getEventVenue, useOpenDirections } from '../../events/directions';
 import { LiveRoundButton } from '../../rounds/components/LiveRoundButton';
+import { hasEventStarted } from '../registrationState';
 
 function formatStartStatus(event, now) {
-  const remainingMs = Date.parse(event.startsAt) - now;
-  return event.state === 'in_progress' || remainingMs <= 0
+  return hasEventStarted(event, now)
     ? 'Happening now'
-    : `Starts in ${formatDuration(remainingMs)}`;
+    : `Starts in ${formatDuration(Date.parse(event.startsAt) - now)}`;
 }
 
 export function FeaturedRegistrationCard({ registration }) {
@@ -27,7 +27,6 @@ export function FeaturedRegistrationCard({ registration }) {
   const navigation = useNavigation();
   const now = useNow();
   const openDirections = useOpenDirections();
-  const { formatTimeRange } = useTimeFormatter(event.store.timeZone);
   return (
     <Card padded={false} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
@@ -42,19 +41,16 @@ export function FeaturedRegistrationCard({ registration }) {
           <Text variant="headingMedium" numberOfLines={3}>
             {event.title}
           </Text>
-          <Text variant="bodySmall" tone="muted" numberOfLines={2}>
-            {joinDetails(formatTimeRange(event.startsAt, event.endsAt), event.store.name)}
-          </Text>
+          <TimeAndStore event={event} />
         </View>
       </Touchable>
       <View style={styles.actions}>
         {isCheckedIn && <LiveRoundButton event={event} />}
         <View style={styles.row}>
-          <Button
-            label="Show QR"
+          <ShowQrButton
+            registration={registration}
             icon="qrcode"
             variant={isCheckedIn ? 'secondary' : 'primary'}
-            onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
             style={styles.fill}
           />
           <IconButton

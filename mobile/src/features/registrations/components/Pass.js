@@ -1,31 +1,40 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { IconLabel, QrCode, Skeleton, Text } from '../../../components';
+import { Card, IconLabel, QrCode, Skeleton, Text, useLiveRegion } from '../../../components';
 import { ThemeProvider, themes, useStyles, useTheme } from '../../../theme';
 import { useCurrentUser } from '../../accounts/queries';
 import { useFullBrightness } from '../useFullBrightness';
 
 const CARD_WIDTH = 342;
 const CODE_SIZE = 296;
+const COVER_HEIGHT = 104;
 const NOTCH_SIZE = 24;
-// Below this window height the cover would push the code out of view.
-const MIN_HEIGHT_FOR_COVER = 720;
+// A lower window has room for the code and the name, but not for the cover and the footnotes.
+const MIN_HEIGHT_FOR_EXTRAS = 720;
+
+function usePassLayout() {
+  const { spacing } = useTheme();
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    codeSize: Math.min(CODE_SIZE, width - 2 * spacing[8], Math.round(height * 0.42)),
+    hasExtras: height / fontScale >= MIN_HEIGHT_FOR_EXTRAS,
+  };
+}
 
 /** A white ticket with a QR code and the player's name, shown at full brightness. */
 export function Pass({ cover, title, details, codeValue, codeLabel, tags, instruction }) {
   const styles = useStyles(createStyles);
-  const { spacing } = useTheme();
   const { displayName } = useCurrentUser();
-  const { width, height, fontScale } = useWindowDimensions();
-  const codeSize = Math.min(CODE_SIZE, width - 2 * spacing[8], Math.round(height * 0.42));
+  const { codeSize, hasExtras } = usePassLayout();
+  const liveRegionProps = useLiveRegion(instruction);
   useFullBrightness();
 
   return (
     <View style={styles.pass}>
       <ThemeProvider appearance="light">
         <View style={styles.card}>
-          {height / fontScale >= MIN_HEIGHT_FOR_COVER && <View style={styles.cover}>{cover}</View>}
+          {hasExtras && <View style={styles.cover}>{cover}</View>}
           <View style={styles.summary}>
             <Text variant="headingMedium" align="center" numberOfLines={2}>
               {title}
@@ -57,24 +66,32 @@ export function Pass({ cover, title, details, codeValue, codeLabel, tags, instru
           <View style={styles.row}>{tags}</View>
         </View>
       </ThemeProvider>
-      <Text variant="bodyStrong" align="center" aria-live="polite">
+      <Text variant="bodyStrong" align="center" {...liveRegionProps}>
         {instruction}
       </Text>
-      <View style={[styles.row, styles.features]}>
-        <IconLabel icon="brightness-7" label="Full brightness" />
-        <IconLabel icon="cloud-check-outline" label="Works offline" />
-      </View>
+      {hasExtras && (
+        <View style={[styles.row, styles.features]}>
+          <IconLabel icon="brightness-7" label="Full brightness" />
+          <IconLabel icon="cloud-check-outline" label="Works offline" />
+        </View>
+      )}
     </View>
   );
 }
 
 export function PassSkeleton() {
   const styles = useStyles(createStyles);
-  const { radius } = useTheme();
+  const { codeSize, hasExtras } = usePassLayout();
+  const symbolSize = Math.round(codeSize * 0.8);
   return (
-    <View style={[styles.pass, styles.skeleton]}>
-      <Skeleton height={580} radius={radius.sheet} />
-    </View>
+    <Card padded={false} style={[styles.pass, styles.skeleton]}>
+      <Skeleton height={hasExtras ? COVER_HEIGHT : 0} radius={0} />
+      <Skeleton width="60%" height={22} />
+      <Skeleton width="70%" />
+      <Skeleton width={symbolSize} height={symbolSize} style={styles.codeSkeleton} />
+      <Skeleton width="45%" height={28} />
+      <Skeleton width="60%" height={24} />
+    </Card>
   );
 }
 
@@ -83,7 +100,15 @@ const createStyles = theme => {
   const borderColor = theme.color.stroke.strong;
   return {
     pass: { width: '100%', maxWidth: CARD_WIDTH, alignSelf: 'center' },
-    skeleton: { width: '88%', marginTop: theme.spacing[2] },
+    skeleton: {
+      width: '90%',
+      alignItems: 'center',
+      gap: theme.spacing[4],
+      marginTop: theme.spacing[2],
+      paddingBottom: theme.spacing[6],
+      borderRadius: theme.radius.sheet,
+    },
+    codeSkeleton: { marginVertical: theme.spacing[6] },
     card: {
       alignItems: 'center',
       marginBottom: theme.spacing[5],
@@ -95,7 +120,7 @@ const createStyles = theme => {
     },
     cover: {
       alignSelf: 'stretch',
-      height: 104,
+      height: COVER_HEIGHT,
       margin: -borderWidth,
       overflow: 'hidden',
       borderTopLeftRadius: theme.radius.sheet,

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { getStatusAppearance } from './RegistrationTag';
-import { Button, IconLabel, Text } from '../../../components';
+import { ShowQrButton } from './ShowQrButton';
+import { Button, IconLabel, IconTile, Text } from '../../../components';
 import { useScaledWidth, useStyles } from '../../../theme';
 import { formatFee } from '../../../utils/money';
 import { useNow } from '../../../utils/useNow';
@@ -12,10 +12,20 @@ import { getRegistrationState } from '../registrationState';
 import { useRegistrationActions } from '../useRegistrationActions';
 
 const MIN_WIDTH_FOR_LARGE_CONTROLS = 360;
+const MAX_NOTE_FONT_SCALE = 1.3;
 const FINAL_STATES = {
-  cancelled: { icon: 'calendar-remove-outline', label: 'Cancelled', tone: 'danger' },
-  finished: { icon: 'flag-checkered', label: 'Finished' },
-  closed: { icon: 'lock-outline', label: 'Registration closed' },
+  cancelled: {
+    icon: 'calendar-remove-outline',
+    tone: 'danger',
+    label: 'Cancelled',
+    reason: 'This event won’t take place.',
+  },
+  finished: { icon: 'flag-checkered', label: 'Finished', reason: 'The results aren’t in yet.' },
+  closed: {
+    icon: 'lock-outline',
+    label: 'Registration closed',
+    reason: 'Ask the store about walk-ins.',
+  },
 };
 
 /** The floating bar of Event detail: the player's status and what they can do next. */
@@ -27,7 +37,7 @@ export function RegistrationBar({ event }) {
 
   function renderContent() {
     if (state in FINAL_STATES) {
-      return <IconLabel variant="bodyStrong" {...FINAL_STATES[state]} style={styles.finalState} />;
+      return <FinalState {...FINAL_STATES[state]} />;
     }
     return registration ? (
       <RegistrationControls
@@ -48,6 +58,23 @@ export function RegistrationBar({ event }) {
   return <View style={styles.bar}>{renderContent()}</View>;
 }
 
+function FinalState({ icon, tone, label, reason }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible style={styles.finalState}>
+      <IconTile round icon={icon} tone={tone} />
+      <View style={styles.finalTexts}>
+        <Text variant="bodyStrong" tone={tone} maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
+          {label}
+        </Text>
+        <Text variant="bodySmall" tone="muted" maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
+          {reason}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 function RegistrationOffer({ event, isFull, isPending, onRegister }) {
   const styles = useStyles(createStyles);
   const isReachable = useIsServerReachable();
@@ -55,7 +82,7 @@ function RegistrationOffer({ event, isFull, isPending, onRegister }) {
     <>
       <View accessible style={styles.summary}>
         <Text variant="headingMedium">{formatFee(event)}</Text>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
           {event.feeCents > 0 ? 'Pay at the store' : 'No entry fee'}
         </Text>
       </View>
@@ -73,7 +100,6 @@ function RegistrationOffer({ event, isFull, isPending, onRegister }) {
 
 function RegistrationControls({ registration, isPending, onCancel }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
   const isReachable = useIsServerReachable();
   const compact = useScaledWidth() < MIN_WIDTH_FOR_LARGE_CONTROLS;
   const cancelProps = { disabled: !isReachable, loading: isPending, onPress: onCancel };
@@ -91,11 +117,7 @@ function RegistrationControls({ registration, isPending, onCancel }) {
         {registration.status === 'waitlisted' ? (
           <Button variant="secondary" compact={compact} label="Leave" {...cancelProps} />
         ) : (
-          <Button
-            compact={compact}
-            label="Show QR"
-            onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
-          />
+          <ShowQrButton registration={registration} compact={compact} />
         )}
       </View>
     </>
@@ -122,5 +144,6 @@ const createStyles = theme => ({
   registerButton: { flexGrow: 2 },
   status: { flexGrow: 1, paddingLeft: theme.spacing[2.5] },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[1.5] },
-  finalState: { flex: 1, justifyContent: 'center' },
+  finalState: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: theme.spacing[1] },
+  finalTexts: { flex: 1, marginLeft: theme.spacing[3] },
 });

@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { RegistrationTag } from './RegistrationTag';
-import { Button, Card, CategoryCover, Divider, Text, Touchable } from '../../../components';
+import { ShowQrButton } from './ShowQrButton';
+import { TimeAndStore } from './TimeAndStore';
+import { Card, CategoryCover, Divider, Text, Touchable } from '../../../components';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
-import { useTimeFormatter } from '../../../utils/useTimeFormatter';
+import { useNow } from '../../../utils/useNow';
 import { GameLabel } from '../../events/components/GameLabel';
 import { LiveRoundButton } from '../../rounds/components/LiveRoundButton';
+import { hasEventStarted } from '../registrationState';
 
 export function RegistrationCard({ registration }) {
   const { event } = registration;
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { formatTimeRange } = useTimeFormatter(event.store.timeZone);
   return (
     <Card style={styles.card}>
       <Touchable
@@ -26,9 +27,7 @@ export function RegistrationCard({ registration }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="bodySmall" tone="muted" numberOfLines={2}>
-            {joinDetails(formatTimeRange(event.startsAt, event.endsAt), event.store.name)}
-          </Text>
+          <TimeAndStore event={event} />
         </View>
       </Touchable>
       {registration.status === 'checked_in' && <LiveRoundButton event={event} />}
@@ -36,20 +35,22 @@ export function RegistrationCard({ registration }) {
       <View style={styles.status}>
         <RegistrationTag registration={registration} />
         {registration.status === 'waitlisted' ? (
-          <Text variant="bodySmall" tone="muted">
-            We’ll tell you if you get a seat.
-          </Text>
+          <WaitlistNote event={event} />
         ) : (
-          <Button
-            variant="secondary"
-            compact
-            label="Show QR"
-            icon="qrcode"
-            onPress={() => navigation.navigate('QrCode', { registrationId: registration.id })}
-          />
+          <ShowQrButton registration={registration} variant="secondary" compact icon="qrcode" />
         )}
       </View>
     </Card>
+  );
+}
+
+/** Promotion from the waitlist stops at the start. After it, only staff can admit a player. */
+function WaitlistNote({ event }) {
+  const hasStarted = hasEventStarted(event, useNow());
+  return (
+    <Text variant="bodySmall" tone="muted">
+      {hasStarted ? 'Ask for a seat at the counter.' : 'We’ll tell you if you get a seat.'}
+    </Text>
   );
 }
 

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { MyEventsScreen } from './MyEventsScreen';
-import { buildPage, buildRegistration, renderScreen } from '../../../../testing';
+import { buildEvent, buildPage, buildRegistration, renderScreen } from '../../../../testing';
 import { buildHistoryEntry } from '../../../../testing/progressionFixtures';
 
 function renderMyEvents({ registrations = [], history = [] } = {}) {
@@ -30,6 +30,16 @@ test('a waitlisted player sees their position and no QR action', async () => {
 
   expect(await screen.findByText('Waitlisted #2')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Show QR' })).not.toBeOnTheScreen();
+});
+
+test('a waitlisted player is sent to the counter once the event has started', async () => {
+  const event = buildEvent({ state: 'in_progress' });
+
+  await renderMyEvents({
+    registrations: [buildRegistration({ event, status: 'waitlisted', waitlistPosition: 1 })],
+  });
+
+  expect(await screen.findByText('Ask for a seat at the counter.')).toBeOnTheScreen();
 });
 
 test('the empty state leads to the map', async () => {

@@ -81,6 +81,35 @@ test('a busy store’s further events open from its count row', async ({ page, a
   await expect(page.getByRole('group', { name: 'League week 4' })).toBeInViewport({ ratio: 1 });
 });
 
+test('scrolling the list loads the next page', async ({ page, api }) => {
+  for (let distanceKm = 1; distanceKm <= 18; distanceKm += 1) {
+    const organizer = await api.createOrganizer({ distanceKm });
+    await Promise.all([1, 2, 3].map(() => api.createEvent(organizer)));
+  }
+  await openApp(page, await api.createPlayer());
+  await getButton(page, /Nearest.*54 events/).click();
+  await getRows(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText('18.0 km')).toHaveCount(3, { timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  expect(await getRows(page).count()).toBeLessThan(30);
+});
+
+test('custom dates leave out an event before the first day', async ({ page, api }) => {
+  await openMap(page, api);
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await expect(getButton(page, 'Apply · 1 event')).toBeVisible();
+
+  await getButton(page, /^From/).click();
+  await page.getByRole('textbox', { name: 'From' }).fill('2099-03-05');
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, 'Apply · 0 events')).toBeVisible();
+});
+
 test('the search field finds an event by its game', async ({ page, api }) => {
   await openMap(page, api);
   await chooseDistance(page, '50 km');

@@ -50,8 +50,8 @@ export function useMapSearch(playerPosition) {
     setTypedText,
     clearText: useCallback(() => setTypedText(''), []),
     refetch: useCallback(
-      () => Promise.all([refetchEvents(), refetchStores()]),
-      [refetchEvents, refetchStores],
+      () => criteria && Promise.all([refetchEvents(), refetchStores()]),
+      [criteria, refetchEvents, refetchStores],
     ),
   };
 }

@@ -1,5 +1,6 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { memo, useCallback, useMemo } from 'react';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { NoResults } from './NoResults';
 import { getErrorMessage } from '../../../api';
@@ -20,6 +21,12 @@ import { EventRow } from '../../events/components/EventRow';
 import { buildNearestRows } from '../nearestRows';
 
 const STATE_MAX_WIDTH = 264;
+
+/** The sheet tells a pull to refresh from a drag only when its scroll view has `onRefresh`. */
+function SheetScrollView(props) {
+  const { refreshing, onRefresh } = props.refreshControl?.props ?? {};
+  return <BottomSheetScrollView {...props} refreshing={refreshing} onRefresh={onRefresh} />;
+}
 
 function MoreEventsRow({ store, remainingCount, onPress }) {
   const styles = useStyles(createStyles);
@@ -43,14 +50,18 @@ function MoreEventsRow({ store, remainingCount, onPress }) {
  * moves, so that the list does not render again.
  */
 export const NearestList = memo(props => {
-  const { results, stores, origin, isLocationUnknown, searchText } = props;
+  const { criteria, results, stores, origin, isLocationUnknown, searchText } = props;
   const { onEventPress, onMorePress, onRefresh, onClearSearch, onChooseCity } = props;
   const { events, error, isLoading, hasMore, loadMore } = results;
   const { size } = useTheme();
   const styles = useStyles(createStyles);
   const rows = useMemo(() => buildNearestRows(events, stores), [events, stores]);
-  // The sheet builds its own refresh control, to coordinate the pull with its drag gesture.
-  const refreshProps = useRefreshControl(onRefresh).props;
+  const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0 });
+  }, [criteria]);
 
   const renderRow = useCallback(
     ({ item: { event, store, remainingCount } }) =>
@@ -88,7 +99,8 @@ export const NearestList = memo(props => {
   const hasFailedUpdate = rows.length > 0 && error && !error.isUnreachable;
 
   return (
-    <BottomSheetFlatList
+    <FlashList
+      ref={listRef}
       testID="nearest-list"
       data={rows}
       renderItem={renderRow}
@@ -107,11 +119,12 @@ export const NearestList = memo(props => {
       ListFooterComponent={
         hasMore && !error ? <SkeletonList rowCount={1} leadingSize={size.thumbnail} /> : null
       }
-      initialNumToRender={8}
-      windowSize={5}
+      keyExtractor={row => row.key}
+      getItemType={row => (row.event ? 'event' : 'more')}
+      renderScrollComponent={SheetScrollView}
+      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
-      refreshing={refreshProps.refreshing}
-      onRefresh={origin ? refreshProps.onRefresh : undefined}
+      refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

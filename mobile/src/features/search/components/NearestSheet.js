@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -23,6 +23,16 @@ export function getSnapPoints({ screenHeight, topInset, hasMessage }) {
   const leavesMapVisible = expandedHeight - halfHeight >= MIN_MAP_HEIGHT;
   // The sheet needs distinct heights.
   return [COLLAPSED_HEIGHT, leavesMapVisible ? halfHeight : expandedHeight - 1, expandedHeight];
+}
+
+/** Moves the sheet by its ref, since a changed `index` prop makes the library write state in render. */
+function ControlledSheet({ index, ...props }) {
+  const sheetRef = useRef(null);
+  const [initialIndex] = useState(index);
+  useEffect(() => {
+    sheetRef.current.snapToIndex(index);
+  }, [index]);
+  return <BottomSheet ref={sheetRef} index={initialIndex} animateOnMount={false} {...props} />;
 }
 
 function SheetBackground({ style }) {
@@ -87,7 +97,7 @@ export function NearestSheet({
           />
         </Animated.View>
       )}
-      <BottomSheet
+      <ControlledSheet
         key={hasHeight}
         index={index}
         snapPoints={snapPoints}
@@ -95,7 +105,6 @@ export function NearestSheet({
         animationConfigs={timing}
         animatedIndex={animatedIndex}
         animatedPosition={topPosition}
-        animateOnMount={false}
         enableDynamicSizing={false}
         backgroundComponent={SheetBackground}
         handleComponent={null}
@@ -109,8 +118,10 @@ export function NearestSheet({
           <SectionHeader variant="headingMedium" title={title} detail={summary} />
         </Touchable>
         <ConnectionBanner style={styles.banner} />
-        {children}
-      </BottomSheet>
+        <View style={[styles.content, { maxHeight: snapPoints[SHEET_INDEX.expanded] }]}>
+          {children}
+        </View>
+      </ControlledSheet>
     </Animated.View>
   );
 }
@@ -138,5 +149,6 @@ const createStyles = ({ color, radius, shadow, size, spacing }) => ({
     borderRadius: radius.pill,
     backgroundColor: color.stroke.strong,
   },
+  content: { flex: 1 },
   banner: { marginHorizontal: size.screenPadding, marginVertical: spacing[1] },
 });

@@ -136,6 +136,7 @@ export function MapScreen({ navigation }) {
           onLocate={locatePlayer}
         >
           <NearestList
+            criteria={search.criteria}
             results={search.eventResults}
             stores={search.stores}
             origin={origin}

@@ -1,4 +1,4 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { MapScreen } from './MapScreen';
@@ -9,21 +9,17 @@ import { queryKeys } from '../../../api';
 import { buildCriteria } from '../criteria';
 import { DEFAULT_FILTERS, setLocation } from '../searchSlice';
 
-// Each call of `BottomSheetFlatList` is one render of the Nearest list.
-jest.mock('@gorhom/bottom-sheet', () => {
-  const { FlatList } = require('react-native');
-  return {
-    __esModule: true,
-    ...require('@gorhom/bottom-sheet/mock'),
-    BottomSheetFlatList: jest.fn(props => <FlatList {...props} />),
-  };
+// Each call of `FlashList` is one render of the Nearest list.
+jest.mock('@shopify/flash-list', () => {
+  const { FlashList: ActualList } = jest.requireActual('@shopify/flash-list');
+  return { FlashList: jest.fn(props => <ActualList {...props} />) };
 });
 
 async function renderLoadedMap(events = [buildEvent()]) {
   const environment = await renderScreen(MapScreen, { routes: buildSearchRoutes(events) });
   await screen.findByText(/within 25 km/);
   await screen.findAllByText('Modern Showdown');
-  BottomSheetFlatList.mockClear();
+  FlashList.mockClear();
   return environment;
 }
 
@@ -37,7 +33,7 @@ test('the first render lists the saved events', async () => {
     searchText: '',
   });
   const withholdResponse = () => new Promise(() => {});
-  BottomSheetFlatList.mockClear();
+  FlashList.mockClear();
 
   await renderScreen(MapScreen, {
     routes: { 'GET /events': withholdResponse, 'GET /map/stores': withholdResponse },
@@ -47,7 +43,7 @@ test('the first render lists the saved events', async () => {
     ],
   });
 
-  const [firstProps] = BottomSheetFlatList.mock.calls[0];
+  const [firstProps] = FlashList.mock.calls[0];
   expect(firstProps.data).toMatchObject([{ event }]);
   expect(screen.getByRole('button', { name: 'Sleeve & Shuffle, 1 event' })).toBeOnTheScreen();
 });
@@ -58,7 +54,7 @@ test('moving the sheet does not render the list', async () => {
   await userEvent.press(screen.getByRole('button', { name: /Nearest/ }));
 
   expect(screen.getByRole('button', { name: /Nearest/ })).toBeExpanded();
-  expect(BottomSheetFlatList).not.toHaveBeenCalled();
+  expect(FlashList).not.toHaveBeenCalled();
 });
 
 test('selecting a pin does not render the list', async () => {
@@ -67,7 +63,7 @@ test('selecting a pin does not render the list', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sleeve & Shuffle, 1 event' }));
 
   expect(await screen.findByText('1 of 1 event')).toBeOnTheScreen();
-  expect(BottomSheetFlatList).not.toHaveBeenCalled();
+  expect(FlashList).not.toHaveBeenCalled();
 });
 
 test('panning the map does not render the list', async () => {
@@ -76,7 +72,7 @@ test('panning the map does not render the list', async () => {
   act(() => services.controls.moveMap({ center: { lat: 42.5, lng: -88 } }));
 
   expect(screen.getByText('Search this area')).toBeOnTheScreen();
-  expect(BottomSheetFlatList).not.toHaveBeenCalled();
+  expect(FlashList).not.toHaveBeenCalled();
 });
 
 test('350 stores mount at most 100 markers at every zoom', async () => {

@@ -3,3 +3,4 @@ export { ApiError, getErrorMessage, ignoreApiError } from './ApiError';
 export { cursorPagination, getListItems, selectPageItems } from './pagination';
 export { queryKeys } from './queryKeys';
 export { getServerNow } from './serverClock';
+export { useExclusiveMutation } from './useExclusiveMutation';

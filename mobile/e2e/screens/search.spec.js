@@ -16,7 +16,9 @@ const STORES = [
   ['The Meeple Loft', 41.926, -87.646, 'catan', ['Sunday Settlers']],
 ];
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+// While the sheet is moving, `click()` scrolls its clipped container, which displaces the sheet.
+const pressButton = (page, name) =>
+  page.getByRole('button', { name }).first().dispatchEvent('click');
 
 async function openBusyMap(page, api) {
   for (const [name, lat, lng, gameId, titles] of STORES) {

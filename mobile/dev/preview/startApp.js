@@ -41,7 +41,10 @@ function blockRequestsWhileOffline(controls) {
 
 export async function startApp() {
   // The phone frame keeps airplane mode across a restart of the app.
-  window.turnoutServiceOptions ??= window.parent.turnoutServiceOptions;
+  window.turnoutServiceOptions = {
+    ...window.turnoutServiceOptions,
+    ...window.parent.turnoutServiceOptions,
+  };
   const services = createBrowserServices();
   blockRequestsWhileOffline(services.controls);
   await loadFonts();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable } from '../components';
+import { Icon, TabList, Text, Touchable } from '../components';
 import { useStyles } from '../theme';
 
 const ICON_SIZE = 24;
@@ -38,7 +38,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <TabList style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, icon, selectedIcon } = descriptors[route.key].options;
           const isSelected = index === state.index;
@@ -64,7 +64,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
       <TabIndicator tabIndex={state.index} tabCount={state.routes.length} />
     </View>
   );

@@ -1,6 +1,6 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 import { MINUTE_MS } from '../../utils/durations';
 
 export const CURRENT_USER_KEY = queryKeys.me('profile');
@@ -44,7 +44,7 @@ export function useCurrentUser() {
 export function useUpdateProfileMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: changes => updateProfile(client, changes),
     onSuccess: user => queryClient.setQueryData(CURRENT_USER_KEY, user),
   });

@@ -1,7 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useCurrentUser } from './queries';
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
 const CALENDAR_KEY = queryKeys.me('calendar');
@@ -42,7 +42,7 @@ export function useCalendarQuery() {
 export function useResetCalendarMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => resetCalendar(client),
     onSuccess: calendar => queryClient.setQueryData(CALENDAR_KEY, calendar),
   });
@@ -50,7 +50,7 @@ export function useResetCalendarMutation() {
 
 export function useDataExportMutation() {
   const client = useApiClient();
-  return useMutation({ mutationFn: () => requestDataExport(client) });
+  return useExclusiveMutation({ mutationFn: () => requestDataExport(client) });
 }
 
 /**
@@ -63,7 +63,7 @@ export function useDataExportMutation() {
 export function useDeleteAccountMutation({ confirmDeletion, onDeleted }) {
   const { apiClient, sessionManager } = useRuntime();
   const user = useCurrentUser();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn() {
       if (await confirmDeletion(await fetchDeletionPreview(apiClient))) {
         await deleteAccount(apiClient);

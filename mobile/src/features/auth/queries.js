@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-
 import {
   changePassword,
   confirmEmail,
@@ -10,14 +8,14 @@ import {
   sendResetCode,
 } from './requests';
 import { confirmationCodeSent } from './sessionSlice';
-import { getServerNow, useApiClient } from '../../api';
+import { getServerNow, useApiClient, useExclusiveMutation } from '../../api';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CURRENT_USER_KEY } from '../accounts/queries';
 
 /** Runs `request`, which resolves to a new session, and signs in with that session. */
 function useSessionMutation(request) {
   const { apiClient, sessionManager } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async body => sessionManager.startSession(await request(apiClient, body)),
   });
 }
@@ -32,7 +30,7 @@ export function useCreateAccountMutation() {
 
 export function useSendResetCodeMutation() {
   const client = useApiClient();
-  return useMutation({ mutationFn: request => sendResetCode(client, request) });
+  return useExclusiveMutation({ mutationFn: request => sendResetCode(client, request) });
 }
 
 export function useResetPasswordMutation() {
@@ -41,12 +39,12 @@ export function useResetPasswordMutation() {
 
 export function useChangePasswordMutation() {
   const client = useApiClient();
-  return useMutation({ mutationFn: change => changePassword(client, change) });
+  return useExclusiveMutation({ mutationFn: change => changePassword(client, change) });
 }
 
 export function useSendConfirmationCodeMutation() {
   const { apiClient, store } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => sendConfirmationCode(apiClient),
     onSuccess: () => store.dispatch(confirmationCodeSent(getServerNow())),
   });
@@ -54,7 +52,7 @@ export function useSendConfirmationCodeMutation() {
 
 export function useConfirmEmailMutation() {
   const { apiClient, queryClient } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: confirmation => confirmEmail(apiClient, confirmation),
     onSuccess: user => queryClient.setQueryData(CURRENT_USER_KEY, user),
   });

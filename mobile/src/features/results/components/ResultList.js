@@ -8,6 +8,13 @@ import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { describePlayer } from '../../checkins/registrationList';
 import { EMPTY_ENTRY } from '../resultEntries';
 
+const NO_PLAYERS = {
+  icon: 'account-group-outline',
+  title: 'Nobody has checked in yet',
+  message: 'Check players in first, or import the standings to add them.',
+};
+const NO_MATCHES = { icon: 'account-search-outline', title: 'No checked-in player matches' };
+
 /** `textWidth` is the window's width divided by the font scale. */
 function getRowLayout(textWidth) {
   if (textWidth < 300) {
@@ -17,7 +24,7 @@ function getRowLayout(textWidth) {
 }
 
 /** `errors` maps a registration id to its row's message. */
-export function ResultList({ ref, players, draft, errors, timeZone, emptyTitle, onRefresh }) {
+export function ResultList({ ref, players, draft, errors, timeZone, onRefresh }) {
   const timeFormatter = useTimeFormatter(timeZone);
   const { width, fontScale } = useWindowDimensions();
   const layout = getRowLayout(width / fontScale);
@@ -40,7 +47,9 @@ export function ResultList({ ref, players, draft, errors, timeZone, emptyTitle, 
             onTogglePlayer={draft.togglePlayer}
           />
         )}
-        ListEmptyComponent={<EmptyState icon="account-search-outline" title={emptyTitle} />}
+        ListEmptyComponent={
+          <EmptyState {...(draft.sortedPlayers.length === 0 ? NO_PLAYERS : NO_MATCHES)} />
+        }
         renderScrollComponent={KeyboardAwareScrollView}
         refreshControl={useRefreshControl(onRefresh)}
         maintainVisibleContentPosition={{ disabled: true }}

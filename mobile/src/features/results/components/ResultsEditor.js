@@ -151,13 +151,11 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
         draft={draft}
         errors={errors}
         timeZone={event.store.timeZone}
-        emptyTitle={
-          players.length === 0 ? 'Nobody has checked in yet' : 'No checked-in player matches'
-        }
         onRefresh={onRefresh}
       />
       <ResultsFooter
         errorSummary={errorSummary}
+        hasPlayers={players.length > 0}
         isComplete={isComplete}
         isOutdated={draft.isOutdated}
         isSaving={submission.isSaving}

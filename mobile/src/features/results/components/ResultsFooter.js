@@ -5,7 +5,14 @@ import { Button, Footer, IconLabel } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useIsServerReachable } from '../../connectivity/reachability';
 
-function getNotice({ errorSummary, isComplete, isOutdated }) {
+function getNotice({ errorSummary, hasPlayers, isComplete, isOutdated }) {
+  if (!hasPlayers) {
+    return {
+      icon: 'alert-outline',
+      tone: 'warning',
+      label: 'Finalizing now marks everyone as a no-show',
+    };
+  }
   if (isOutdated) {
     return { icon: 'cellphone-link', tone: 'warning', label: 'Newer results have been saved' };
   }
@@ -20,6 +27,7 @@ function getNotice({ errorSummary, isComplete, isOutdated }) {
 /** `noticeAction` has the `label` and `onPress` of the button beside the notice, or is null. */
 export function ResultsFooter({
   errorSummary,
+  hasPlayers,
   isComplete,
   isOutdated,
   isSaving,
@@ -43,7 +51,7 @@ export function ResultsFooter({
         <View style={styles.notice}>
           <IconLabel
             variant="label"
-            {...getNotice({ errorSummary, isComplete, isOutdated })}
+            {...getNotice({ errorSummary, hasPlayers, isComplete, isOutdated })}
             style={styles.label}
           />
           {noticeAction && <Button compact variant="ghost" {...noticeAction} />}

@@ -1,5 +1,7 @@
-import { EmptyState, Header, QueryView, Screen, SkeletonList } from '../../../components';
-import { useStyles } from '../../../theme';
+import { View } from 'react-native';
+
+import { EmptyState, Header, QueryView, Screen, Skeleton, SkeletonList } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
 import { useManagedEvent } from '../../checkins/useManagedEvent';
 import { ResultsEditor } from '../components/ResultsEditor';
 import { useResultsQuery } from '../queries';
@@ -13,7 +15,6 @@ const NOT_RUNNING_TITLES = {
 
 export function ResultsEntryScreen({ navigation, route }) {
   const { eventId } = route.params;
-  const styles = useStyles(createStyles);
   const { event, registrations, query } = useManagedEvent(eventId);
   const resultsQuery = useResultsQuery(eventId);
 
@@ -32,10 +33,7 @@ export function ResultsEntryScreen({ navigation, route }) {
   return (
     <Screen>
       <Header title="Enter results" subtitle={event?.title} />
-      <QueryView
-        query={query.data ? resultsQuery : query}
-        skeleton={<SkeletonList rowCount={10} leadingSize={44} style={styles.skeleton} />}
-      >
+      <QueryView query={query.data ? resultsQuery : query} skeleton={<ResultsSkeleton />}>
         {() => (
           <EmptyState
             plain
@@ -51,4 +49,22 @@ export function ResultsEntryScreen({ navigation, route }) {
   );
 }
 
-const createStyles = theme => ({ skeleton: { padding: theme.size.screenPadding } });
+function ResultsSkeleton() {
+  const { radius, size } = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={size.progressBar} />
+      <Skeleton height={size.searchBar} radius={radius.pill} />
+      <SkeletonList rowCount={9} leadingSize={size.touchTarget} />
+    </View>
+  );
+}
+
+const createStyles = theme => ({
+  skeleton: {
+    gap: theme.spacing[3],
+    padding: theme.size.screenPadding,
+    paddingTop: theme.spacing[2],
+  },
+});

@@ -38,7 +38,7 @@ async function renderResults({ results = [], routes, ...options } = {}) {
     },
     ...options,
   });
-  await screen.findByText('Player 1');
+  await screen.findByRole('button', { name: 'Import' });
   return environment;
 }
 
@@ -189,6 +189,12 @@ describe('Finalize', () => {
     await pressButton('Finalize');
 
     expect(await screen.findByText(/check-ins haven’t synced yet/)).toBeOnTheScreen();
+  });
+
+  test('has a warning when nobody has checked in', async () => {
+    await renderResults({ registrations: [buildOrganizerRegistration()] });
+
+    expect(screen.getByText('Finalizing now marks everyone as a no-show')).toBeOnTheScreen();
   });
 
   test('is disabled offline', async () => {

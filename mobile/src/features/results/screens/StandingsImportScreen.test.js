@@ -2,7 +2,11 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { StandingsImportScreen } from './StandingsImportScreen';
 import { buildErrorResponse, buildPage } from '../../../../testing';
-import { buildOpenEvent, renderEventScreen } from '../../../../testing/counterFixtures';
+import {
+  buildOpenEvent,
+  buildOrganizerRegistration,
+  renderEventScreen,
+} from '../../../../testing/counterFixtures';
 
 const STANDINGS_TEXT = 'Rank,Name\n1,Ada\n2,Bo';
 const unmatchedRows = ['Ada', 'Bo'].map((name, index) => ({
@@ -82,4 +86,19 @@ test('a retry after a partial failure does not add a guest twice', async () => {
   const guestRequests = api.getRequests('POST /events/:id/guests');
   expect(guestRequests.map(({ body }) => body.displayName)).toEqual(['Ada', 'Bo', 'Bo']);
   expect(new Set(guestRequests.map(({ body }) => body.requestId)).size).toBe(2);
+});
+
+test('a player whom another device has just checked in does not fail the import', async () => {
+  const player = buildOrganizerRegistration({ displayName: 'Ada' });
+  const { navigation } = await previewStandings({
+    'GET /events/:id/registrations': buildPage([player]),
+    'POST /events/:id/results/import': buildPage([
+      { ...unmatchedRows[0], registrationId: player.id },
+    ]),
+    'POST /registrations/:id/admission': buildErrorResponse(409, { code: 'already_checked_in' }),
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use these standings' }));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('ResultsEntry'));
 });

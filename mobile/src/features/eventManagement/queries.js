@@ -57,7 +57,7 @@ async function removePlayer(client, registrationId) {
 }
 
 /** @returns {Promise<import('../../api/schema').AnnouncementResponse>} */
-async function sendAnnouncement(client, eventId, message) {
+async function sendAnnouncement(client, eventId, { message }) {
   const response = await client.post(`/events/${eventId}/announcements`, { message });
   return response.data;
 }
@@ -95,9 +95,12 @@ export function useRemovePlayerMutation(eventId) {
   return useEventMutation(eventId, removePlayer);
 }
 
-export function useSendAnnouncementMutation(eventId) {
+export function useSendAnnouncementMutation(eventId, onSuccess) {
   const client = useApiClient();
-  return useMutation({ mutationFn: message => sendAnnouncement(client, eventId, message) });
+  return useMutation({
+    mutationFn: announcement => sendAnnouncement(client, eventId, announcement),
+    onSuccess,
+  });
 }
 
 export function useExportMutation(eventId) {

@@ -1,9 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { getErrorMessage } from '../../../api';
 import {
+  Banner,
   Button,
   Footer,
   FormScrollView,
@@ -17,6 +16,7 @@ import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmati
 import { formatCount } from '../../../utils/numbers';
 import { countCodePoints } from '../../../utils/text';
 import { createTextSchema } from '../../../utils/textSchema';
+import { useMutationForm } from '../../auth/useMutationForm';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { useEventQuery } from '../../events/queries';
@@ -41,22 +41,17 @@ export function AnnouncementScreen({ route }) {
   const event = useEventQuery(eventId).data;
   const isServerReachable = useIsServerReachable();
   const showToast = useToast();
-  const announcementMutation = useSendAnnouncementMutation(eventId);
-  const { control, handleSubmit, setError, watch, formState } = useForm({
+  const announcementMutation = useSendAnnouncementMutation(eventId, ({ recipientCount }) =>
+    showToast(`Sent to ${formatCount(recipientCount, 'player')}`),
+  );
+  const { control, submitForm, watch, formState } = useMutationForm({
+    schema: announcementSchema,
     defaultValues: { message: '' },
-    resolver: yupResolver(announcementSchema),
+    mutation: announcementMutation,
+    onSuccess: () => leaveScreen(),
   });
   const leaveScreen = useDiscardConfirmation(formState.isDirty);
-
-  const sendAnnouncement = handleSubmit(({ message }) =>
-    announcementMutation.mutate(message, {
-      onSuccess({ recipientCount }) {
-        showToast(`Sent to ${formatCount(recipientCount, 'player')}`);
-        leaveScreen();
-      },
-      onError: error => setError('message', { message: getErrorMessage(error) }),
-    }),
-  );
+  const { error } = announcementMutation;
 
   return (
     <Screen>
@@ -74,13 +69,13 @@ export function AnnouncementScreen({ route }) {
         />
         {event && <IconLabel icon="bell-outline" label={describeRecipients(event)} />}
       </FormScrollView>
-      <Footer>
+      <Footer note={error && <Banner tone="danger" message={getErrorMessage(error)} />}>
         <Button
           icon={isServerReachable ? 'bullhorn-outline' : 'cloud-off-outline'}
           label="Send announcement"
           loading={announcementMutation.isPending}
           disabled={!isServerReachable || event?.registeredCount === 0}
-          onPress={sendAnnouncement}
+          onPress={submitForm}
         />
       </Footer>
     </Screen>

@@ -106,7 +106,7 @@ test.each([
     routes: { 'GET /events/:id/standings': buildPage() },
   });
 
-  await screen.findByText('No results yet');
+  await screen.findByText('Registrations');
   expect(screen.queryAllByRole('button', { name: 'Reopen event' })).toHaveLength(expectedCount);
 });
 

@@ -1,4 +1,4 @@
 export { ThemeProvider, useTheme } from './ThemeContext';
 export { themes } from './themes';
-export { useScaledWidth } from './useScaledWidth';
+export { useHasRowArtwork, useScaledWidth } from './useScaledWidth';
 export { useStyles } from './useStyles';

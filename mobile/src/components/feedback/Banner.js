@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useLiveRegion } from './useLiveRegion';
-import { useStyles, useTheme } from '../../theme';
+import { useHasRowArtwork, useStyles, useTheme } from '../../theme';
 import { Button } from '../basic/Button';
 import { Icon } from '../basic/Icon';
 import { Text } from '../basic/Text';
@@ -20,6 +20,7 @@ export function Banner({
 }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  const hasArtwork = useHasRowArtwork();
   // Other tones are part of a screen's content, and inactive screens mount them too.
   const liveRegionProps = useLiveRegion(tone === 'danger' ? message : null);
   return (
@@ -28,7 +29,7 @@ export function Banner({
       {...liveRegionProps}
       style={[styles.banner, { backgroundColor: getToneColors(theme, tone).subtle }, style]}
     >
-      <Icon name={icon} size={20} tone={tone} />
+      {hasArtwork && <Icon name={icon} size={20} tone={tone} />}
       <Text variant="label" tone={tone} style={styles.message}>
         {message}
       </Text>

@@ -81,7 +81,7 @@ const createStyles = theme => ({
   },
   texts: { maxWidth: theme.size.dialog, alignItems: 'center', gap: theme.spacing[1.5] },
   title: { maxWidth: 250 },
-  actions: { minWidth: 240, gap: theme.spacing[1] },
+  actions: { minWidth: 240, maxWidth: '100%', gap: theme.spacing[1] },
   fan: { flexDirection: 'row', alignItems: 'center' },
   leftCover: { transform: [{ translateY: 4 }, { rotate: '-12deg' }] },
   rightCover: { transform: [{ translateY: 4 }, { rotate: '12deg' }] },

@@ -29,7 +29,7 @@ export function ListRow({
       {icon ? <Icon name={icon} tone={rowTone ?? 'muted'} color={iconColor} /> : leading}
       <View style={styles.titles}>
         <Text
-          variant={leading ? 'bodyStrong' : 'body'}
+          variant={leading === undefined ? 'body' : 'bodyStrong'}
           tone={rowTone}
           numberOfLines={numberOfLines}
         >

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { GameLabel } from './GameLabel';
 import { getServerNow } from '../../../api';
 import { CategoryCover, Text, Touchable } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useHasRowArtwork, useStyles } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { isRegistrationOpen } from '../../../utils/eventWindows';
 import { formatFee } from '../../../utils/money';
@@ -25,10 +25,11 @@ export const EventRow = memo(({ event, distanceKm, onPress, style }) => {
   const styles = useStyles(createStyles);
   const { formatShortDateTime } = useTimeFormatter(event.store.timeZone);
   const lineCount = Math.ceil(useWindowDimensions().fontScale);
+  const hasArtwork = useHasRowArtwork();
   const availability = getAvailabilityLabel(event);
   return (
     <Touchable onPress={() => onPress(event)} style={[styles.row, style]}>
-      <CategoryCover category={event.game.category} />
+      {hasArtwork && <CategoryCover category={event.game.category} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <GameLabel game={event.game} style={styles.mainText} />

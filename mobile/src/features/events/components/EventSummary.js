@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { SeatMeter } from './SeatMeter';
 import { Card, Icon, IconTile, Text } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
+import { useHasRowArtwork, useStyles, useTheme } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import {
   getCheckInOpensAt,
@@ -88,9 +88,10 @@ export function EventSummary({ event, updatedAt }) {
 
 function Fact({ icon, title, detail }) {
   const styles = useStyles(createStyles);
+  const hasArtwork = useHasRowArtwork();
   return (
     <View accessible style={styles.fact}>
-      <IconTile icon={icon} />
+      {hasArtwork && <IconTile icon={icon} />}
       <View style={styles.fill}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="bodySmall" tone="muted">

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card, Icon, MapArt, StorePin, Text, Touchable } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useHasRowArtwork, useStyles } from '../../../theme';
 import { formatDistance, getDistanceKm } from '../../../utils/distance';
 import { joinDetails } from '../../../utils/text';
 import { useSearchPosition } from '../../search/useSearchPosition';
@@ -12,6 +12,7 @@ export function StoreCard({ store, onPress }) {
   const styles = useStyles(createStyles);
   const { position } = useSearchPosition();
   const openDirections = useOpenDirections();
+  const hasArtwork = useHasRowArtwork();
   const distance = position && formatDistance(getDistanceKm(position, store));
   return (
     <Card style={styles.card}>
@@ -20,9 +21,11 @@ export function StoreCard({ store, onPress }) {
         onPress={onPress}
         style={styles.summary}
       >
-        <MapArt style={styles.map}>
-          <StorePin size={30} />
-        </MapArt>
+        {hasArtwork && (
+          <MapArt style={styles.map}>
+            <StorePin size={30} />
+          </MapArt>
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{store.name}</Text>
           <Text variant="bodySmall" tone="muted">

@@ -17,13 +17,11 @@ import {
   Tag,
   Text,
 } from '../../../components';
-import { useScaledWidth, useStyles } from '../../../theme';
+import { useHasRowArtwork, useStyles } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatOrdinal } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { formatXpGain } from '../standingText';
-
-const MIN_WIDTH_FOR_COVER = 240;
 
 function formatEventDate({ event }, dateStyle) {
   return formatDate(event.startsAt, dateStyle, event.store.timeZone);
@@ -80,7 +78,7 @@ export function HistoryList({ query }) {
 const HistoryRow = memo(({ entry, hasMonthHeading }) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const hasCover = useScaledWidth() >= MIN_WIDTH_FOR_COVER;
+  const hasArtwork = useHasRowArtwork();
   const { event } = entry;
   return (
     <>
@@ -94,7 +92,7 @@ const HistoryRow = memo(({ entry, hasMonthHeading }) => {
         <Divider />
       )}
       <ListRow
-        leading={hasCover && <CategoryCover category={event.game.category} size={52} />}
+        leading={hasArtwork && <CategoryCover category={event.game.category} size={52} />}
         title={event.title}
         subtitle={joinDetails(formatEventDate(entry, 'weekdayDay'), event.store.name)}
         numberOfLines={2}

@@ -10,6 +10,7 @@ import { formatNumber, formatOrdinal } from '../../../utils/numbers';
 import { useCurrentUser } from '../../accounts/queries';
 
 const MIN_WIDTH_FOR_LARGE_NAME = 360;
+const MAX_IDENTITY_FONT_SCALE = 1.4;
 
 /** `progress` is undefined while it loads. */
 export function ProfileCard({ progress }) {
@@ -24,8 +25,17 @@ export function ProfileCard({ progress }) {
       <View style={styles.identity}>
         <AvatarButton user={user} />
         <View style={styles.names}>
-          <FittedName variant={nameVariant} name={user.displayName} />
-          <Text variant="bodySmall" tone="muted" numberOfLines={2}>
+          <FittedName
+            variant={nameVariant}
+            name={user.displayName}
+            maxFontSizeMultiplier={MAX_IDENTITY_FONT_SCALE}
+          />
+          <Text
+            variant="bodySmall"
+            tone="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_IDENTITY_FONT_SCALE}
+          >
             {progress?.homeStore ? `Plays at ${progress.homeStore.name}` : `Joined ${joinMonth}`}
           </Text>
         </View>

@@ -11,6 +11,7 @@ import {
   SkeletonList,
   Text,
 } from '../../../components';
+import { useHasRowArtwork } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
 
 /** `query` is the result of `useRanksQuery`, which is disabled until a position is known. */
@@ -80,9 +81,10 @@ function Notice({ icon, ...rowProps }) {
 }
 
 function RankRow({ gameName, category, xp, rank, playerCount, onPress }) {
+  const hasArtwork = useHasRowArtwork();
   return (
     <ListRow
-      leading={<CategoryCover category={category} size={44} />}
+      leading={hasArtwork && <CategoryCover category={category} size={44} />}
       title={gameName}
       subtitle={`${formatNumber(xp)} XP`}
       accessibilityHint="Opens the top 50"

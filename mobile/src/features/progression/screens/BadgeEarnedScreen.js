@@ -24,7 +24,7 @@ function getMessage({ id, eventTitle, description }) {
 export function BadgeEarnedScreen({ navigation, route }) {
   const { badgeId } = route.params;
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { haptics } = useServices();
   const { mutate: markBadgeSeen } = useMarkBadgeSeenMutation();
   const badges = useBadgesQuery().data;
@@ -38,8 +38,11 @@ export function BadgeEarnedScreen({ navigation, route }) {
 
   return (
     <Screen edges={['top', 'bottom']}>
-      <ScreenScrollView key={badgeId} contentContainerStyle={styles.content}>
-        <BadgeSpotlight badgeId={badgeId} size={height < MIN_HEIGHT_FOR_LARGE_BADGE ? 88 : 200} />
+      <ScreenScrollView key={badgeId} tabIndex={0} contentContainerStyle={styles.content}>
+        <BadgeSpotlight
+          badgeId={badgeId}
+          size={height / fontScale < MIN_HEIGHT_FOR_LARGE_BADGE ? 88 : 200}
+        />
         <View style={styles.texts}>
           <Text variant="bodyStrong" tone="brand" align="center">
             Badge earned
@@ -52,22 +55,22 @@ export function BadgeEarnedScreen({ navigation, route }) {
           </Text>
         </View>
         {badgeId === 'three-games' && <PlayedGames count={badge.target} />}
-        <View style={styles.actions}>
-          <Button
-            label="Continue"
-            onPress={() =>
-              nextBadge ? navigation.setParams({ badgeId: nextBadge.id }) : navigation.goBack()
-            }
-          />
-          {!nextBadge && (
-            <Button
-              variant="ghost"
-              label="See all badges"
-              onPress={() => navigation.popTo('PlayerTabs', { screen: 'Profile' })}
-            />
-          )}
-        </View>
       </ScreenScrollView>
+      <View style={styles.actions}>
+        <Button
+          label="Continue"
+          onPress={() =>
+            nextBadge ? navigation.setParams({ badgeId: nextBadge.id }) : navigation.goBack()
+          }
+        />
+        {!nextBadge && (
+          <Button
+            variant="ghost"
+            label="See all badges"
+            onPress={() => navigation.popTo('PlayerTabs', { screen: 'Profile' })}
+          />
+        )}
+      </View>
       <Confetti key={`confetti-${badgeId}`} />
     </Screen>
   );
@@ -102,5 +105,9 @@ const createStyles = theme => ({
   },
   game: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
   gameName: { flexShrink: 1 },
-  actions: { minHeight: 2 * theme.size.button, marginTop: theme.spacing[4] },
+  actions: {
+    minHeight: 2 * theme.size.button,
+    marginHorizontal: theme.size.screenPadding,
+    marginVertical: theme.spacing[2],
+  },
 });

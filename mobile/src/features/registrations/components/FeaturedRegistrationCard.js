@@ -34,8 +34,8 @@ export function FeaturedRegistrationCard({ registration }) {
           <Tag variant="overlay" label={formatStartStatus(event, now)} />
         </CategoryCover>
         <View style={styles.summary}>
-          <View style={styles.row}>
-            <GameLabel game={event.game} style={styles.fill} />
+          <View style={[styles.row, styles.labels]}>
+            <GameLabel game={event.game} />
             <RegistrationTag registration={registration} />
           </View>
           <Text variant="headingMedium" numberOfLines={3}>
@@ -75,6 +75,7 @@ const createStyles = theme => ({
     paddingTop: theme.spacing[3.5],
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[2] },
+  labels: { flexWrap: 'wrap', justifyContent: 'space-between' },
   fill: { flex: 1 },
   actions: { gap: theme.spacing[2], padding: theme.spacing[4] },
 });

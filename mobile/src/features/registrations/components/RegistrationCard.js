@@ -5,7 +5,7 @@ import { RegistrationTag } from './RegistrationTag';
 import { ShowQrButton } from './ShowQrButton';
 import { TimeAndStore } from './TimeAndStore';
 import { Card, CategoryCover, Divider, Text, Touchable } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useHasRowArtwork, useStyles } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
 import { GameLabel } from '../../events/components/GameLabel';
 import { LiveRoundButton } from '../../rounds/components/LiveRoundButton';
@@ -15,13 +15,14 @@ export function RegistrationCard({ registration }) {
   const { event } = registration;
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const hasArtwork = useHasRowArtwork();
   return (
     <Card style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
         style={styles.summary}
       >
-        <CategoryCover category={event.game.category} />
+        {hasArtwork && <CategoryCover category={event.game.category} />}
         <View style={styles.texts}>
           <GameLabel game={event.game} />
           <Text variant="bodyStrong" numberOfLines={2}>

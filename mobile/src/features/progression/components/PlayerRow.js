@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Avatar, Tag, Text } from '../../../components';
-import { useScaledWidth, useStyles } from '../../../theme';
+import { useHasRowArtwork, useScaledWidth, useStyles } from '../../../theme';
 import { ReportablePlayer } from '../../reports/components/ReportablePlayer';
 
-const COLUMN_WIDTHS = { rank: 28, detail: 52, score: 52 };
+const COLUMN_WIDTHS = { rank: 28, detail: 44, score: 44 };
 const MIN_WIDTH_FOR_DETAIL_COLUMN = 360;
 const MAX_NUMBER_FONT_SCALE = 1.4;
 
@@ -41,11 +41,14 @@ export function PlayerRowHeader({ detail, score }) {
 export function PlayerRow({ player, rank, detail, score, label, isCurrentUser }) {
   const styles = useStyles(createStyles);
   const hasDetailColumn = useHasDetailColumn();
+  const hasArtwork = useHasRowArtwork();
   const detailText = detail ? (
     <Text variant="bodySmall" tone="muted" style={hasDetailColumn && styles.detail}>
       {detail}
     </Text>
   ) : null;
+  const ownTag = isCurrentUser && <Tag variant="solid" tone="brand" label="You" />;
+  const scoreTone = player.isGuest ? 'muted' : 'default';
   return (
     <ReportablePlayer
       player={player}
@@ -61,15 +64,17 @@ export function PlayerRow({ player, rank, detail, score, label, isCurrentUser })
       >
         {rank}
       </Text>
-      <Avatar
-        name={player.displayName}
-        avatarUrl={player.avatarUrl}
-        size={36}
-        highlighted={isCurrentUser}
-        deleted={player.isDeleted}
-      />
+      {hasArtwork && (
+        <Avatar
+          name={player.displayName}
+          avatarUrl={player.avatarUrl}
+          size={36}
+          highlighted={isCurrentUser}
+          deleted={player.isDeleted}
+        />
+      )}
       <View style={[styles.player, styles.names]}>
-        <View style={styles.nameLine}>
+        <View style={styles.line}>
           <Text
             variant={player.isDeleted ? 'body' : 'bodyStrong'}
             tone={player.isDeleted ? 'muted' : 'default'}
@@ -78,15 +83,19 @@ export function PlayerRow({ player, rank, detail, score, label, isCurrentUser })
           >
             {player.displayName}
           </Text>
-          {isCurrentUser && <Tag variant="solid" tone="brand" label="You" />}
-          {player.isGuest && <Tag label="Guest" />}
+          {hasDetailColumn && ownTag}
         </View>
-        {!hasDetailColumn && detailText}
+        {!hasDetailColumn && (
+          <View style={[styles.line, styles.detailLine]}>
+            {detailText}
+            {ownTag}
+          </View>
+        )}
       </View>
       {hasDetailColumn && detailText}
       <Text
         variant="label"
-        tone={isCurrentUser ? 'brand' : 'default'}
+        tone={isCurrentUser ? 'brand' : scoreTone}
         maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         style={styles.score}
       >
@@ -94,6 +103,12 @@ export function PlayerRow({ player, rank, detail, score, label, isCurrentUser })
       </Text>
     </ReportablePlayer>
   );
+}
+
+/** Keeps the signed-in player's row in view below a list. */
+export function PinnedRow({ children }) {
+  const styles = useStyles(createStyles);
+  return <View style={styles.pinned}>{children}</View>;
 }
 
 const createStyles = theme => ({
@@ -110,15 +125,17 @@ const createStyles = theme => ({
   },
   header: { minHeight: theme.size.tag, marginTop: theme.spacing[4] },
   ownRow: { borderColor: theme.color.brand.fill, backgroundColor: theme.color.brand.subtle },
+  pinned: {
+    paddingHorizontal: theme.size.screenPadding,
+    paddingVertical: theme.spacing[2],
+    borderTopWidth: 1,
+    borderTopColor: theme.color.stroke.default,
+  },
   rank: { minWidth: COLUMN_WIDTHS.rank, textAlign: 'center' },
   player: { flex: 1 },
   names: { paddingVertical: theme.spacing[1], marginLeft: theme.spacing[1] },
-  nameLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: theme.spacing[2],
-  },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: theme.spacing[1.5] },
+  detailLine: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   detail: { minWidth: COLUMN_WIDTHS.detail, textAlign: 'right' },
   score: { minWidth: COLUMN_WIDTHS.score, textAlign: 'right' },

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { PlayerRow, PlayerRowHeader } from './PlayerRow';
+import { PinnedRow, PlayerRow, PlayerRowHeader } from './PlayerRow';
 import { Podium, PODIUM_STEPS } from './Podium';
 import { EmptyState, QueryView, ScreenList, Skeleton, SkeletonList } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../accounts/queries';
 import { useStandingsQuery } from '../queries';
 import { describeStanding } from '../standingText';
 
-// The player's own row is repeated above the list when it would otherwise need scrolling.
+// The player's own row is pinned below the list when it would otherwise need scrolling.
 const MAX_VISIBLE_PLACEMENT = 9;
 
 /** The final results of an event: a podium above a virtualized list. It fills its parent. */
@@ -28,35 +28,39 @@ function StandingList({ standings, onRefresh }) {
   const ownStanding = standings.find(standing => standing.userId === currentUserId);
   const rows = standings.slice(PODIUM_STEPS.length);
   return (
-    <ScreenList
-      data={rows}
-      keyExtractor={standing => standing.registrationId}
-      renderItem={({ item }) => (
-        <StandingRow standing={item} isCurrentUser={item.userId === currentUserId} />
+    <>
+      <ScreenList
+        data={rows}
+        keyExtractor={standing => standing.registrationId}
+        renderItem={({ item }) => (
+          <StandingRow standing={item} isCurrentUser={item.userId === currentUserId} />
+        )}
+        onRefresh={onRefresh}
+        emptyState={
+          standings.length === 0 && (
+            <EmptyState
+              plain
+              icon="podium"
+              title="No standings"
+              message="This event finished without results."
+            />
+          )
+        }
+        ListHeaderComponent={
+          <>
+            <Podium standings={standings} currentUserId={currentUserId} />
+            {rows.length > 0 && (
+              <PlayerRowHeader detail={rows.some(formatRecord) ? 'W–L–D' : null} score="XP" />
+            )}
+          </>
+        }
+      />
+      {ownStanding?.placement > MAX_VISIBLE_PLACEMENT && (
+        <PinnedRow>
+          <StandingRow standing={ownStanding} isCurrentUser />
+        </PinnedRow>
       )}
-      onRefresh={onRefresh}
-      emptyState={
-        standings.length === 0 && (
-          <EmptyState
-            plain
-            icon="podium"
-            title="No standings"
-            message="This event finished without results."
-          />
-        )
-      }
-      ListHeaderComponent={
-        <>
-          <Podium standings={standings} currentUserId={currentUserId} />
-          {rows.length > 0 && (
-            <PlayerRowHeader detail={rows.some(formatRecord) ? 'W–L–D' : null} score="XP" />
-          )}
-          {ownStanding?.placement > MAX_VISIBLE_PLACEMENT && (
-            <StandingRow standing={ownStanding} isCurrentUser />
-          )}
-        </>
-      }
-    />
+    </>
   );
 }
 
@@ -65,7 +69,7 @@ const StandingRow = memo(({ standing, isCurrentUser }) => (
     player={standing}
     rank={standing.placement}
     detail={formatRecord(standing)}
-    score={standing.isGuest ? '–' : `+${formatNumber(standing.xpAwarded)}`}
+    score={standing.isGuest ? 'Guest' : `+${formatNumber(standing.xpAwarded)}`}
     label={describeStanding(standing)}
     isCurrentUser={isCurrentUser}
   />

@@ -36,7 +36,7 @@ test('the row of the signed-in player is marked', async () => {
   expect(await screen.findByLabelText(/^4th/)).toHaveTextContent(/You/);
 });
 
-test('the row of a player who placed far down is shown at the top', async () => {
+test('the row of a player who placed far down is shown without scrolling', async () => {
   const standings = buildStandings(200);
 
   await renderStandings(standings, { user: buildPlayer({ id: standings[186].userId }) });

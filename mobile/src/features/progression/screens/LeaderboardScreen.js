@@ -2,7 +2,6 @@ import { memo } from 'react';
 
 import {
   EmptyState,
-  Footer,
   Header,
   QueryView,
   Screen,
@@ -14,8 +13,11 @@ import { formatNumber } from '../../../utils/numbers';
 import { useCurrentUser } from '../../accounts/queries';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useSearchPosition } from '../../search/useSearchPosition';
-import { PlayerRow, PlayerRowHeader } from '../components/PlayerRow';
+import { PinnedRow, PlayerRow, PlayerRowHeader } from '../components/PlayerRow';
 import { useLeaderboardQuery, useRanksQuery } from '../queries';
+
+// The player's own row is pinned below the list when it would otherwise need scrolling.
+const VISIBLE_ROW_COUNT = 10;
 
 export function LeaderboardScreen({ navigation, route }) {
   const { gameId, gameName } = route.params;
@@ -24,9 +26,10 @@ export function LeaderboardScreen({ navigation, route }) {
   const { position } = useSearchPosition();
   const query = useLeaderboardQuery(gameId, position);
   const ownRank = useRanksQuery(position).data?.find(gameRank => gameRank.gameId === gameId);
-  const isOwnRankPinned = ownRank && query.data?.every(entry => entry.userId !== user.id);
+  const isOwnRankPinned =
+    ownRank && query.data?.slice(0, VISIBLE_ROW_COUNT).every(entry => entry.userId !== user.id);
   return (
-    <Screen edges={isOwnRankPinned ? ['top'] : ['top', 'bottom']}>
+    <Screen edges={['top', 'bottom']}>
       <Header title={gameName} subtitle="Top 50 within 50 km" />
       <ConnectionBanner style={styles.inset} />
       <QueryView
@@ -55,9 +58,9 @@ export function LeaderboardScreen({ navigation, route }) {
         )}
       </QueryView>
       {isOwnRankPinned && (
-        <Footer>
+        <PinnedRow>
           <LeaderboardRow entry={{ ...user, rank: ownRank.rank, xp: ownRank.xp }} isCurrentUser />
-        </Footer>
+        </PinnedRow>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
 import { getButton } from '../support/accountSteps';
-import { holdRequests, openTab } from '../support/player';
+import { createOpenEvent } from '../support/counter';
+import { holdRequests, openTab, skipCelebrations } from '../support/player';
 
 const PLAYER_NAMES = [
   'Bramblejack',
@@ -118,4 +119,55 @@ test('the profile while loading and offline, and a blocked camera', async ({
   await setAirplaneMode(page, true);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await reviewScreen('profile-offline');
+});
+
+test('the lists while loading, and with the player far down', async ({
+  api,
+  page,
+  reviewScreen,
+}) => {
+  test.slow();
+  const { organizer, event, players, registrations } = await createOpenEvent(
+    api,
+    Array.from({ length: 53 }, (_, index) => PLAYER_NAMES.at(-1 - (index % PLAYER_NAMES.length))),
+    { capacity: 64 },
+  );
+  await api.completeEvent(organizer, event, registrations);
+  await skipCelebrations(api, players.at(-1));
+  await openApp(page, players.at(-1));
+
+  async function reviewSkeleton(name, url, openScreen) {
+    const releaseRequests = await holdRequests(page, url);
+    await openScreen();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await reviewScreen(`${name}-loading`);
+    releaseRequests();
+  }
+
+  await reviewSkeleton('history', /api\/me\/history/, async () => {
+    await openTab(page, 'My events');
+    await openTab(page, 'History');
+  });
+  await reviewSkeleton('standings', /api\/.*standings/, () =>
+    page.getByRole('button', { name: event.title }).click(),
+  );
+  await expect(page.getByLabel(/^53rd/)).toBeInViewport();
+  await reviewScreen('standings-pinned');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Profile');
+  await reviewSkeleton('leaderboard', /api\/.*leaderboard/, () =>
+    page.getByRole('button', { name: 'Magic: The Gathering' }).click(),
+  );
+  await expect(page.getByLabel(/^Rank 53,/)).toBeInViewport();
+  await reviewScreen('leaderboard-pinned');
+});
+
+test('the personal code while loading', async ({ api, page, reviewScreen }) => {
+  await holdRequests(page, '**/api/me/personal-code');
+  await openApp(page, await api.createPlayer());
+  await openTab(page, 'Profile');
+  await getButton(page, 'Personal code').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await reviewScreen('pass-loading');
 });

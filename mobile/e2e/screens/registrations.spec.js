@@ -129,3 +129,32 @@ test('My events and Event detail during a round', async ({ api, page, reviewScre
   await expect(page.getByText('3 rounds · best of three')).toBeVisible();
   await reviewScreen('event-detail-live');
 });
+
+test('an expired pass, and Event detail while loading and closed', async ({
+  api,
+  page,
+  reviewScreen,
+}) => {
+  // Outside the search radius, so that no saved list has a copy of the event.
+  const organizer = await api.createOrganizer({ distanceKm: 60 });
+  const event = await api.createEvent(organizer, { startsInHours: 1 });
+  const [player] = await api.createRegisteredPlayers(event, ['NovaFinch']);
+  await api.startEvent(organizer, event);
+  await openApp(page, player);
+  await openTab(page, 'My events');
+  await getButton(page, 'Show QR').click();
+  await api.sendRequest(organizer, `POST /registrations/${player.registration.id}/removal`);
+  await expect(page.getByText('This pass has expired')).toBeVisible();
+  await reviewScreen('pass-expired');
+
+  const releaseRequests = await holdRequests(page, `**/api/events/${event.id}`);
+  await getButton(page, 'Go back').click();
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+  await page.getByRole('button', { name: event.title }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await reviewScreen('event-detail-loading');
+
+  releaseRequests();
+  await expect(page.getByText('Registration closed')).toBeVisible();
+  await reviewScreen('event-detail-closed');
+});

@@ -66,6 +66,17 @@ test('a draft is published from the dashboard', async ({ api, page }) => {
   await expect(page.getByRole('tab', { name: 'Published 1' })).toBeVisible();
 });
 
+test('a double tap on Publish creates one event', async ({ api, page }) => {
+  const organizer = await api.createOrganizer();
+  await openApp(page, organizer);
+  await fillNewEvent(page);
+
+  await page.getByRole('button', { name: 'Publish' }).dblclick();
+
+  await expectText(page, 'Event published');
+  expect(await getStoreEvents(api, organizer)).toHaveLength(1);
+});
+
 test('an approved store adds a missing game', async ({ api, page }) => {
   await openApp(page, await api.createOrganizer());
   await pressButton(page, 'New event');

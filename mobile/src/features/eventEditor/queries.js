@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { getEventChanges, toEventBody } from './eventForm';
-import { useApiClient } from '../../api';
+import { useApiClient, useExclusiveMutation } from '../../api';
 import { saveRoundSettings } from '../rounds/organizerQueries';
 import { OWN_STORE_KEY } from '../stores/organizerQueries';
 
@@ -51,7 +51,7 @@ async function createOccurrences(client, eventId, repetition) {
 function useSeriesMutation(sendRequests) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: variables => sendRequests(client, variables),
     onSettled: () => {
       queryClient.invalidateQueries({ queryKey: ['events'] });

@@ -1,6 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 import { HOUR_MS } from '../../utils/durations';
 
 /** @returns {Promise<import('../../api/schema').GameResponse[]>} */
@@ -31,7 +31,7 @@ export function useGamesQuery() {
 export function useCreateGameMutation({ onCreated }) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: game => createGame(client, game),
     onSuccess: game => {
       queryClient.setQueryData(queryKeys.games(), games => [...games, game]);

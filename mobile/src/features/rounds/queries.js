@@ -1,6 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 
 /** @returns {Promise<import('../../api/schema').RoundsOverview>} */
 async function fetchRounds(client, eventId) {
@@ -49,7 +49,7 @@ export function useRoundsMutation(eventId, sendRequest) {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const refetchEvent = () => queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) });
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: variables => sendRequest(client, variables),
     onSuccess: refetchEvent,
     // A conflict means that another device changed the round first.

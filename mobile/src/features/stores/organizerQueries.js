@@ -1,7 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { fetchStore } from './queries';
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 import { CURRENT_USER_KEY, useCurrentUser } from '../accounts/queries';
 
 /** The prefix of every query about the organizer's own store. */
@@ -63,7 +63,7 @@ export function useOwnStoreQuery() {
 function useOwnStoreMutation(sendRequest) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: variables => sendRequest(client, variables),
     onSuccess: store => {
       queryClient.setQueryData(OWN_STORE_KEY, store);
@@ -98,7 +98,7 @@ export function useStaffQuery() {
 export function useCreateInvitationMutation() {
   const client = useApiClient();
   const { storeId } = useCurrentUser();
-  return useMutation({ mutationFn: () => createInvitation(client, storeId) });
+  return useExclusiveMutation({ mutationFn: () => createInvitation(client, storeId) });
 }
 
 /** Organizers leave their store by removing themselves. */
@@ -106,7 +106,7 @@ export function useRemoveStaffMemberMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: userId => removeStaffMember(client, user.storeId, userId),
     onSuccess: (_, userId) =>
       queryClient.invalidateQueries({

@@ -1,6 +1,12 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { cursorPagination, queryKeys, selectPageItems, useApiClient } from '../../api';
+import {
+  cursorPagination,
+  queryKeys,
+  selectPageItems,
+  useApiClient,
+  useExclusiveMutation,
+} from '../../api';
 
 const FOLLOWED_STORES_KEY = queryKeys.me('followed-stores');
 
@@ -57,7 +63,7 @@ export function useFollowedStoresQuery() {
 export function useFollowMutation(storeId) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: isFollowed => updateFollow(client, storeId, isFollowed),
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: FOLLOWED_STORES_KEY });

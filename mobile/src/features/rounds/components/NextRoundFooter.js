@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, Footer, Text, useErrorToast } from '../../../components';
+import { Button, Footer, Text, useErrorToast, useLiveRegion } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { useIsServerReachable } from '../../connectivity/reachability';
@@ -49,6 +49,7 @@ export function NextRoundFooter({ event, overview, placementEntry }) {
   const showError = useErrorToast();
   const pairRound = usePairRoundMutation(event, overview);
   const { title, detail, isBlocked = false } = getStatus(event, overview);
+  const liveRegionProps = useLiveRegion(title);
   const action =
     overview.nextStage === null
       ? {
@@ -64,7 +65,7 @@ export function NextRoundFooter({ event, overview, placementEntry }) {
 
   return (
     <Footer>
-      <View accessible aria-live="polite">
+      <View accessible {...liveRegionProps}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" tone="muted">
           {detail}

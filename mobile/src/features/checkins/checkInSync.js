@@ -16,7 +16,7 @@ const activeRequests = new Map();
 
 function isRejection(error) {
   // A response without the API's error body comes from a proxy or a Wi-Fi login page.
-  return REJECTION_STATUSES.includes(error.status) && error.code !== 'unexpected_response';
+  return REJECTION_STATUSES.includes(error.status) && error.hasErrorBody;
 }
 
 async function completeScan({ apiClient, queryClient, store }, scan, changes) {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useEventMutation } from './useEventMutation';
-import { useApiClient } from '../../api';
+import { useApiClient, useExclusiveMutation } from '../../api';
 
 /** @typedef {import('../../api/schema').OrganizerRegistration} OrganizerRegistration */
 
@@ -97,7 +97,7 @@ export function useRemovePlayerMutation(eventId) {
 
 export function useSendAnnouncementMutation(eventId, onSuccess) {
   const client = useApiClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: announcement => sendAnnouncement(client, eventId, announcement),
     onSuccess,
   });

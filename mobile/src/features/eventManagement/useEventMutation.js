@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys, useApiClient } from '../../api';
+import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 
 /** Resolves once the event's own queries are current. The dashboard refetches in the background. */
 export function invalidateEventQueries(queryClient, eventId) {
@@ -12,7 +12,7 @@ export function invalidateEventQueries(queryClient, eventId) {
 export function useEventMutation(eventId, sendRequest) {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: variables => sendRequest(client, variables),
     onSuccess: () => invalidateEventQueries(queryClient, eventId),
     onError() {

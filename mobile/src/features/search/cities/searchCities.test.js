@@ -9,6 +9,11 @@ test.each([
   ['a name in another language', 'München', 'Munich'],
   ['a name in another script', '東京', 'Tokyo'],
   ['an alias that begins other names', 'Roma', 'Rome'],
+  ['a name that begins many larger ones', 'Bra', 'Bra'],
+  ['a name followed by its region', 'Chicago, IL', 'Chicago'],
+  ['a name without its hyphen', 'Winston Salem', 'Winston-Salem'],
+  ['a name without its punctuation', 'st johns', "St. John's"],
+  ['an abbreviation written out', 'Saint Albans', 'St Albans'],
 ])('finds a city by %s', (description, searchText, expectedName) => {
   expect(searchCities(cities, searchText)[0].name).toBe(expectedName);
 });

@@ -6,18 +6,18 @@ import { useStyles } from '../../../theme';
 import { loadCities, searchCities } from '../cities/searchCities';
 
 /** A field and its results from the bundled list. `onSelect` gets `{ name, region, position }`. */
-export function CitySearch({ onSelect, header }) {
+export function CitySearch({ onSelect, header, autoFocus = true }) {
   const styles = useStyles(createStyles);
-  const [cityRows, setCityRows] = useState(null);
+  const [allCities, setAllCities] = useState(null);
   const [text, setText] = useState('');
   const searchText = useDeferredValue(text.trim());
-  const cities = useMemo(() => searchCities(cityRows ?? [], searchText), [cityRows, searchText]);
+  const cities = useMemo(() => searchCities(allCities ?? [], searchText), [allCities, searchText]);
 
   useEffect(() => {
-    loadCities().then(setCityRows);
+    loadCities().then(setAllCities);
   }, []);
 
-  const noMatch = cityRows ? (
+  const noMatch = allCities ? (
     <Text tone="muted" align="center" style={styles.noMatch}>
       No city matches “{searchText}”. Try a larger one nearby.
     </Text>
@@ -48,7 +48,7 @@ export function CitySearch({ onSelect, header }) {
             value={text}
             onChangeText={setText}
             autoCorrect={false}
-            autoFocus
+            autoFocus={autoFocus}
             returnKeyType="search"
             textContentType="addressCity"
           />

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ChooseCityScreen } from './ChooseCityScreen';
 import { DEFAULT_POSITION } from '../../../../dev/fakes/createFakeServices';
@@ -54,12 +55,36 @@ test('granting the permission saves the device’s position', async () => {
   });
 });
 
-test('a blocked permission opens the system settings', async () => {
+test('a blocked permission offers the system settings', async () => {
+  const { services } = await renderWithPermission('blocked');
+  await turnOnLocation();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  await waitFor(() =>
+    expect(services.controls.getCalls('permissions.openSettings')).toHaveLength(1),
+  );
+});
+
+test('a declined permission does not open the system settings unasked', async () => {
   const { services } = await renderWithPermission('blocked');
 
   await turnOnLocation();
 
-  expect(services.controls.getCalls('permissions.openSettings')).toHaveLength(1);
+  expect(await screen.findByText('Location is off for Turnout')).toBeOnTheScreen();
+  expect(services.controls.getCalls('permissions.openSettings')).toHaveLength(0);
+});
+
+test('an open keyboard leaves only the field and its results', async () => {
+  await useKeyboardState.withImplementation(
+    selector => selector({ isVisible: true }),
+    async () => {
+      await renderWithPermission('blocked');
+
+      expect(screen.getByLabelText('City')).toBeOnTheScreen();
+      expect(screen.queryByText(/Where do you play|Turn on location/)).not.toBeOnTheScreen();
+    },
+  );
 });
 
 test('a device without a fix says what to check', async () => {

@@ -1,20 +1,30 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { selectLocation, setLocation } from './searchSlice';
 import { useLocationLookup } from './useLocationLookup';
+import { useServices } from '../../services/ServicesContext';
 import { useForegroundListener } from '../../services/useForegroundListener';
 import { getDistanceKm } from '../../utils/distance';
 
 // A smaller change is noise in the fix, and would start a new search on every return to the app.
 const MIN_MOVEMENT_KM = 0.1;
 
-function shouldReplaceLocation(current, next) {
-  if (current?.source === next.source) {
-    return getDistanceKm(current.position, next.position) >= MIN_MOVEMENT_KM;
+function shouldReplaceLocation(saved, found, hasPermission) {
+  if (saved === null) {
+    return true;
+  }
+  if (saved.source === found?.source) {
+    return getDistanceKm(saved.position, found.position) >= MIN_MOVEMENT_KM;
+  }
+  if (saved.source === 'device') {
+    // A fix can time out indoors, and a mobile network's IP address can be in another city.
+    // Offline, the saved events need the position at which they were found.
+    return !hasPermission && onlineManager.isOnline();
   }
   // A city that the player chose is better than a guess from the IP address.
-  return !(current?.source === 'city' && next.source === 'ip');
+  return found?.source === 'device';
 }
 
 /**
@@ -23,20 +33,22 @@ function shouldReplaceLocation(current, next) {
  */
 export function usePlayerLocation() {
   const store = useStore();
+  const { permissions } = useServices();
   const location = useSelector(selectLocation);
   const findLocation = useLocationLookup();
   const [hasLookedUp, setHasLookedUp] = useState(false);
 
   const refreshLocation = useCallback(
     async options => {
-      const next = await findLocation(options);
-      if (next && shouldReplaceLocation(selectLocation(store.getState()), next)) {
-        store.dispatch(setLocation(next));
+      const found = await findLocation(options);
+      const hasPermission = (await permissions.checkPermission('location')) === 'granted';
+      if (shouldReplaceLocation(selectLocation(store.getState()), found, hasPermission)) {
+        store.dispatch(setLocation(found));
       }
       setHasLookedUp(true);
-      return next;
+      return found;
     },
-    [findLocation, store],
+    [findLocation, permissions, store],
   );
 
   useEffect(() => {

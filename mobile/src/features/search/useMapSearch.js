@@ -1,10 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 
 import { buildCriteria } from './criteria';
-import { useToday } from './dateRanges';
 import { countEvents, EVENTS_PER_STORE } from './nearestRows';
-import { selectFilters } from './searchSlice';
+import { useFilters } from './useFilters';
 import { useMatchingEvents, useMatchingStores } from './useSearchResults';
 import { formatCount } from '../../utils/numbers';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
@@ -12,8 +10,7 @@ import { useIsServerReachable } from '../connectivity/reachability';
 
 /** The map's search around `playerPosition`, or around the `area` that the player panned to. */
 export function useMapSearch(playerPosition) {
-  const filters = useSelector(selectFilters);
-  const today = useToday();
+  const { filters, today } = useFilters();
   const [area, setArea] = useState(null);
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
@@ -23,9 +20,19 @@ export function useMapSearch(playerPosition) {
     () => center && buildCriteria({ center, filters, searchText, today }),
     [center, filters, searchText, today],
   );
-  const { stores, isFinal, refetch: refetchStores } = useMatchingStores(criteria);
-  const eventResults = useMatchingEvents(
+  const {
+    stores,
+    isFinal,
+    error: storesError,
+    refetch: refetchStores,
+  } = useMatchingStores(criteria);
+  const matchingEvents = useMatchingEvents(
     useMemo(() => criteria && { ...criteria, perStoreLimit: EVENTS_PER_STORE }, [criteria]),
+  );
+  // The list reports a failure of either request.
+  const eventResults = useMemo(
+    () => ({ ...matchingEvents, error: matchingEvents.error ?? storesError }),
+    [matchingEvents, storesError],
   );
   const refetchEvents = eventResults.refetch;
   const noun = useIsServerReachable() ? 'event' : 'saved event';

@@ -68,6 +68,7 @@ export function useMatchingStores(criteria) {
     stores,
     /** `false` while saved stores fill in for a response that is pending or has failed. */
     isFinal: criteria !== null && (query.data !== undefined || !isReachable),
+    error: query.error,
     refetch: query.refetch,
   };
 }

@@ -50,7 +50,8 @@ function MoreEventsRow({ store, remainingCount, onPress }) {
  * moves, so that the list does not render again.
  */
 export const NearestList = memo(props => {
-  const { criteria, results, stores, origin, isLocationUnknown, searchText } = props;
+  const { criteria, results, stores, origin, isLocationUnknown, isMessageCompact, searchText } =
+    props;
   const { onEventPress, onMorePress, onRefresh, onClearSearch, onChooseCity } = props;
   const { events, error, isLoading, hasMore, loadMore } = results;
   const { size } = useTheme();
@@ -74,6 +75,7 @@ export const NearestList = memo(props => {
   );
 
   function renderEmptyState() {
+    const stateProps = { compact: isMessageCompact, style: styles.state };
     if (isLocationUnknown) {
       return (
         <EmptyState
@@ -82,7 +84,7 @@ export const NearestList = memo(props => {
           message="Choose a city to see its tournaments."
           actionLabel="Choose a city"
           onAction={onChooseCity}
-          style={styles.state}
+          {...stateProps}
         />
       );
     }
@@ -90,9 +92,9 @@ export const NearestList = memo(props => {
       return <SkeletonList leadingSize={size.thumbnail} />;
     }
     return error && !error.isUnreachable ? (
-      <ErrorState error={error} onRetry={onRefresh} style={styles.state} />
+      <ErrorState error={error} onRetry={onRefresh} {...stateProps} />
     ) : (
-      <NoResults searchText={searchText} onClearSearch={onClearSearch} style={styles.state} />
+      <NoResults searchText={searchText} onClearSearch={onClearSearch} {...stateProps} />
     );
   }
 

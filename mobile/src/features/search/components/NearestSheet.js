@@ -1,29 +1,14 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { IconButton, SectionHeader, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { SHEET_INDEX } from '../map/snapPoints';
 import { useBackHandler } from '../useBackHandler';
-
-export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 };
-
-const COLLAPSED_HEIGHT = 58;
-const HALF_HEIGHT_RATIO = 0.43;
-const MESSAGE_HEIGHT = 372;
-const MIN_MAP_HEIGHT = 80;
-
-/** Returns the sheet's height at each `SHEET_INDEX`. A message and its buttons need more than rows. */
-export function getSnapPoints({ screenHeight, topInset, hasMessage }) {
-  const expandedHeight = screenHeight - topInset;
-  const halfHeight = hasMessage ? MESSAGE_HEIGHT : Math.round(screenHeight * HALF_HEIGHT_RATIO);
-  const leavesMapVisible = expandedHeight - halfHeight >= MIN_MAP_HEIGHT;
-  // The sheet needs distinct heights.
-  return [COLLAPSED_HEIGHT, leavesMapVisible ? halfHeight : expandedHeight - 1, expandedHeight];
-}
 
 /** Moves the sheet by its ref, since a changed `index` prop makes the library write state in render. */
 function ControlledSheet({ index, ...props }) {
@@ -48,6 +33,7 @@ export function NearestSheet({
   index,
   isHidden,
   onIndexChange,
+  onHeaderLayout,
   onLocate,
   children,
 }) {
@@ -60,9 +46,12 @@ export function NearestSheet({
   const animatedIndex = useSharedValue(-1);
   const isExpanded = index === SHEET_INDEX.expanded;
   const height = snapPoints[index];
-  const isMapVisible = snapPoints[SHEET_INDEX.expanded] - height >= MIN_MAP_HEIGHT;
   const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackHandler(isExpanded && !isHidden, toggleSheet);
+  // The search field's keyboard would hide a lowered sheet, or stay open over the next screen.
+  useFocusEffect(
+    useCallback(() => (isExpanded ? () => Keyboard.dismiss() : undefined), [isExpanded]),
+  );
 
   function handleChange(nextIndex) {
     if (navigation.isFocused() && hasHeight && nextIndex >= 0) {
@@ -87,7 +76,7 @@ export function NearestSheet({
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, layerStyle]}
     >
-      {!isHidden && isMapVisible && (
+      {!isHidden && !isExpanded && (
         <Animated.View style={[styles.locate, locateStyle]}>
           <IconButton
             variant="floating"
@@ -113,7 +102,12 @@ export function NearestSheet({
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <Touchable aria-expanded={isExpanded} onPress={toggleSheet} style={styles.header}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onLayout={onHeaderLayout}
+          onPress={toggleSheet}
+          style={styles.header}
+        >
           <View style={styles.grabber} />
           <SectionHeader variant="headingMedium" title={title} detail={summary} />
         </Touchable>
@@ -139,7 +133,7 @@ const createStyles = ({ color, radius, shadow, size, spacing }) => ({
   header: {
     gap: spacing[2.5],
     paddingTop: spacing[2],
-    paddingBottom: spacing[1],
+    paddingBottom: spacing[2],
     paddingHorizontal: size.screenPadding,
   },
   grabber: {

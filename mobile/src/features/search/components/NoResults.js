@@ -1,21 +1,21 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { EmptyState } from '../../../components';
 import { useTheme } from '../../../theme';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { RADIUS_OPTIONS } from '../criteria';
-import { formatDateFilter, useToday } from '../dateRanges';
-import { DEFAULT_FILTERS, selectFilters, updateFilters } from '../searchSlice';
+import { formatDateFilter } from '../dateRanges';
+import { DEFAULT_FILTERS, updateFilters } from '../searchSlice';
+import { useFilters } from '../useFilters';
 
+/** "for “catan” in Trading card": each filter is named, since any of them can be the cause. */
 function describeSubject({ categories, gameIds }, searchText, theme) {
-  if (searchText) {
-    return `for “${searchText}”`;
-  }
-  if (gameIds.length > 0) {
-    return gameIds.length === 1 ? 'for that game' : 'for those games';
-  }
-  const labels = categories.map(category => theme.category[category].label);
-  return labels.length > 0 ? `for ${labels.join(' or ')}` : null;
+  const subjects = [
+    searchText && `“${searchText}”`,
+    gameIds.length > 0 && (gameIds.length === 1 ? 'that game' : 'those games'),
+    categories.map(category => theme.category[category].label).join(' or '),
+  ].filter(Boolean);
+  return subjects.length > 0 ? `for ${subjects.join(' in ')}` : null;
 }
 
 function describeDates(filters, today) {
@@ -27,11 +27,10 @@ function describeDates(filters, today) {
 }
 
 /** Says what was searched, and offers the changes most likely to find an event. */
-export function NoResults({ searchText, onClearSearch, style }) {
+export function NoResults({ searchText, onClearSearch, ...stateProps }) {
   const theme = useTheme();
   const dispatch = useDispatch();
-  const filters = useSelector(selectFilters);
-  const today = useToday();
+  const { filters, today } = useFilters();
   const { radiusKm } = filters;
   const phrases = [
     useIsServerReachable() ? 'Nothing' : 'Nothing saved',
@@ -64,7 +63,7 @@ export function NoResults({ searchText, onClearSearch, style }) {
       onAction={primaryAction?.onPress}
       secondaryLabel={secondaryAction?.label}
       onSecondaryAction={secondaryAction?.onPress}
-      style={style}
+      {...stateProps}
     />
   );
 }

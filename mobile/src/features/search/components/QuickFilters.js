@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { Chip, OptionPicker } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { RADIUS_OPTIONS, toggleValue } from '../criteria';
-import { ANY_DATE_OPTION, DATE_RANGE_OPTIONS, formatDateFilter, useToday } from '../dateRanges';
-import { DEFAULT_FILTERS, selectFilters, updateFilters } from '../searchSlice';
+import { ANY_DATE_OPTION, DATE_RANGE_OPTIONS, formatDateFilter } from '../dateRanges';
+import { DEFAULT_FILTERS, updateFilters } from '../searchSlice';
+import { useFilters } from '../useFilters';
 import { useSearchPosition } from '../useSearchPosition';
 
 function MenuChip({ name, label, ...props }) {
@@ -27,11 +28,19 @@ export function QuickFilters({ onOpenFilters, onChooseCity }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
   const dispatch = useDispatch();
-  const filters = useSelector(selectFilters);
+  const { filters, today } = useFilters();
   const { source, cityName } = useSearchPosition();
-  const today = useToday();
+  const scrollRef = useRef(null);
   const [openPicker, setOpenPicker] = useState(null);
   const changeFilters = changes => dispatch(updateFilters(changes));
+
+  // Selected categories come first, so that none is hidden beyond the screen's edge.
+  const categories = [...new Set([...filters.categories, ...Object.keys(theme.category)])];
+
+  function toggleCategory(category) {
+    changeFilters({ categories: toggleValue(filters.categories, category) });
+    scrollRef.current.scrollTo({ x: 0 });
+  }
 
   function selectDateRange(dateRange) {
     if (dateRange === 'custom') {
@@ -44,6 +53,7 @@ export function QuickFilters({ onOpenFilters, onChooseCity }) {
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
@@ -77,15 +87,15 @@ export function QuickFilters({ onOpenFilters, onChooseCity }) {
             onPress={() => onOpenFilters()}
           />
         )}
-        {Object.entries(theme.category).map(([category, { label, icon, text }]) => (
+        {categories.map(category => (
           <Chip
             key={category}
             floating
-            label={label}
-            icon={icon}
-            iconColor={text}
+            label={theme.category[category].label}
+            icon={theme.category[category].icon}
+            iconColor={theme.category[category].text}
             selected={filters.categories.includes(category)}
-            onPress={() => changeFilters({ categories: toggleValue(filters.categories, category) })}
+            onPress={() => toggleCategory(category)}
           />
         ))}
       </ScrollView>

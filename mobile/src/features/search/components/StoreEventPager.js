@@ -13,11 +13,6 @@ import { useMatchingEvents } from '../useSearchResults';
 const MIN_FULL_CARD_SCREEN_HEIGHT = 620;
 const MAX_CARD_WIDTH = 420;
 
-/** The usual height of the pager, for placing the camera before the pager has a layout. */
-export function estimatePagerHeight(screenHeight) {
-  return screenHeight < MIN_FULL_CARD_SCREEN_HEIGHT ? 256 : 324;
-}
-
 /** The cards of the selected store's events that match `criteria`. */
 export function StoreEventPager({
   store,
@@ -27,6 +22,7 @@ export function StoreEventPager({
   screenSize,
   onEventPress,
   onClose,
+  onLayout,
 }) {
   const { size, spacing } = useTheme();
   const styles = useStyles(createStyles);
@@ -90,6 +86,7 @@ export function StoreEventPager({
       disableIntervalMomentum
       showsHorizontalScrollIndicator={false}
       onEndReached={loadMore}
+      onLayout={onLayout}
       style={styles.pager}
       contentContainerStyle={styles.pages}
     />
@@ -97,8 +94,8 @@ export function StoreEventPager({
 }
 
 const createStyles = ({ size, spacing }) => ({
-  pager: { position: 'absolute', left: 0, right: 0, bottom: spacing[4] },
-  message: { marginHorizontal: size.screenPadding },
+  pager: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  message: { marginHorizontal: size.screenPadding, marginBottom: spacing[4] },
   pages: { paddingLeft: size.screenPadding, paddingRight: size.screenPadding - spacing[2.5] },
-  page: { flexDirection: 'row' },
+  page: { flexDirection: 'row', paddingBottom: spacing[4] },
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import {
   Button,
@@ -19,14 +19,10 @@ import { GameChips } from '../../games/components/GameChips';
 import { CategoryFilter } from '../components/CategoryFilter';
 import { CustomDaysFields } from '../components/CustomDaysFields';
 import { buildCriteria, RADIUS_OPTIONS } from '../criteria';
-import {
-  DATE_RANGE_OPTIONS,
-  formatDateInterval,
-  getCurrentCustomDays,
-  useToday,
-} from '../dateRanges';
+import { DATE_RANGE_OPTIONS, formatDateInterval, getCurrentCustomDays } from '../dateRanges';
 import { countEvents } from '../nearestRows';
-import { DEFAULT_FILTERS, selectFilters, updateFilters } from '../searchSlice';
+import { DEFAULT_FILTERS, updateFilters } from '../searchSlice';
+import { useFilters } from '../useFilters';
 import { useSearchPosition } from '../useSearchPosition';
 import { useMatchingStores } from '../useSearchResults';
 
@@ -46,9 +42,8 @@ function Section({ title, detail, children }) {
 export function FiltersScreen({ navigation, route }) {
   const { area, searchText = '', changes } = route.params ?? {};
   const dispatch = useDispatch();
-  const appliedFilters = useSelector(selectFilters);
+  const { filters: appliedFilters, today } = useFilters();
   const { position, cityName = 'your location' } = useSearchPosition();
-  const today = useToday();
   const [draft, setDraft] = useState({ ...appliedFilters, ...changes });
   const changeDraft = values => setDraft(current => ({ ...current, ...values }));
 

@@ -5,10 +5,11 @@ import { Chip, Screen } from '../../../components';
 import { useStyles } from '../../../theme';
 import { EventMap } from '../components/EventMap';
 import { NearestList } from '../components/NearestList';
-import { NearestSheet, SHEET_INDEX } from '../components/NearestSheet';
+import { NearestSheet } from '../components/NearestSheet';
 import { SearchControls } from '../components/SearchControls';
-import { estimatePagerHeight, StoreEventPager } from '../components/StoreEventPager';
+import { StoreEventPager } from '../components/StoreEventPager';
 import { focusPosition, getFocus } from '../map/camera';
+import { SHEET_INDEX } from '../map/snapPoints';
 import { useMapCamera } from '../map/useMapCamera';
 import { useMapLayout } from '../map/useMapLayout';
 import { useStoreSelection } from '../map/useStoreSelection';
@@ -30,7 +31,7 @@ export function MapScreen({ navigation }) {
   const layout = useMapLayout({ hasMessage: needsCity || search.isEmpty || search.hasFailed });
   const { screenSize, snapPoints, viewport } = layout;
   const bottomInset = selectedStore
-    ? estimatePagerHeight(screenSize.height)
+    ? layout.pagerHeight
     : snapPoints[Math.min(sheetIndex, SHEET_INDEX.half)];
   const visibleViewport = { ...viewport, bottomInset };
   const { mapRef, camera, moveCamera, ...map } = useMapCamera({
@@ -59,11 +60,23 @@ export function MapScreen({ navigation }) {
     }
   }, [chooseCity, isLocationUnknown, navigation]);
 
-  async function locatePlayer() {
+  function resetArea() {
     search.setArea(null);
     map.resetCamera();
+  }
+
+  function changeCity() {
+    clearSelection();
+    resetArea();
+    chooseCity();
+  }
+
+  async function locatePlayer() {
+    // A player who is only returning to a known position is not asked for a city again.
+    const isReturning = location !== null && (search.area !== null || map.hasPannedAway);
+    resetArea();
     const foundLocation = await refreshLocation({ shouldPrompt: true });
-    if (foundLocation?.source !== 'device' && navigation.isFocused()) {
+    if (foundLocation?.source !== 'device' && !isReturning && navigation.isFocused()) {
       chooseCity();
     }
   }
@@ -114,7 +127,7 @@ export function MapScreen({ navigation }) {
           onFocus={handleSearchFocus}
           onSubmitEditing={() => setSheetIndex(SHEET_INDEX.half)}
           onOpenFilters={openFilters}
-          onChooseCity={chooseCity}
+          onChooseCity={changeCity}
           onLayout={layout.onControlsLayout}
         />
         {map.hasPannedAway && !selectedStore && (
@@ -133,6 +146,7 @@ export function MapScreen({ navigation }) {
           index={sheetIndex}
           isHidden={Boolean(selectedStore)}
           onIndexChange={setSheetIndex}
+          onHeaderLayout={layout.onHeaderLayout}
           onLocate={locatePlayer}
         >
           <NearestList
@@ -141,6 +155,7 @@ export function MapScreen({ navigation }) {
             stores={search.stores}
             origin={origin}
             isLocationUnknown={needsCity}
+            isMessageCompact={layout.isMessageCompact}
             searchText={search.searchText}
             onEventPress={openEvent}
             onMorePress={selection.showUnlistedEvents}
@@ -159,6 +174,7 @@ export function MapScreen({ navigation }) {
             screenSize={screenSize}
             onEventPress={openEvent}
             onClose={clearSelection}
+            onLayout={layout.onPagerLayout}
           />
         )}
       </View>

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { MapScreen } from './MapScreen';
 import { DEFAULT_POSITION } from '../../../../dev/fakes/createFakeServices';
@@ -10,10 +11,12 @@ import {
   renderScreen,
 } from '../../../../testing';
 import { buildSearchRoutes } from '../../../../testing/searchFixtures';
-import { setLocation } from '../searchSlice';
+import { selectLocation, setLocation, updateFilters } from '../searchSlice';
 
 const LOCATION_BLOCKED = { permissions: { location: 'blocked' } };
 const DUBLIN = { lat: 53.33, lng: -6.25 };
+const CHOSEN_CITY = { position: DUBLIN, source: 'city', cityName: 'Dublin' };
+const LAST_FIX = { position: DEFAULT_POSITION, source: 'device' };
 
 function renderMap({ events = [buildEvent()], routes, ...options } = {}) {
   return renderScreen(MapScreen, {
@@ -66,12 +69,65 @@ describe('position', () => {
     const { api } = await renderMap({
       serviceOptions: LOCATION_BLOCKED,
       routes: { 'GET /location': { position: DEFAULT_POSITION } },
-      actions: [setLocation({ position: DUBLIN, source: 'city', cityName: 'Dublin' })],
+      actions: [setLocation(CHOSEN_CITY)],
     });
 
     await screen.findByText('Modern Showdown');
     expect(api.getRequests('GET /location')).toHaveLength(1);
     await expectSearch(api, DUBLIN);
+  });
+
+  test('keeps the last fix instead of the IP lookup’s guess when the device has none', async () => {
+    const { api, store } = await renderMap({
+      serviceOptions: { position: null },
+      routes: { 'GET /location': { position: DUBLIN } },
+      actions: [setLocation(LAST_FIX)],
+    });
+
+    await screen.findByText('Modern Showdown');
+    expect(api.getRequests('GET /location')).toHaveLength(1);
+    expect(selectLocation(store.getState())).toEqual(LAST_FIX);
+  });
+
+  test('asks for a city instead of using the last fix after the permission is revoked', async () => {
+    const { navigation } = await renderMap({
+      serviceOptions: LOCATION_BLOCKED,
+      actions: [setLocation(LAST_FIX)],
+    });
+
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('ChooseCity'));
+  });
+
+  describe('after searching away from a chosen city', () => {
+    async function renderSearchedArea() {
+      const environment = await renderMap({
+        serviceOptions: LOCATION_BLOCKED,
+        actions: [setLocation(CHOSEN_CITY)],
+      });
+      await screen.findByText('1 event within 25 km');
+      act(() => environment.services.controls.moveMap({ center: { lat: 50, lng: 0 }, zoom: 14 }));
+      await pressButton('Search this area');
+      return environment;
+    }
+
+    test('a new city replaces the searched area', async () => {
+      const { api, store } = await renderSearchedArea();
+      await pressButton('Location: Dublin');
+
+      act(() => store.dispatch(setLocation({ ...CHOSEN_CITY, position: DEFAULT_POSITION })));
+
+      await expectSearch(api, DEFAULT_POSITION);
+    });
+
+    test('the location button returns to the city without asking for it again', async () => {
+      const { api, navigation } = await renderSearchedArea();
+
+      await pressButton('Go to my location');
+
+      await expectSearch(api, DUBLIN);
+      expect(api.getRequests('GET /location')).toHaveLength(2);
+      expect(navigation.getCurrentRoute().name).not.toBe('ChooseCity');
+    });
   });
 
   test('searches the area that the player pans to', async () => {
@@ -148,6 +204,58 @@ describe('results', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
+
+  test('a failed request for the pins offers a retry above the rows', async () => {
+    await renderMap({ routes: { 'GET /map/stores': buildErrorResponse(500) } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText('Finding events…')).not.toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  test('a saved custom range that has passed no longer applies', async () => {
+    const customDays = { firstDay: '2020-01-01', lastDay: '2020-01-02' };
+
+    const { api } = await renderMap({
+      actions: [updateFilters({ dateRange: 'custom', customDays })],
+    });
+
+    await screen.findByText('Modern Showdown');
+    expect(screen.getByRole('button', { name: 'Dates: Any date' })).toBeOnTheScreen();
+    expect(api.getRequests('GET /events')[0].query.to).toBeUndefined();
+  });
+
+  test('a selected category is the first category chip', async () => {
+    await renderMap();
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Miniatures' }));
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Miniatures/);
+  });
+
+  test('an empty search names every filter that applies', async () => {
+    const filters = { categories: ['tcg'], gameIds: ['catan'], dateRange: 'today' };
+
+    await renderMap({ events: [], actions: [updateFilters(filters)] });
+
+    expect(
+      await screen.findByText('Nothing for that game in Trading card within 25 km today.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['lowering the sheet', /Nearest/],
+  ['opening an event', /Modern Showdown/],
+])('%s closes the search field’s keyboard', async (description, buttonName) => {
+  await renderMap();
+  await userEvent.type(screen.getByRole('searchbox'), 'modern', { skipBlur: true });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton(buttonName);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('offline, a filter runs over the saved events', async () => {

@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { OnboardingScreen } from './OnboardingScreen';
 import { buildPlayer, renderScreen } from '../../../../testing';
 
-// Android reports `denied` after the first refusal, and would prompt again.
+// Android reports `denied` after the first denial, and would prompt again.
 function renderOnboarding() {
   return renderScreen(OnboardingScreen, {
     user: buildPlayer({ displayName: null }),
@@ -31,7 +31,7 @@ test('requests location permission on submit when the card was skipped', async (
   expect(services.controls.getCalls('permissions.requestPermission')).toEqual([['location']]);
 });
 
-test('does not repeat a location request that was refused', async () => {
+test('does not repeat a location request that was denied', async () => {
   const { services } = await renderOnboarding();
   await userEvent.press(screen.getByRole('button', { name: 'Allow' }));
 

@@ -1,3 +1,6 @@
+import asyncio
+import uuid
+
 import pytest
 from sqlalchemy import func, select
 
@@ -9,7 +12,7 @@ from tests.events.support import (
 )
 from tests.factories.events import create_event
 from tests.factories.registrations import create_guest, create_registration
-from tests.factories.stores import STORE_LAT, STORE_LNG
+from tests.factories.stores import STORE_LAT, STORE_LNG, create_store_owner
 from turnout.models.event import EventState
 from turnout.models.mail import OutboxMail
 
@@ -40,6 +43,35 @@ async def test_new_event_is_a_draft_with_the_position_and_currency_of_its_store(
     }
     assert response.status_code == 201
     assert {key: response.json()[key] for key in expected} == expected
+
+
+async def test_retried_creation_returns_the_first_event_unchanged(client, owner):
+    body = EVENT_BODY | {"requestId": str(uuid.uuid4())}
+    first_response = await client.post("/events", json=body, headers=owner.headers)
+
+    response = await client.post("/events", json=body | {"capacity": 8}, headers=owner.headers)
+
+    assert (response.status_code, response.json()) == (201, first_response.json())
+
+
+async def test_simultaneous_requests_with_one_request_id_create_one_event(client, owner):
+    body = EVENT_BODY | {"requestId": str(uuid.uuid4())}
+
+    responses = await asyncio.gather(
+        *(client.post("/events", json=body, headers=owner.headers) for _ in range(3))
+    )
+
+    assert len({response.json()["id"] for response in responses}) == 1
+
+
+async def test_request_id_is_scoped_to_the_store(client, session, owner):
+    body = EVENT_BODY | {"requestId": str(uuid.uuid4())}
+    other_owner = await create_store_owner(session)
+    await client.post("/events", json=body, headers=owner.headers)
+
+    response = await client.post("/events", json=body, headers=other_owner.headers)
+
+    assert response.json()["storeId"] == str(other_owner.store_id)
 
 
 @pytest.mark.parametrize(

@@ -17,10 +17,10 @@ from turnout.models.round import RoundSettings
 from turnout.models.store import Store
 from turnout.registrations.errors import check_event_state
 from turnout.registrations.event_time import format_event_time
-from turnout.schemas.events import EventCreate, EventPage, OccurrencesCreate
+from turnout.schemas.events import EventFields, EventPage, OccurrencesCreate
 from turnout.search.event_queries import SELECT_EVENT_SUMMARIES
 
-COPIED_FIELD_NAMES = (*EventCreate.model_fields, "store_id", "series_id", "state")
+COPIED_FIELD_NAMES = (*EventFields.model_fields, "store_id", "series_id", "state")
 
 
 class OccurrenceExistsError(ConflictError):

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.errors import ConflictError
@@ -37,10 +38,15 @@ async def create_event(
 ) -> EventDetail:
     check_duration(fields.starts_at, fields.ends_at)
     await check_games_exist(session, [fields.game_id])
-    event = Event(**dict(fields), store_id=store_id, created_at=now)
-    session.add(event)
-    await session.flush()
-    return await get_event_detail(session, event.id)
+    # A retry derives the same id, so its insert does nothing.
+    event_id = uuid.uuid5(store_id, str(fields.request_id)) if fields.request_id else uuid.uuid4()
+    values = fields.model_dump(exclude={"request_id"}, by_alias=False)
+    await session.execute(
+        insert(Event)
+        .values(**values, id=event_id, store_id=store_id, created_at=now)
+        .on_conflict_do_nothing()
+    )
+    return await get_event_detail(session, event_id, Event.store_id == store_id)
 
 
 def apply_values(event: Event, values: dict[str, Any], time_zone: str, now: datetime) -> set[str]:

@@ -35,7 +35,7 @@ class EventScope(enum.StrEnum):
     FOLLOWING = "following"
 
 
-class EventCreate(ApiModel):
+class EventFields(ApiModel):
     game_id: Slug
     title: Title
     format: Format
@@ -44,6 +44,13 @@ class EventCreate(ApiModel):
     ends_at: Instant
     capacity: Capacity
     fee_cents: FeeCents
+
+
+class EventCreate(EventFields):
+    request_id: uuid.UUID | None = Field(
+        default=None,
+        description="A retry with the same value returns the event already created, unchanged.",
+    )
 
 
 class EventUpdate(ApiModel):

@@ -7,7 +7,10 @@ import { Icon } from '../basic/Icon';
 import { IconTile } from '../basic/IconTile';
 import { Text } from '../basic/Text';
 
-/** Fills and centres itself in its parent. `plain` shows a grey tile in place of the artwork. */
+/**
+ * Fills and centres itself in its parent. `plain` shows a grey tile in place of the artwork, and
+ * `compact` shows neither.
+ */
 export function EmptyState({
   icon,
   title,
@@ -19,12 +22,14 @@ export function EmptyState({
   secondaryLabel,
   onSecondaryAction,
   plain = false,
+  compact = false,
   style,
 }) {
   const styles = useStyles(createStyles);
+  const artwork = plain ? <IconTile icon={icon} size={80} /> : <CoverFan icon={icon} />;
   return (
     <View style={[styles.container, style]}>
-      {plain ? <IconTile icon={icon} size={80} /> : <CoverFan icon={icon} />}
+      {!compact && artwork}
       <View style={styles.texts}>
         <Text
           role="heading"

@@ -15,7 +15,7 @@ function getErrorContent(error) {
     : { icon: 'alert-circle-outline', title: 'That didn’t load', message };
 }
 
-export function ErrorState({ error, onRetry, style }) {
+export function ErrorState({ error, onRetry, compact, style }) {
   return (
     <EmptyState
       plain
@@ -23,6 +23,7 @@ export function ErrorState({ error, onRetry, style }) {
       actionLabel="Try again"
       actionIcon="refresh"
       onAction={() => onRetry()}
+      compact={compact}
       style={style}
     />
   );

@@ -5,10 +5,16 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import linkingOverrides from '../react-native.config.js';
+
 const APP_DIRECTORY = path.dirname(import.meta.dirname);
 const PLATFORMS = ['android', 'ios'];
+const XCODE_PROJECT_PATH = 'ios/Turnout.xcodeproj/project.pbxproj';
 
 const readAppFile = file => readFileSync(path.resolve(APP_DIRECTORY, file), 'utf8');
+
+const listFileNames = (directory, extension) =>
+  readdirSync(path.join(APP_DIRECTORY, directory)).filter(name => name.endsWith(extension));
 
 function runReactNativeScript(script, args) {
   return execFileSync(process.execPath, [`node_modules/react-native/${script}`, ...args], {
@@ -20,7 +26,9 @@ function runReactNativeScript(script, args) {
 
 function checkAutolinking(config, platform) {
   assert.ok(config.project[platform], `react-native config found no ${platform} project`);
-  const libraries = Object.values(config.dependencies);
+  const libraries = Object.values(config.dependencies).filter(
+    ({ name }) => linkingOverrides.dependencies[name]?.platforms[platform] !== null,
+  );
   for (const { name, platforms } of libraries) {
     assert.ok(platforms[platform], `${name} is not linked on ${platform}`);
   }
@@ -53,13 +61,22 @@ function checkCodegen(config, platform) {
 
 // Gradle copies every font, but iOS needs each one named in two files.
 function checkIosFonts() {
-  const fontNames = readdirSync(path.join(APP_DIRECTORY, 'src/assets/fonts')).filter(name =>
-    name.endsWith('.ttf'),
-  );
-  for (const file of ['ios/Turnout/Info.plist', 'ios/Turnout.xcodeproj/project.pbxproj']) {
+  const fontNames = listFileNames('src/assets/fonts', '.ttf');
+  for (const file of ['ios/Turnout/Info.plist', XCODE_PROJECT_PATH]) {
     for (const fontName of fontNames) {
       assert.ok(readAppFile(file).includes(fontName), `${file} does not list ${fontName}`);
     }
+  }
+}
+
+// A Swift file that Info.plist alone refers to would be missed only at launch.
+function checkIosSources() {
+  const project = readAppFile(XCODE_PROJECT_PATH);
+  for (const fileName of listFileNames('ios/Turnout', '.swift')) {
+    assert.ok(
+      project.includes(`${fileName} in Sources */,`),
+      `${XCODE_PROJECT_PATH} does not compile ${fileName}`,
+    );
   }
 }
 
@@ -69,3 +86,4 @@ for (const platform of PLATFORMS) {
   checkCodegen(reactNativeConfig, platform);
 }
 checkIosFonts();
+checkIosSources();

@@ -1,37 +1,32 @@
-import { useState } from 'react';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { useEffect, useRef, useState } from 'react';
 
-// A new array would make the library rebuild its output on every render.
-const BARCODE_FORMATS = ['qr-code'];
-
-// The next frame follows within milliseconds, so one that cannot be read is not a failure.
-function skipFrame() {}
+import { CameraView } from './CameraView';
+import { useQrCodeOutput } from './useQrCodeOutput';
 
 /** @param {import('../../ServicesContext').CodeScannerProps} props */
 export function CodeScanner({ isActive, isTorchOn = false, onCodeScanned, onError, style }) {
-  const device = useCameraDevice('back');
+  const cameraRef = useRef(null);
   const [isRunning, setIsRunning] = useState(false);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned(barcodes) {
-      for (const { rawValue } of barcodes.filter(barcode => barcode.rawValue)) {
-        onCodeScanned(rawValue);
-      }
-    },
-    onError: skipFrame,
-  });
+  const output = useQrCodeOutput(values =>
+    values.filter(Boolean).forEach(value => onCodeScanned(value)),
+  );
 
-  // Setting any torch mode fails on a camera that is stopped or has no torch.
-  const canSetTorch = isActive && isRunning && device?.hasTorch;
-  const torchMode = isTorchOn ? 'on' : 'off';
+  // The `torchMode` prop would pass a rejected torch request to `onError`, which ends scanning.
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (isRunning && controller?.device.hasTorch) {
+      controller.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => {
+        // Android rejects a request that a newer one replaces, as on a double tap.
+      });
+    }
+  }, [isRunning, isTorchOn]);
 
   return (
-    <Camera
+    <CameraView
+      ref={cameraRef}
       device="back"
       isActive={isActive}
       outputs={[output]}
-      torchMode={canSetTorch ? torchMode : undefined}
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onError}

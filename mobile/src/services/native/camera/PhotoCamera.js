@@ -1,5 +1,7 @@
 import { useImperativeHandle } from 'react';
-import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
+import { CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
+
+import { CameraView } from './CameraView';
 
 /** @param {import('../../ServicesContext').PhotoCameraProps} props */
 export function PhotoCamera({ ref, isActive, facing = 'front', onError, style }) {
@@ -20,7 +22,7 @@ export function PhotoCamera({ ref, isActive, facing = 'front', onError, style })
   );
 
   return (
-    <Camera
+    <CameraView
       device={facing}
       isActive={isActive}
       outputs={[output]}

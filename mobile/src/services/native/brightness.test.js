@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { getBrightnessLevel, setBrightnessLevel } from 'react-native-brightness-newarch';
 
 import { createBrightnessService } from './brightness';
@@ -11,6 +12,9 @@ jest.mock('react-native-brightness-newarch', () => {
     },
   };
 });
+
+// On Android a level below 1 selects the system's brightness.
+const getExpectedLevel = originalLevel => Platform.select({ android: 0.5, ios: originalLevel });
 
 beforeEach(() => setBrightnessLevel(0.4));
 
@@ -27,7 +31,17 @@ test('restoring after two maximize calls returns to the original level', async (
 
   await brightness.restoreBrightness();
 
-  expect(await getBrightnessLevel()).toBe(0.4);
+  expect(await getBrightnessLevel()).toBe(getExpectedLevel(0.4));
+});
+
+test('Android returns control to the system when the original level reads as 1', async () => {
+  setBrightnessLevel(1);
+  const brightness = createBrightnessService();
+  await brightness.maximizeBrightness();
+
+  await brightness.restoreBrightness();
+
+  expect(await getBrightnessLevel()).toBe(getExpectedLevel(1));
 });
 
 test('restoring before the level has been read leaves the original level', async () => {

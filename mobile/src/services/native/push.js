@@ -47,12 +47,13 @@ async function canPostNotifications() {
 
 function createPressEmitter() {
   const presses = createBufferedEmitter();
-  let lastPressedId = null;
+  const pressedIds = new Set();
 
-  // Android can report the press that launches the app twice: as an event and as the initial one.
+  // Android reports the press that launched the app as an event, and again to every later call of
+  // `getInitialNotification`.
   function emitPress({ id, data = {} }) {
-    if (id !== lastPressedId) {
-      lastPressedId = id;
+    if (!pressedIds.has(id)) {
+      pressedIds.add(id);
       presses.emit(data);
     }
   }

@@ -89,6 +89,22 @@ test('the press that launched the app is reported once', async () => {
   expect(handler.mock.calls).toEqual([[MESSAGE.data]]);
 });
 
+test('the press that launched the app is not repeated to a later subscriber', async () => {
+  const push = createPush();
+  const handler = jest.fn();
+  const emitEvent = notifee.onForegroundEvent.mock.lastCall[0];
+  notifee.getInitialNotification.mockResolvedValue({ notification: MESSAGE });
+  const unsubscribe = push.onPress(jest.fn());
+  await emitEvent(PRESS_EVENT);
+  await emitEvent({ ...PRESS_EVENT, detail: { notification: { id: 'n2' } } });
+  unsubscribe();
+
+  push.onPress(handler);
+  await notifee.getInitialNotification();
+
+  expect(handler).not.toHaveBeenCalled();
+});
+
 test('a dismissed notification is not a press', async () => {
   const handler = jest.fn();
   createPush().onPress(handler);

@@ -21,6 +21,8 @@ function AndroidPicker({ mode, value, timeZone, minimumDate, maximumDate, onConf
       is24Hour: device.uses24HourClock(),
       onValueChange: (event, date) => handleConfirm(date),
       onDismiss: () => handleCancel(),
+      // The caller would otherwise keep this component mounted and never open the dialog again.
+      onError: () => handleCancel(),
     }),
   );
 

@@ -41,3 +41,14 @@ test('the confirmed date is reported once', async () => {
 
   expect(onConfirm.mock.calls).toEqual([[date]]);
 });
+
+if (Platform.OS === 'android') {
+  test('a dialog that fails to open is reported as cancelled', async () => {
+    const onCancel = jest.fn();
+    await renderPicker({ onCancel });
+
+    getLibraryProps().onError(new Error('E_NO_ACTIVITY'));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+}

@@ -1,7 +1,8 @@
 import { createPersistedValue } from './deviceState';
 import { createBufferedEmitter, createEmitter } from '../../src/services/createEmitter';
 
-export function createFakePushService({ backingStorage }) {
+/** Like iOS, it neither displays nor schedules a notification while `isPermitted()` is false. */
+export function createFakePushService({ backingStorage, isPermitted }) {
   const messages = createEmitter();
   const presses = createBufferedEmitter();
   const scheduled = createPersistedValue(backingStorage, 'scheduledNotifications', []);
@@ -9,7 +10,9 @@ export function createFakePushService({ backingStorage }) {
   const getScheduledExcept = id => scheduled.read().filter(item => item.id !== id);
 
   async function deliverMessage(message) {
-    displayed.write([...displayed.read(), message]);
+    if (isPermitted()) {
+      displayed.write([...displayed.read(), message]);
+    }
     messages.emit(message);
   }
 
@@ -19,6 +22,12 @@ export function createFakePushService({ backingStorage }) {
       onMessage: messages.subscribe,
       deliverMessage,
       async scheduleLocal(id, date, text, options) {
+        if (!isPermitted()) {
+          return;
+        }
+        if (date <= Date.now()) {
+          throw new Error(`date=${date.toISOString()} must be in the future`);
+        }
         const notification = { id, date: date.toISOString(), text, ...options };
         scheduled.write([...getScheduledExcept(id), notification]);
       },

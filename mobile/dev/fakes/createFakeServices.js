@@ -62,7 +62,10 @@ export function createFakeServices({
     );
   const connectivityChanges = createEmitter();
   const permissions = createFakePermissions({ backingStorage, initialStatuses, responses });
-  const push = createFakePushService({ backingStorage });
+  const push = createFakePushService({
+    backingStorage,
+    isPermitted: () => permissions.controls.getPermission('notifications') === 'granted',
+  });
   const pickers = createFakePickers(dialogs);
   const camera = createFakeCamera({ takePhoto: pickers.takePhoto });
 

@@ -3,15 +3,19 @@ import { formatDuration, HOUR_MS } from '../../utils/durations';
 import { hasEventEnded, isCheckInOpen } from '../../utils/eventWindows';
 
 /**
- * Selects the event that the counter needs first: one that is checking in, then a running one, then
- * today's next. `events` are published or in progress, soonest first.
+ * Selects the event that the counter needs first: of those open for check-in, the one whose start
+ * is nearest to `now`; then a running one; then today's next. `events` are published or in
+ * progress, soonest first.
  */
 export function selectTodayEvent(events, now) {
-  const isCheckingIn = event => isCheckInOpen(event, now) && now < new Date(event.startsAt);
+  const getStartDistanceMs = event => Math.abs(new Date(event.startsAt) - now);
+  const [checkInEvent] = events
+    .filter(event => isCheckInOpen(event, now))
+    .sort((a, b) => getStartDistanceMs(a) - getStartDistanceMs(b));
   const isLaterToday = event =>
     getDayOffset(event.startsAt, event.store.timeZone, now) <= 0 && !hasEventEnded(event, now);
   return (
-    events.find(isCheckingIn) ??
+    checkInEvent ??
     events.findLast(event => event.state === 'in_progress') ??
     events.find(isLaterToday)
   );

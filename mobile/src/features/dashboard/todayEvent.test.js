@@ -33,6 +33,13 @@ test('prefers an event that is checking in to a running one', () => {
   );
 });
 
+test('keeps an event whose check-in continues past its start time', () => {
+  const lateEvent = buildEventAt('16T11:55');
+  const events = [buildEventAt('16T09:00', 'in_progress'), lateEvent, buildEventAt('16T13:30')];
+
+  expect(selectTodayEvent(events, now)).toBe(lateEvent);
+});
+
 test.each([
   ['16T12:22', 'published', { value: '22 min', label: 'Until start' }],
   ['16T19:10', 'published', { value: '7 h', label: 'Until start' }],

@@ -4,6 +4,26 @@ import { useScopeSelection } from './useScopeSelection';
 import { useConfirm, useErrorToast, useToast } from '../../components';
 import { formatCount } from '../../utils/numbers';
 
+function getDeletionTexts(draft, scope) {
+  if (scope === 'following') {
+    return {
+      title: `Delete this draft and ${formatCount(draft.laterOccurrenceCount, 'later date')}?`,
+      message:
+        'Any date that you already published is cancelled, and its players are notified. This can’t be undone.',
+      confirmLabel: 'Delete drafts',
+      cancelLabel: 'Keep drafts',
+      successMessage: 'Drafts deleted',
+    };
+  }
+  return {
+    title: 'Delete this draft?',
+    message: 'This can’t be undone.',
+    confirmLabel: 'Delete draft',
+    cancelLabel: 'Keep draft',
+    successMessage: 'Draft deleted',
+  };
+}
+
 function getCancellationTexts(event, scope) {
   if (scope === 'following') {
     const eventCount = event.laterOccurrenceCount + 1;
@@ -13,15 +33,6 @@ function getCancellationTexts(event, scope) {
       confirmLabel: 'Cancel events',
       cancelLabel: 'Keep events',
       successMessage: `${eventCount} events cancelled`,
-    };
-  }
-  if (event.state === 'draft') {
-    return {
-      title: 'Delete this draft?',
-      message: 'This can’t be undone.',
-      confirmLabel: 'Delete draft',
-      cancelLabel: 'Keep draft',
-      successMessage: 'Draft deleted',
     };
   }
   const playerCount = countRegistrants(event);
@@ -47,7 +58,8 @@ export function useCancelEvent({ onCancelled } = {}) {
   const showError = useErrorToast();
 
   async function confirmCancellation(event, scope) {
-    const { successMessage, ...texts } = getCancellationTexts(event, scope);
+    const getTexts = event.state === 'draft' ? getDeletionTexts : getCancellationTexts;
+    const { successMessage, ...texts } = getTexts(event, scope);
     const isConfirmed = await confirm({
       ...texts,
       icon: 'calendar-remove-outline',
@@ -69,6 +81,7 @@ export function useCancelEvent({ onCancelled } = {}) {
   }
 
   return function cancelEvent(event) {
-    selectScope(event, 'Cancel which events?', scope => confirmCancellation(event, scope));
+    const title = event.state === 'draft' ? 'Delete which drafts?' : 'Cancel which events?';
+    selectScope(event, title, scope => confirmCancellation(event, scope));
   };
 }

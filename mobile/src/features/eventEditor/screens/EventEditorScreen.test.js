@@ -181,6 +181,15 @@ test('cancels the event after a confirmation that counts its players', async () 
   expect(api.getRequests('POST /events/:id/cancel')).toHaveLength(1);
 });
 
+test('describes the cancellation of a series of drafts as a deletion', async () => {
+  await renderEditor({ event: { ...draft, laterOccurrenceCount: 3 } });
+  await pressButton('Delete draft');
+
+  await pressButton(/This and later events/);
+
+  expect(await screen.findByText('Delete this draft and 3 later dates?')).toBeOnTheScreen();
+});
+
 test('asks before discarding typed text', async () => {
   await renderEditor();
   await fillField('Title', 'Winter Catan Open');

@@ -17,6 +17,7 @@ from tests.factories.stores import create_store_owner
 from turnout.live_updates import Channel, publish_event_change_to_users, publish_event_changes
 from turnout.models.registration import RegistrationStatus
 from turnout.notifications import live_socket
+from turnout.notifications.hub import LiveHub, Subscriber, calculate_coalescing_interval
 
 EVENT_ID = uuid.uuid4()
 OTHER_EVENT_ID = uuid.uuid4()
@@ -124,6 +125,19 @@ async def test_burst_of_changes_is_one_message(socket, hub, session, player):
     assert await receive_message(socket) == EVENT_CHANGED
     await notify_users(session, [player])
     assert await receive_message(socket) == NOTIFICATION_CREATED
+
+
+@pytest.mark.parametrize(
+    ("subscriber_count", "expected_seconds"), [(1, 0.15), (150, 0.15), (1000, 1)]
+)
+def test_coalescing_interval_grows_with_subscriber_count(subscriber_count, expected_seconds):
+    hub = LiveHub(database_url="")
+    topics = {(Channel.EVENT_CHANGED, str(EVENT_ID))}
+    for _ in range(subscriber_count):
+        hub.set_topics(Subscriber(), topics)
+        hub.set_topics(Subscriber(), {(Channel.EVENT_CHANGED, str(OTHER_EVENT_ID))})
+
+    assert calculate_coalescing_interval(hub.count_subscribers(topics)) == expected_seconds
 
 
 async def test_other_users_notification_is_not_sent(socket, hub, session):

@@ -15,11 +15,20 @@ from turnout.live_updates import Channel
 HEARTBEAT_INTERVAL_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 0.5
 WS_4401_UNAUTHORIZED = 4401
+MIN_COALESCING_INTERVAL_SECONDS = 0.15
+# Per topic. Without a limit, a burst of changes to an event with many subscribers keeps the event
+# loop sending, which delays the commits that release the event's lock.
+MAX_MESSAGES_PER_SECOND = 1000
 
 # A channel and a payload.
 Topic = tuple[Channel, str]
 
 logger = structlog.get_logger()
+
+
+def calculate_coalescing_interval(subscriber_count: int) -> float:
+    """Return the seconds after a message during which further changes are merged into one."""
+    return max(MIN_COALESCING_INTERVAL_SECONDS, subscriber_count / MAX_MESSAGES_PER_SECOND)
 
 
 class Subscriber:
@@ -68,6 +77,9 @@ class LiveHub:
         for topic in topics:
             self.subscribers_by_topic[topic].add(subscriber)
         subscriber.topics = topics
+
+    def count_subscribers(self, topics: set[Topic]) -> int:
+        return sum(len(self.subscribers_by_topic.get(topic, ())) for topic in topics)
 
     def dispatch_notification(
         self, _connection: object, _process_id: int, channel: str, payload: str

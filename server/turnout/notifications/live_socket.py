@@ -20,13 +20,17 @@ from turnout.auth.tokens import decode_session_token
 from turnout.database import convert_transient_errors
 from turnout.errors import ServiceUnavailableError, UnauthorizedError
 from turnout.live_updates import Channel, build_user_event_payload, parse_event_id
-from turnout.notifications.hub import WS_4401_UNAUTHORIZED, LiveHub, Subscriber, Topic
+from turnout.notifications.hub import (
+    WS_4401_UNAUTHORIZED,
+    LiveHub,
+    Subscriber,
+    Topic,
+    calculate_coalescing_interval,
+)
 from turnout.schemas.common import ApiModel
 from turnout.schemas.notifications import AuthenticateMessage, SubscribeMessage
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# The first change is sent at once; those within this interval after it are sent as one.
-COALESCING_INTERVAL_SECONDS = 0.15
 
 MessageT = TypeVar("MessageT", bound=ApiModel)
 
@@ -75,7 +79,7 @@ async def receive_subscriptions(
         hub.set_topics(subscriber, account_topics | event_topics)
 
 
-async def send_changes(socket: WebSocket, subscriber: Subscriber) -> None:
+async def send_changes(socket: WebSocket, hub: LiveHub, subscriber: Subscriber) -> None:
     while True:
         topics = await subscriber.pop_pending_topics()
         if subscriber.close_code is not None:
@@ -83,7 +87,7 @@ async def send_changes(socket: WebSocket, subscriber: Subscriber) -> None:
             raise WebSocketDisconnect(subscriber.close_code)
         for topic in topics:
             await socket.send_json(build_message(topic))
-        await asyncio.sleep(COALESCING_INTERVAL_SECONDS)
+        await asyncio.sleep(calculate_coalescing_interval(hub.count_subscribers(topics)))
 
 
 async def serve_socket(socket: WebSocket) -> None:
@@ -95,7 +99,7 @@ async def serve_socket(socket: WebSocket) -> None:
             await socket.send_json({"type": "ready"})
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(receive_subscriptions(socket, hub, subscriber, user_id))
-                tasks.create_task(send_changes(socket, subscriber))
+                tasks.create_task(send_changes(socket, hub, subscriber))
         except* WebSocketDisconnect:
             pass
         except* UnauthorizedError:

@@ -88,8 +88,12 @@ class EventSummary(ApiModel):
 class EventDetail(EventSummary):
     waitlist_count: int
     checked_in_count: int
+    guest_count: int = Field(description="Registrations without an account, except cancelled ones.")
     later_occurrence_count: int = Field(
         description="Draft and published events of the same series that start later."
+    )
+    later_registration_count: int = Field(
+        description="Seats taken and waitlist entries in those later events."
     )
     finalized_at: datetime | None
 

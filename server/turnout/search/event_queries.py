@@ -16,9 +16,10 @@ from turnout.models.event import (
     MAX_EVENT_DURATION,
     Event,
     EventState,
+    LaterEvent,
 )
 from turnout.models.game import Game
-from turnout.models.registration import Registration, RegistrationStatus
+from turnout.models.registration import IS_REGISTRATION_ACTIVE, Registration, RegistrationStatus
 from turnout.models.store import IS_STORE_APPROVED, Store
 from turnout.schemas.events import EventDetail
 
@@ -53,8 +54,20 @@ CHECKED_IN_COUNT = (
     .where(Registration.event_id == Event.id, Registration.status == RegistrationStatus.CHECKED_IN)
     .label("checked_in_count")
 )
+GUEST_COUNT = (
+    select(func.count())
+    .where(
+        Registration.event_id == Event.id, Registration.user_id.is_(None), IS_REGISTRATION_ACTIVE
+    )
+    .label("guest_count")
+)
 LATER_OCCURRENCE_COUNT = (
     select(func.count()).where(IS_LATER_OCCURRENCE).label("later_occurrence_count")
+)
+LATER_REGISTRATION_COUNT = (
+    select(func.coalesce(func.sum(LaterEvent.registered_count + LaterEvent.waitlist_count), 0))
+    .where(IS_LATER_OCCURRENCE)
+    .label("later_registration_count")
 )
 
 
@@ -65,7 +78,12 @@ def join_store_and_game(statement: Statement) -> Statement:
 
 SELECT_EVENT_SUMMARIES = join_store_and_game(select(*EVENT_SUMMARY_COLUMNS).select_from(Event))
 SELECT_EVENT_DETAILS = SELECT_EVENT_SUMMARIES.add_columns(
-    Event.waitlist_count, Event.finalized_at, CHECKED_IN_COUNT, LATER_OCCURRENCE_COUNT
+    Event.waitlist_count,
+    Event.finalized_at,
+    CHECKED_IN_COUNT,
+    GUEST_COUNT,
+    LATER_OCCURRENCE_COUNT,
+    LATER_REGISTRATION_COUNT,
 )
 
 

@@ -121,8 +121,8 @@ async def test_time_change_notifies_seated_and_waitlisted_players(client, sessio
 @pytest.mark.parametrize(
     ("body", "expected_text", "expected_mail_count"),
     [
-        ({"startsAt": "2027-03-04T13:00:00Z"}, "now starts on Thu 4 Mar at 07:00.", 1),
-        ({"endsAt": "2027-03-04T18:00:00Z"}, "now ends on Thu 4 Mar at 12:00.", 1),
+        ({"startsAt": "2027-03-04T13:00:00Z"}, "now starts on Thu 4 Mar at 7:00 AM.", 1),
+        ({"endsAt": "2027-03-04T18:00:00Z"}, "now ends on Thu 4 Mar at 12:00 PM.", 1),
         ({"capacity": 16}, "now has 16 seats.", 0),
     ],
 )

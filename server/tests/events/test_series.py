@@ -153,7 +153,7 @@ async def test_edit_that_a_later_occurrence_rejects_changes_nothing(client, sess
         f"/events/{events[0].id}?scope=following", json={"capacity": 2}, headers=owner.headers
     )
 
-    assert response.json()["message"] == "3 players already have a seat on Fri 26 Mar at 19:00."
+    assert response.json()["message"] == "3 players already have a seat on Fri 26 Mar at 7:00 PM."
     assert {event.capacity for event in await list_events(session)} == {32}
 
 

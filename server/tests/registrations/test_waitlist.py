@@ -39,7 +39,7 @@ async def test_promotion_is_notified_and_mailed_in_the_store_time_zone(client, s
 
     [notification] = await list_notifications(session, "waitlist_promoted")
     assert (notification.user_id, notification.event_id) == (full.players[2].id, full.event.id)
-    assert notification.body.endswith("You're registered for Thu 4 Mar at 06:00.")
+    assert notification.body.endswith("You're registered for Thu 4 Mar at 6:00 AM.")
     assert (await session.scalars(select(OutboxMail.user_id))).all() == [full.players[2].id]
 
 

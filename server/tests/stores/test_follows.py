@@ -65,7 +65,7 @@ async def test_publishing_a_series_notifies_a_follower_once(client, session, own
 
     [notification] = await list_notifications(session, "event_published")
     assert (notification.user_id, notification.event_id) == (player.id, draft.id)
-    assert notification.body == "Modern Showdown has 6 new dates, from Thu 4 Mar at 06:00."
+    assert notification.body == "Modern Showdown has 6 new dates, from Thu 4 Mar at 6:00 AM."
 
 
 async def test_repeating_a_published_event_notifies_a_follower_once(

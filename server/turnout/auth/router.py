@@ -1,7 +1,8 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from turnout.auth import codes, limits, service, sessions
 from turnout.auth.dependencies import CurrentUser
+from turnout.auth.passwords import hashing_queue
 from turnout.clock import Now
 from turnout.database import DatabaseSession
 from turnout.dependencies import AppSettings
@@ -18,11 +19,15 @@ from turnout.schemas.auth import (
     SignUpRequest,
 )
 
+HASHING_CAPACITY_CHECK = Depends(hashing_queue.check_capacity)
+
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post(
-    "/accounts", status_code=201, dependencies=[limit_by_address(limits.SIGN_UP_ADDRESS_LIMIT)]
+    "/accounts",
+    status_code=201,
+    dependencies=[HASHING_CAPACITY_CHECK, limit_by_address(limits.SIGN_UP_ADDRESS_LIMIT)],
 )
 async def sign_up(
     body: SignUpRequest, session: DatabaseSession, settings: AppSettings, now: Now
@@ -31,7 +36,10 @@ async def sign_up(
     return await service.sign_up(session, body, settings, now)
 
 
-@router.post("/session", dependencies=[limit_by_address(limits.SIGN_IN_ADDRESS_LIMIT)])
+@router.post(
+    "/session",
+    dependencies=[HASHING_CAPACITY_CHECK, limit_by_address(limits.SIGN_IN_ADDRESS_LIMIT)],
+)
 async def sign_in(
     body: SignInRequest, session: DatabaseSession, settings: AppSettings, now: Now
 ) -> SessionResponse:
@@ -88,14 +96,17 @@ async def request_password_reset(
     await codes.request_code(session, body.email, CodePurpose.PASSWORD_RESET, settings, now)
 
 
-@router.post("/password-reset", dependencies=[limit_by_address(limits.CODE_ATTEMPT_ADDRESS_LIMIT)])
+@router.post(
+    "/password-reset",
+    dependencies=[HASHING_CAPACITY_CHECK, limit_by_address(limits.CODE_ATTEMPT_ADDRESS_LIMIT)],
+)
 async def reset_password(
     body: PasswordResetRequest, session: DatabaseSession, settings: AppSettings, now: Now
 ) -> SessionResponse:
     return await service.reset_password(session, body, settings, now)
 
 
-@router.put("/password", status_code=204)
+@router.put("/password", status_code=204, dependencies=[HASHING_CAPACITY_CHECK])
 async def change_password(
     body: PasswordChangeRequest,
     user: CurrentUser,

@@ -10,14 +10,10 @@ from websockets.asyncio.client import connect
 from dev.processes import API_ARGUMENTS, TIMEOUT_SECONDS, run_api_process, run_module, wait_until
 from tests.auth.requests import sign_in
 from tests.factories.accounts import PASSWORD
+from tests.support import wait_for_blocked_statement
 from turnout.auth.limits import SIGN_IN_ADDRESS_LIMIT
 from turnout.auth.users import lock_user
 from turnout.models.auth import RateLimitCounter
-
-SELECT_IS_LOCK_AWAITED = text("""
-    SELECT count(*) > 0 FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
 
 
 @pytest.fixture
@@ -90,7 +86,7 @@ async def test_shutdown_completes_request_in_progress(api, database, session, pl
         request = asyncio.create_task(
             api.client.patch("/me", json={"displayName": "New name"}, headers=player.headers)
         )
-        await wait_until(lambda: session.scalar(SELECT_IS_LOCK_AWAITED))
+        await wait_for_blocked_statement(session)
         api.process.terminate()
         await wait_until(is_refusing_connections)
 

@@ -9,7 +9,10 @@ from tests.factories.accounts import create_players
 from tests.factories.events import create_event
 from tests.factories.registrations import create_registration
 from tests.registrations.support import delete_registration, post_registration
+from tests.support import NOW, wait_for_blocked_statement
+from turnout.accounts.deletion import delete_account
 from turnout.models.registration import IS_REGISTRATION_ACTIVE, Registration
+from turnout.registrations import service
 
 EVENT_COUNT = 200
 PLAYER_COUNT = 6
@@ -35,6 +38,32 @@ async def test_simultaneous_requests_of_one_player_register_once(client, session
     assert len({response.json()["id"] for response in responses}) == 1
     assert await list_statuses(session, event) == ["registered"]
     assert await get_counters(session, event) == (1, 0)
+
+
+async def test_registration_during_account_deletion_is_refused(
+    client, database, session, player, event
+):
+    async with database.create_write_session.begin() as deletion_session:
+        await delete_account(deletion_session, player.id, NOW)
+        request = asyncio.create_task(post_registration(client, player, event))
+        await wait_for_blocked_statement(session)
+
+    assert (await request).status_code == 401
+    assert await list_statuses(session, event) == []
+    assert await get_counters(session, event) == (0, 0)
+
+
+async def test_account_deletion_cancels_registration_that_commits_during_it(
+    client, database, session, player, event
+):
+    async with database.create_write_session.begin() as registration_session:
+        await service.create_registration(registration_session, player.id, event.id, NOW)
+        request = asyncio.create_task(client.post("/me/deletion", headers=player.headers))
+        await wait_for_blocked_statement(session)
+
+    assert (await request).status_code == 204
+    assert await list_statuses(session, event) == ["cancelled"]
+    assert await get_counters(session, event) == (0, 0)
 
 
 async def run_player_requests(client, player, event, is_cancelling):

@@ -10,6 +10,7 @@ from turnout.models.notification import Notification
 from turnout.models.report import Report
 from turnout.models.user import Avatar, User
 from turnout.progression.service import erase_progression
+from turnout.registrations.service import cancel_user_registrations
 from turnout.results.importing.service import erase_remembered_names
 from turnout.stores.account_removal import remove_user
 
@@ -43,6 +44,8 @@ async def delete_account(session: AsyncSession, user_id: uuid.UUID, now: datetim
             **ERASED_USER_COLUMNS,
         )
     )
+    # A registration could commit until the update locked the user. Normally this finds none.
+    await cancel_user_registrations(session, user_id, now)
     await revoke_sessions(session, UserSession.user_id == user_id)
     await erase_progression(session, user_id)
     await erase_remembered_names(session, user_id)

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from turnout.errors import UnauthorizedError
 from turnout.locking import lock_rows
 from turnout.models.event import ACTIVE_EVENT_STATES, IS_EVENT_ACTIVE, Event
 from turnout.models.registration import (
@@ -51,6 +52,8 @@ async def create_registration(
         await session.rollback()
     else:
         if row := result.first():
+            if row.is_player_deleted:
+                raise UnauthorizedError(f"user_id={user_id} was deleted during the request")
             return RegistrationResponse.model_validate(row)
 
     event = await get_event(session, event_id, build_player_visibility_condition(user_id))

@@ -32,6 +32,7 @@ from turnout.models.registration import (
     RegistrationStatus,
 )
 from turnout.models.store import IS_STORE_APPROVED, Store
+from turnout.models.user import User
 from turnout.registrations.queries import REGISTRATION_COLUMNS
 
 NOTIFY_EVENT_CHANGED = build_notify_expression(Channel.EVENT_CHANGED, Event.id)
@@ -84,11 +85,18 @@ def build_insert_statement() -> Executable:
     registration = (
         insert(Registration)
         .from_select(list(values), select(*values.values()), include_defaults=False)
-        .returning(*REGISTRATION_COLUMNS)
+        .returning(*REGISTRATION_COLUMNS, Registration.user_id)
         .cte("new_registration")
     )
     waitlist_position = select(func.nullif(event.c.waitlist_count, 0)).label("waitlist_position")
-    return select(registration, waitlist_position)
+    # FOR SHARE waits for a running account deletion, and makes a later one wait for the commit.
+    is_player_deleted = (
+        select(User.deletion_requested_at.is_not(None))
+        .where(User.id == registration.c.user_id)
+        .with_for_update(read=True)
+        .label("is_player_deleted")
+    )
+    return select(registration, waitlist_position, is_player_deleted)
 
 
 def build_cancel_statement() -> Executable:

@@ -7,8 +7,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.auth.dependencies import StoreOrganizer
-from turnout.errors import UnauthorizedError
-from turnout.locking import lock_users
+from turnout.auth.users import lock_user
 from turnout.models.store import StaffTenure, Store
 from turnout.models.user import User
 from turnout.schemas.common import build_avatar_url
@@ -58,9 +57,7 @@ async def is_last_organizer(session: AsyncSession, user_id: uuid.UUID) -> bool:
 async def add_staff_member(
     session: AsyncSession, store_id: uuid.UUID, user_id: uuid.UUID, now: datetime
 ) -> None:
-    [user] = await lock_users(session, [user_id])
-    if user.deletion_requested_at:
-        raise UnauthorizedError(f"user_id={user_id} was deleted during the request")
+    user = await lock_user(session, user_id)
     if user.store_id:
         raise StoreMembershipExistsError(f"user_id={user_id} already has store_id={user.store_id}")
     user.store_id = store_id

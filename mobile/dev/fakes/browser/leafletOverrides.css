@@ -11,3 +11,9 @@
 .leaflet-marker-icon.selected {
   z-index: 1 !important;
 }
+
+/* A phone keeps a covered screen's layout, on which the map's sheet and its scroll position depend. */
+[aria-hidden='true'][style*='display: none']:has(.leaflet-container) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -6,6 +6,8 @@ import { SourceMapConsumer } from 'source-map-js';
 
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+// The native builds' flags. The source map takes the debug information out of the bytecode.
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const DEVELOPMENT_SOURCE = /^(dev|e2e|testing|node_modules\/react-native-web)\/|\.test\.js$/;
 const REPORTED_PART_COUNT = 12;
 
@@ -62,7 +64,7 @@ function buildReleaseBundle(platform) {
     throw new Error(`platform=${platform} bundles development code: ${developmentSources}`);
   }
 
-  runCommand(HERMESC_PATH, ['-O', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath]);
+  runCommand(HERMESC_PATH, [...HERMESC_FLAGS, `-out=${bundlePath}.hbc`, bundlePath]);
   console.log(`${platform}: ${formatSize(statSync(`${bundlePath}.hbc`).size)} of Hermes bytecode`);
   console.log('  Largest parts, as minified JavaScript:');
   const parts = measureParts(readFileSync(bundlePath, 'utf8'), sourceMap);

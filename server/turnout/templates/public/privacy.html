@@ -49,7 +49,7 @@
 <ul class="stack compact">
   <li><strong>Mapbox</strong> draws the map, so it receives your network address, the area that you look at, your phone's model and a random id that it uses for billing. Its location telemetry is switched off.</li>
   <li><strong>Sentry</strong> may receive a report when the app crashes or hits an error. It holds your phone's model, settings and software versions, a random id for the installation and which kinds of request failed. It holds no name, email address or position.</li>
-  <li><strong>Google's ML Kit</strong> reads QR codes in a store's scanner. The camera's pictures stay on the phone, but it sends Google the phone's model and figures about its use and performance.</li>
+  <li><strong>Google's ML Kit</strong> reads QR codes in a store's scanner on Android. The camera's pictures stay on the phone, but it sends Google the phone's model and figures about its use and performance.</li>
   <li><strong>Our email provider</strong> delivers the messages that we send you.</li>
 </ul>
 

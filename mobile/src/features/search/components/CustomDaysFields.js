@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SelectField } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
@@ -8,10 +8,12 @@ import { useStyles } from '../../../theme';
 import { formatDate, formatDateWithYear } from '../../../utils/dates';
 
 const FIELD_LABELS = { firstDay: 'From', lastDay: 'To' };
+const MIN_FIELD_WIDTH = 136;
 
 export function CustomDaysFields({ days, today, onChange }) {
   const { DateTimePicker } = useServices().pickers;
   const styles = useStyles(createStyles);
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const [openField, setOpenField] = useState(null);
 
   function handleConfirm(date) {
@@ -33,7 +35,7 @@ export function CustomDaysFields({ days, today, onChange }) {
             hasChevron={false}
             value={formatDateWithYear(parseISO(days[field]), 'short')}
             onPress={() => setOpenField(field)}
-            style={styles.field}
+            style={[styles.field, { flexBasis }]}
           />
         ))}
       </View>
@@ -52,6 +54,6 @@ export function CustomDaysFields({ days, today, onChange }) {
 }
 
 const createStyles = theme => ({
-  fields: { flexDirection: 'row', gap: theme.spacing[2] },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing[2] },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

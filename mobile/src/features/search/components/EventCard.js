@@ -35,13 +35,13 @@ export const EventCard = memo(
           </Text>
           <View style={styles.titleRow}>
             <Text
-              variant={isCompact ? 'headingSmall' : 'headingMedium'}
+              variant={isCompact ? 'bodyStrong' : 'headingMedium'}
               numberOfLines={1}
               style={styles.title}
             >
               {event.title}
             </Text>
-            <Text variant="headingSmall">{formatFee(event)}</Text>
+            <Text variant={isCompact ? 'bodyStrong' : 'headingSmall'}>{formatFee(event)}</Text>
           </View>
           <IconLabel icon="clock-outline" label={formatSchedule(event)} numberOfLines={1} />
           <IconLabel

@@ -20,8 +20,6 @@ import { getDistanceKm } from '../../../utils/distance';
 import { EventRow } from '../../events/components/EventRow';
 import { buildNearestRows } from '../nearestRows';
 
-const STATE_MAX_WIDTH = 264;
-
 /** The sheet tells a pull to refresh from a drag only when its scroll view has `onRefresh`. */
 function SheetScrollView(props) {
   const { refreshing, onRefresh } = props.refreshControl?.props ?? {};
@@ -136,12 +134,7 @@ export const NearestList = memo(props => {
 
 const createStyles = ({ size, spacing }) => ({
   content: { paddingHorizontal: size.screenPadding, paddingBottom: spacing[4] },
-  state: {
-    alignSelf: 'center',
-    maxWidth: STATE_MAX_WIDTH,
-    paddingHorizontal: 0,
-    paddingVertical: spacing[3],
-  },
+  state: { paddingHorizontal: 0, paddingVertical: spacing[3] },
   moreRow: {
     minHeight: size.touchTarget,
     flexDirection: 'row',

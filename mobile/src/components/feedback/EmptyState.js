@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
 import { CategoryCover } from '../artwork/CategoryCover';
@@ -6,6 +6,8 @@ import { Button } from '../basic/Button';
 import { Icon } from '../basic/Icon';
 import { IconTile } from '../basic/IconTile';
 import { Text } from '../basic/Text';
+
+const MAX_TITLE_WIDTH = 250;
 
 /**
  * Fills and centres itself in its parent. `plain` shows a grey tile in place of the artwork, and
@@ -26,6 +28,7 @@ export function EmptyState({
   style,
 }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const artwork = plain ? <IconTile icon={icon} size={80} /> : <CoverFan icon={icon} />;
   return (
     <View style={[styles.container, style]}>
@@ -35,7 +38,7 @@ export function EmptyState({
           role="heading"
           variant={plain ? 'headingMedium' : 'headingSmall'}
           align="center"
-          style={!plain && styles.title}
+          style={!plain && { maxWidth: MAX_TITLE_WIDTH * fontScale }}
         >
           {title}
         </Text>
@@ -85,7 +88,6 @@ const createStyles = theme => ({
     padding: theme.spacing[6],
   },
   texts: { maxWidth: theme.size.dialog, alignItems: 'center', gap: theme.spacing[1.5] },
-  title: { maxWidth: 250 },
   actions: { minWidth: 240, maxWidth: '100%', gap: theme.spacing[1] },
   fan: { flexDirection: 'row', alignItems: 'center' },
   leftCover: { transform: [{ translateY: 4 }, { rotate: '-12deg' }] },

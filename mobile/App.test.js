@@ -39,6 +39,14 @@ async function renderExpiredOrganizerSession() {
   return environment;
 }
 
+async function renderOpenConfirmation() {
+  const environment = await renderApp({ routes: ROUTES });
+  await act(async () => environment.services.controls.pressNotification({ eventId: EVENT.id }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await screen.findByText('Give up your seat?');
+  return environment;
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -164,4 +172,20 @@ test('opens the event of a link after the user signs in', async () => {
   await signIn(api, buildPlayer());
 
   expect(await screen.findByText(EVENT.description)).toBeOnTheScreen();
+});
+
+test('closes an open confirmation when the session ends', async () => {
+  const { sessionManager } = await renderOpenConfirmation();
+
+  await act(sessionManager.signOut);
+
+  expect(screen.queryByText('Give up your seat?')).not.toBeOnTheScreen();
+});
+
+test('closes an open confirmation when a notification opens another event', async () => {
+  const { services } = await renderOpenConfirmation();
+
+  await act(async () => services.controls.pressNotification({ eventId: buildEvent().id }));
+
+  expect(screen.queryByText('Give up your seat?')).not.toBeOnTheScreen();
 });

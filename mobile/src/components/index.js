@@ -58,7 +58,13 @@ export { useRefreshControl } from './layout/useRefreshControl';
 
 export { Dialog } from './overlays/Dialog';
 export { OptionPicker } from './overlays/OptionPicker';
-export { OverlayProvider, useActionSheet, useConfirm, useToast } from './overlays/OverlayProvider';
+export {
+  OverlayProvider,
+  useActionSheet,
+  useConfirm,
+  useDismissOverlays,
+  useToast,
+} from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { useEntryProgress } from './overlays/useEntryProgress';
 export { useErrorToast } from './overlays/useErrorToast';

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { lazy, Suspense, useMemo } from 'react';
+import { lazy, Suspense, useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useDismissOverlays } from '../components';
 import { useCurrentUserQuery } from '../features/accounts/queries';
 import { onboardingRoutes } from '../features/accounts/routes';
 import { authRoutes } from '../features/auth/routes';
@@ -33,6 +34,12 @@ function RoleNavigator({ user }) {
 
 function SignedInNavigator() {
   const { data: user, error, refetch } = useCurrentUserQuery();
+  const dismissOverlays = useDismissOverlays();
+  const storeId = user?.storeId;
+
+  // Overlays are hosted above the navigator, so they would outlive a session or a store membership.
+  useEffect(() => dismissOverlays, [dismissOverlays, storeId]);
+
   if (!user) {
     return <LaunchScreen error={error} onRetry={refetch} />;
   }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useEventLinks } from './eventLinks';
+import { useDismissOverlays } from '../components';
 import { useCurrentUser } from '../features/accounts/queries';
 import { getDestinationRoute } from '../features/notifications/getDestinationRoute';
 import { useServices } from '../services/ServicesContext';
@@ -12,6 +13,7 @@ export function useExternalNavigation() {
   const navigation = useNavigation();
   const { push } = useServices();
   const eventLinks = useEventLinks();
+  const dismissOverlays = useDismissOverlays();
   const { role } = useCurrentUser();
 
   useEffect(() => {
@@ -19,6 +21,7 @@ export function useExternalNavigation() {
       const { name, params } = getDestinationRoute(subject, role) ?? { name: 'Notifications' };
       const currentRoute = navigation.getState().routes.at(-1);
       if (currentRoute.name !== name || !shallowEqual(currentRoute.params, params)) {
+        dismissOverlays();
         navigation.push(name, params);
       }
     }
@@ -28,5 +31,5 @@ export function useExternalNavigation() {
       unsubscribeFromPresses();
       unsubscribeFromLinks();
     };
-  }, [eventLinks, navigation, push, role]);
+  }, [dismissOverlays, eventLinks, navigation, push, role]);
 }

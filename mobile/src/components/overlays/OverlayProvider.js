@@ -19,6 +19,14 @@ export function OverlayProvider({ children }) {
       confirm: options =>
         new Promise(resolve => setConfirmations(queue => [...queue, { options, resolve }])),
       showActionSheet: setActionSheet,
+      dismissOverlays() {
+        setActionSheet(null);
+        setConfirmations(queue => {
+          // Resolving is idempotent, so React may call this updater twice.
+          queue.forEach(request => request.resolve(false));
+          return [];
+        });
+      },
       showToast: (message, { tone = 'success' } = {}) =>
         setToast(previous => ({ id: (previous?.id ?? 0) + 1, message, tone })),
     }),
@@ -61,6 +69,11 @@ export function useConfirm() {
  */
 export function useActionSheet() {
   return useContext(OverlayContext).showActionSheet;
+}
+
+/** @returns {() => void} Closes the action sheet and declines every pending confirmation. */
+export function useDismissOverlays() {
+  return useContext(OverlayContext).dismissOverlays;
 }
 
 /**

@@ -3,6 +3,9 @@ import { formatCount } from '../../utils/numbers';
 // A result is `{ scores, drawnGameCount }`, where `scores[index]` belongs to `players[index]` and is
 // null until it is entered.
 
+export const MAX_SCORE = 9999;
+export const MAX_DRAWN_GAME_COUNT = 3;
+
 /** @param source A `MatchDetail` or a `MatchReport`. */
 export function toResult(source, players) {
   return {
@@ -23,13 +26,16 @@ export function toResultBody({ scores, drawnGameCount }, players) {
   };
 }
 
-export function isResultComplete({ scores }) {
-  return !scores.includes(null);
+export function isResultValid({ scores, drawnGameCount }) {
+  return (
+    scores.every(score => score !== null && score <= MAX_SCORE) &&
+    drawnGameCount <= MAX_DRAWN_GAME_COUNT
+  );
 }
 
 /** Returns the winner's index, `'draw'` for a shared top score, or null for an incomplete result. */
 export function getOutcome(result) {
-  if (!isResultComplete(result)) {
+  if (result.scores.includes(null)) {
     return null;
   }
   const topScore = Math.max(...result.scores);

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useScaledWidth } from '../../theme';
 
 const MIN_WIDTH_FOR_COLUMNS = 280;
 
 /** Tests whether the text is too large for a player's name to share a line with other content. */
 export function useIsStacked() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_WIDTH_FOR_COLUMNS;
+  return useScaledWidth() < MIN_WIDTH_FOR_COLUMNS;
 }

@@ -1,10 +1,14 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useRoundsQuery } from './queries';
+import { queryKeys } from '../../api';
 import { hasUsableData } from '../../components';
 import { useEventQuery } from '../events/queries';
 import { useLiveEvents } from '../notifications/useLiveEvents';
 
 /** One live query for `QueryView`, whose data is `{ event, overview }`. */
 export function useLiveRounds(eventId) {
+  const queryClient = useQueryClient();
   const eventQuery = useEventQuery(eventId);
   const roundsQuery = useRoundsQuery(eventId);
   useLiveEvents([eventId]);
@@ -14,6 +18,6 @@ export function useLiveRounds(eventId) {
     data: unloadedQuery ? undefined : { event: eventQuery.data, overview: roundsQuery.data },
     error: unloadedQuery?.error,
     isError: unloadedQuery?.isError,
-    refetch: () => Promise.all([eventQuery.refetch(), roundsQuery.refetch()]),
+    refetch: () => queryClient.invalidateQueries({ queryKey: queryKeys.event(eventId) }),
   };
 }

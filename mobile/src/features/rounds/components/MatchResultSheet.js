@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
+import { PlayerAvatar } from './PlayerAvatar';
 import { ResultFields } from './ResultFields';
 import { ResultSummary } from './ResultSummary';
 import { getErrorMessage } from '../../../api';
-import { Banner, Button, Sheet, useConfirm } from '../../../components';
+import { Banner, Button, ListGroup, ListRow, Sheet, useConfirm } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
-import { isResultComplete, toResult, toResultBody } from '../matchResults';
+import { isResultValid, toResult, toResultBody } from '../matchResults';
 import { useClearMatchResultMutation } from '../organizerQueries';
 import { canDraw, getCurrentRound } from '../overview';
 import { useSaveMatchResultMutation } from '../queries';
@@ -30,6 +31,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
 
   const { scoringPreset } = overview.settings;
   const names = players.map(player => player.displayName);
+  const duplicatePlayers = players.filter(player => player.description);
   // A dispute starts empty, so that neither report is favoured.
   const savedSource = match.status === 'disputed' ? { scores: [], drawnGameCount: 0 } : match;
   const result = editedResult ?? toResult(savedSource, players);
@@ -51,6 +53,18 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
       message={joinDetails(round.title, SCORING_PRESETS[scoringPreset].label)}
       onClose={closeSheet}
     >
+      {duplicatePlayers.length > 0 && (
+        <ListGroup>
+          {duplicatePlayers.map(player => (
+            <ListRow
+              key={player.registrationId}
+              leading={<PlayerAvatar player={player} />}
+              title={player.displayName}
+              subtitle={player.description}
+            />
+          ))}
+        </ListGroup>
+      )}
       {hasPlayerReports && (
         <ResultSummary
           match={match}
@@ -63,6 +77,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
         scoringPreset={scoringPreset}
         names={names}
         canDraw={canDraw(overview.settings, round)}
+        reportedResults={match.reports.map(report => toResult(report, players))}
         result={result}
         onChange={setEditedResult}
       />
@@ -70,7 +85,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
       {error && isServerReachable && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button
         label="Save result"
-        disabled={!isServerReachable || !isResultComplete(result)}
+        disabled={!isServerReachable || !isResultValid(result)}
         loading={saveResult.isPending}
         onPress={() => saveResult.mutate(toResultBody(result, players), { onSuccess: onClose })}
       />

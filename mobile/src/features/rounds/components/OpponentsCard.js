@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { Avatar, Card, ListGroup, ListRow, Text } from '../../../components';
+import { PlayerAvatar } from './PlayerAvatar';
+import { Card, ListGroup, ListRow, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -46,10 +47,6 @@ export function OpponentsCard({ players, names }) {
       ))}
     </Card>
   );
-}
-
-function PlayerAvatar({ player: { displayName, avatarUrl, isDeleted }, ...props }) {
-  return <Avatar name={displayName} avatarUrl={avatarUrl} deleted={isDeleted} {...props} />;
 }
 
 const createStyles = theme => ({

@@ -18,7 +18,7 @@ import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmati
 import { useStyles } from '../../../theme';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
-import { isResultComplete, toResult, toResultBody } from '../matchResults';
+import { isResultValid, toResult, toResultBody } from '../matchResults';
 import { canDraw, getOwnTable } from '../overview';
 import { useSaveMatchResultMutation } from '../queries';
 import { SCORING_PRESETS } from '../roundSettings';
@@ -31,6 +31,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
   const showError = useErrorToast();
   const saveResult = useSaveMatchResultMutation(event.id, match.id);
   const [editedResult, setEditedResult] = useState(null);
+  const [isRevising, setIsRevising] = useState(false);
 
   const { scoringPreset } = overview.settings;
   const { players, names } = getOwnTable(overview, match);
@@ -53,7 +54,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
       <Button
         key="submit"
         label={label}
-        disabled={!isServerReachable || !isResultComplete(result)}
+        disabled={!isServerReachable || !isResultValid(result)}
         loading={saveResult.isPending}
         onPress={() =>
           saveResult.mutate(toResultBody(result, players), {
@@ -71,7 +72,10 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
         key="edit"
         label={label}
         variant="secondary"
-        onPress={() => setEditedResult(nextResult)}
+        onPress={() => {
+          setEditedResult(nextResult);
+          setIsRevising(true);
+        }}
       />
     );
   }
@@ -88,7 +92,9 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
       : [renderEditButton('Dispute', result), renderSubmitButton('That’s right')];
   }
 
-  // A reported result moves above the opponents, so that it is in view beside its buttons.
+  // A reported result moves above the opponents, so that it is in view beside its buttons. A report
+  // that arrives while the player is entering their own must not move the fields.
+  const isResultFirst = !isPending && (!isEditing || isRevising);
   const opponents = <OpponentsCard players={players} names={names} />;
 
   return (
@@ -96,8 +102,11 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
       <FormScrollView onRefresh={onRefresh} contentContainerStyle={styles.content}>
         <RoundProgress settings={overview.settings} round={round} />
         <ConnectionBanner message="Offline – tell the counter your result" />
+        {players[0].isDropped && (
+          <Banner icon="exit-run" message="You’ve dropped, so this is your last round." />
+        )}
         <TableCard tableNumber={match.tableNumber} round={round} timeZone={event.store.timeZone} />
-        {isPending && opponents}
+        {!isResultFirst && opponents}
         <SectionHeader
           title={isEditing ? 'How did it go?' : 'Result'}
           detail={SCORING_PRESETS[scoringPreset].label}
@@ -115,6 +124,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
             scoringPreset={scoringPreset}
             names={names}
             canDraw={canDraw(overview.settings, round)}
+            reportedResults={match.reports.map(report => toResult(report, players))}
             result={result}
             onChange={setEditedResult}
           />
@@ -126,7 +136,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
             scoringPreset={scoringPreset}
           />
         )}
-        {!isPending && opponents}
+        {isResultFirst && opponents}
         {children}
       </FormScrollView>
       {isConfirmed ? (

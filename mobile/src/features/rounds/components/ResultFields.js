@@ -12,18 +12,34 @@ import {
   Text,
 } from '../../../components';
 import { useStyles } from '../../../theme';
-import { formatGameScore, getOutcome, getScoreOptions } from '../matchResults';
+import { formatNumber } from '../../../utils/numbers';
+import {
+  formatGameScore,
+  getOutcome,
+  getScoreOptions,
+  MAX_DRAWN_GAME_COUNT,
+  MAX_SCORE,
+} from '../matchResults';
 
-const MAX_VICTORY_POINTS = 9999;
-const MAX_DRAWN_GAME_COUNT = 3;
-
-/** Edits a result of `matchResults.js`. With `isOwnMatch`, `names[0]` is the signed-in player. */
-export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result, onChange }) {
+/**
+ * Edits a result of `matchResults.js`. With `isOwnMatch`, `names[0]` is the signed-in player. An
+ * outcome that one of `reportedResults` has starts with that report's games.
+ */
+export function ResultFields({
+  scoringPreset,
+  names,
+  isOwnMatch,
+  canDraw,
+  reportedResults,
+  result,
+  onChange,
+}) {
   const outcome = getOutcome(result);
 
   function selectOutcome(nextOutcome) {
     const [scores] = getScoreOptions(scoringPreset, nextOutcome, names.length);
-    onChange({ ...result, scores });
+    const reportedResult = reportedResults.find(reported => getOutcome(reported) === nextOutcome);
+    onChange(reportedResult ?? { ...result, scores });
   }
 
   function changeScore(playerIndex, score) {
@@ -35,11 +51,11 @@ export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result
     return (
       <FieldRow>
         {names.map((name, index) => (
-          <Stepper
+          <CountField
             key={index}
             label={name}
             placeholder="–"
-            max={MAX_VICTORY_POINTS}
+            max={MAX_SCORE}
             value={result.scores[index]}
             onChange={score => changeScore(index, score)}
           />
@@ -82,6 +98,11 @@ export function ResultFields({ scoringPreset, names, isOwnMatch, canDraw, result
   );
 }
 
+function CountField(props) {
+  const error = props.value > props.max ? `Enter 0 to ${formatNumber(props.max)}.` : undefined;
+  return <Stepper error={error} {...props} />;
+}
+
 /** A player reads their own games first, and staff read the winner's first. */
 function GameCountFields({ isOwnMatch, outcome, result, onChange }) {
   const styles = useStyles(createStyles);
@@ -103,7 +124,7 @@ function GameCountFields({ isOwnMatch, outcome, result, onChange }) {
         ))}
       </ChipGroup>
       {result.drawnGameCount > 0 ? (
-        <Stepper
+        <CountField
           label="Drawn games"
           max={MAX_DRAWN_GAME_COUNT}
           value={result.drawnGameCount}

@@ -45,10 +45,10 @@ const UNSEATED_STATES = {
     title: 'You’ve dropped from this event',
     message: 'You keep your results and still earn XP. Ask the staff if you want to rejoin.',
   },
-  eliminated: {
+  noRoundsLeft: {
     icon: 'trophy-outline',
     title: 'Your rounds are done',
-    message: 'The finalists are still playing. Your XP arrives when the store finalizes the event.',
+    message: 'Your placement and XP arrive when the store finalizes the event.',
   },
   sittingOut: {
     icon: 'seat-outline',
@@ -70,7 +70,7 @@ function getUnseatedReason({ event, overview, round, match }) {
   if (match) {
     return 'bye';
   }
-  return round.stage === 'top_cut' ? 'eliminated' : 'sittingOut';
+  return round.stage === 'regular' && overview.nextStage ? 'sittingOut' : 'noRoundsLeft';
 }
 
 export function LiveRoundScreen({ navigation, route }) {
@@ -122,10 +122,15 @@ export function LiveRoundScreen({ navigation, route }) {
 }
 
 function TimeLeftRow({ round }) {
-  const { isOvertime, text } = useRoundTimer(round);
+  const { isPaused, isOvertime, text } = useRoundTimer(round);
   return (
     <ListGroup>
-      <ListRow icon="timer-outline" title={isOvertime ? 'Time’s up' : 'Time left'} value={text} />
+      <ListRow
+        icon="timer-outline"
+        title={isOvertime ? 'Time’s up' : 'Time left'}
+        subtitle={isPaused && 'Paused'}
+        value={text}
+      />
     </ListGroup>
   );
 }

@@ -9,6 +9,7 @@ import {
   buildRound,
   buildRoundSettings,
   buildRoundsOverview,
+  buildStanding,
 } from '../../../../testing/roundFixtures';
 import { queryKeys } from '../../../api';
 
@@ -16,11 +17,12 @@ const event = buildEvent({ state: 'in_progress' });
 const POD = buildMatch({ registrationIds: ['Ana', 'Ben', 'Cyd'] });
 
 /** The signed-in player is Ben. */
-function renderRound({ match = buildMatch(), round, settings, isOnline } = {}) {
+function renderRound({ match = buildMatch(), round, settings, isOnline, ...overrides } = {}) {
   const overview = buildRoundsOverview({
     myRegistrationId: 'Ben',
     settings: buildRoundSettings(settings),
     rounds: [buildRound({ matches: [match], ...round })],
+    ...overrides,
   });
   return renderScreen(LiveRoundScreen, {
     params: { eventId: event.id },
@@ -78,6 +80,16 @@ test('requires the victory points of every player', async () => {
   expect(screen.getByRole('button', { name: 'Report result' })).toBeDisabled();
 });
 
+test('rejects victory points above the limit beside their field', async () => {
+  await renderRound({ settings: { scoringPreset: 'victory_points' } });
+  await userEvent.paste(screen.getByLabelText('Ana'), '10');
+
+  await userEvent.paste(screen.getByLabelText('You'), '10000');
+
+  expect(screen.getByText('Enter 0 to 9,999.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Report result' })).toBeDisabled();
+});
+
 test('confirming repeats the opponent’s report', async () => {
   const { api } = await renderRound({ match: buildReportedMatch({ Ana: { Ana: 2, Ben: 0 } }) });
 
@@ -113,4 +125,22 @@ test.each([
   await renderRound({ round });
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('promises no next round to a player who misses the last one', async () => {
+  await renderRound({ round: { matches: [] }, nextStage: null });
+
+  expect(screen.getByRole('heading', { name: 'Your rounds are done' })).toBeOnTheScreen();
+});
+
+test('shows a paused timer to a player without a table', async () => {
+  await renderRound({ round: { matches: [], endsAt: null, pausedRemainingSeconds: 90 } });
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+test('confirms a drop while the player still has a table', async () => {
+  await renderRound({ players: [buildStanding('Ana'), buildStanding('Ben', { isDropped: true })] });
+
+  expect(screen.getByText(/this is your last round/)).toBeOnTheScreen();
 });

@@ -94,8 +94,9 @@ test('round management options', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Round options');
   await pressButton(page, 'Correct an earlier round');
   await pressButton(page, 'Round 1 of 5');
-  await expectText(page, 'Back to the current round');
+  await expectText(page, /Tap a table to correct it/);
   await reviewScreen('round-earlier');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Standings and drops');
   await expectText(page, 'Dropped');

@@ -1,5 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { openApp } from './device';
-import { pressButton } from './storeScreens';
+import { pressButton, selectRadio } from './storeScreens';
 
 const PLAYER_NAMES = [
   'NovaFinch',
@@ -61,7 +63,9 @@ export async function createTournament(api, playerCount, settings) {
       .filter(table => table.length > 1);
   }
 
-  return { organizer, event, players, pairRound, reportResult, getCurrentTables };
+  const addGuest = displayName => sendRequest(`POST /events/${event.id}/guests`, { displayName });
+
+  return { organizer, event, players, addGuest, pairRound, reportResult, getCurrentTables };
 }
 
 export async function openRoundManagement(page, organizer) {
@@ -74,4 +78,20 @@ export async function openLiveRound(page, player) {
   await openApp(page, player);
   await page.getByRole('tab', { name: 'My events' }).click();
   await pressButton(page, /Round \d/);
+}
+
+export async function saveTableResult(page, displayName, enterResult) {
+  await pressButton(page, new RegExp(`^Table.*${displayName}`));
+  await enterResult();
+  await pressButton(page, 'Save result');
+  await expect(page.getByRole('button', { name: 'Save result' })).toBeHidden();
+}
+
+export function saveWin(page, [{ displayName }]) {
+  return saveTableResult(page, displayName, () => selectRadio(page, `${displayName} won`));
+}
+
+export async function selectRoundOption(page, name) {
+  await pressButton(page, 'Round options');
+  await pressButton(page, name);
 }

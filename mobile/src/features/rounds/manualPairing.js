@@ -1,9 +1,18 @@
+import { indexPlayers } from './overview';
 import { formatCount } from '../../utils/numbers';
-import { joinDetails } from '../../utils/text';
+import { compareText, joinDetails } from '../../utils/text';
 
 // `tables` is an array of arrays of registration ids. Its last table is the one being filled.
 
 export const EMPTY_TABLES = [[]];
+
+/** Sorts by points, then by name, since the tiebreakers' order makes a name hard to find. */
+export function sortForPairing(players) {
+  return [...players].sort(
+    (left, right) =>
+      right.matchPoints - left.matchPoints || compareText(left.displayName, right.displayName),
+  );
+}
 
 /** Ends the table that is being filled, also with free seats. A table of one is a bye. */
 export function closeTable(tables) {
@@ -22,6 +31,21 @@ export function togglePlayer(tables, registrationId, tableSize) {
   }
   const nextTables = [...closedTables, [...openTable, registrationId]];
   return openTable.length + 1 >= tableSize ? closeTable(nextTables) : nextTables;
+}
+
+/** Clears each table that seats someone who is not among `players`, as after a drop. */
+export function clearInvalidTables(tables, players) {
+  const playersById = indexPlayers(players);
+  const isValid = table => table.every(id => playersById.has(id));
+  return isValid(tables.at(-1)) ? tables.filter(isValid) : [...tables.filter(isValid), []];
+}
+
+/** The server numbers byes like tables, so they go last and the labels keep their numbers. */
+export function toRequestTables(tables) {
+  return [
+    ...tables.filter(table => table.length > 1),
+    ...tables.filter(table => table.length === 1),
+  ];
 }
 
 /** Maps each seated registration id to "Table 2" or "Bye". */

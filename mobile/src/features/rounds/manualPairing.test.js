@@ -1,4 +1,13 @@
-import { closeTable, describeTables, getSeatLabels, togglePlayer } from './manualPairing';
+import {
+  clearInvalidTables,
+  closeTable,
+  describeTables,
+  getSeatLabels,
+  sortForPairing,
+  togglePlayer,
+  toRequestTables,
+} from './manualPairing';
+import { buildStanding } from '../../../testing/roundFixtures';
 
 test('a full table is closed', () => {
   expect(togglePlayer([['a']], 'b', 2)).toEqual([['a', 'b'], []]);
@@ -30,4 +39,30 @@ test('a bye takes no table number', () => {
 
 test('describeTables counts tables, byes and unseated players', () => {
   expect(describeTables([['a', 'b'], ['c']], 5)).toBe('1 table · 1 bye · 2 sitting out');
+});
+
+test('the request lists byes last and omits the empty table', () => {
+  expect(toRequestTables([['a'], ['b', 'c'], []])).toEqual([['b', 'c'], ['a']]);
+});
+
+test.each([
+  [['b', 'c'], [['c']]],
+  [
+    ['a', 'b'],
+    [['a', 'b'], []],
+  ],
+])('with only %j active, the table of the dropped player is cleared', (names, expectedTables) => {
+  const players = names.map(name => buildStanding(name));
+
+  expect(clearInvalidTables([['a', 'b'], ['c']], players)).toEqual(expectedTables);
+});
+
+test('players are sorted by points, then by name', () => {
+  const players = [
+    buildStanding('Cyd', { matchPoints: 3 }),
+    buildStanding('Ben'),
+    buildStanding('ana'),
+  ];
+
+  expect(sortForPairing(players).map(player => player.displayName)).toEqual(['Cyd', 'ana', 'Ben']);
 });

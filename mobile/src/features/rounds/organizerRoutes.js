@@ -1,10 +1,12 @@
+import { EarlierRoundScreen } from './screens/EarlierRoundScreen';
+import { ManagedStandingsScreen } from './screens/ManagedStandingsScreen';
 import { ManualPairingScreen } from './screens/ManualPairingScreen';
 import { RoundManagementScreen } from './screens/RoundManagementScreen';
-import { RoundStandingsScreen } from './screens/RoundStandingsScreen';
 
 export const roundOrganizerRoutes = [
   { name: 'RoundManagement', component: RoundManagementScreen },
-  { name: 'RoundStandings', component: RoundStandingsScreen },
+  { name: 'EarlierRound', component: EarlierRoundScreen },
+  { name: 'RoundStandings', component: ManagedStandingsScreen },
   {
     name: 'ManualPairing',
     component: ManualPairingScreen,

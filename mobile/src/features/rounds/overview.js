@@ -56,6 +56,12 @@ export function canUndoRound(round) {
   return round.matches.every(match => isBye(match) || match.status === 'pending');
 }
 
+/** Tests whether the saved `results` place every player at their rank. */
+export function matchesStandings(results, { players }) {
+  const placements = new Map(results.map(result => [result.registrationId, result.placement]));
+  return players.every(player => placements.get(player.registrationId) === player.rank);
+}
+
 /** An elimination match needs a winner. */
 export function canDraw(settings, round) {
   return !(settings.pairingSystem === 'swiss' && round.stage === 'top_cut');

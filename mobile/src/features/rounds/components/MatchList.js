@@ -5,6 +5,7 @@ import { MatchResultSheet } from './MatchResultSheet';
 import { MatchRow } from './MatchRow';
 import { Divider, ScreenList, Tabs, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { hasResult, indexPlayers, isBye } from '../overview';
 
 const FILTERS = {
@@ -38,8 +39,8 @@ function getTabOptions(matches, selectedFilter) {
     .filter(({ value, count }) => value !== 'disputed' || count > 0 || value === selectedFilter);
 }
 
-/** The tables of `round`, below `header`. Pressing one opens its result. */
-export function MatchList({ eventId, overview, round, header, onRefresh }) {
+/** The tables of `round`, below `children`. Pressing one opens its result. */
+export function MatchList({ eventId, overview, round, onRefresh, children }) {
   const styles = useStyles(createStyles);
   const [filter, setFilter] = useState('all');
   const [openMatchId, setOpenMatchId] = useState(null);
@@ -58,7 +59,8 @@ export function MatchList({ eventId, overview, round, header, onRefresh }) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View style={styles.header}>
-            {header}
+            {children}
+            <ConnectionBanner />
             <Tabs
               options={getTabOptions(round.matches, filter)}
               value={filter}

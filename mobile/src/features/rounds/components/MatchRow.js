@@ -38,7 +38,7 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
           };
           return (
             <View key={player.registrationId} style={styles.player}>
-              <Text numberOfLines={1} style={styles.name} {...textProps}>
+              <Text numberOfLines={1} ellipsizeMode="middle" style={styles.name} {...textProps}>
                 {player.displayName}
               </Text>
               {outcome !== null && <Text {...textProps}>{result.scores[index]}</Text>}

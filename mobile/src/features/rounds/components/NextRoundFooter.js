@@ -55,7 +55,7 @@ export function NextRoundFooter({ event, overview, placementEntry }) {
       ? {
           label: 'Fill in results',
           loading: placementEntry.isPending,
-          onPress: placementEntry.openResults,
+          onPress: placementEntry.enterPlacements,
         }
       : {
           label: `Pair ${getNextRoundName(overview)}`,
@@ -68,7 +68,7 @@ export function NextRoundFooter({ event, overview, placementEntry }) {
       <View accessible {...liveRegionProps}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" tone="muted">
-          {detail}
+          {isServerReachable ? detail : 'Reconnect to continue'}
         </Text>
       </View>
       <Button

@@ -7,7 +7,7 @@ import { useOnlineActionSheet } from '../../eventManagement/useOnlineActionSheet
 import { useUndoRoundMutation } from '../organizerQueries';
 import { canUndoRound, countTables, getCurrentRound, getNextRoundName } from '../overview';
 
-export function RoundMenu({ eventId, overview, onSelectRound, onFinishEarly }) {
+export function RoundMenu({ eventId, overview, onFinishEarly }) {
   const navigation = useNavigation();
   const showMenu = useOnlineActionSheet();
   const showActionSheet = useActionSheet();
@@ -24,7 +24,7 @@ export function RoundMenu({ eventId, overview, onSelectRound, onFinishEarly }) {
       actions: overview.rounds.slice(0, -1).map(({ title, roundNumber }) => ({
         label: title,
         icon: 'history',
-        onPress: () => onSelectRound(roundNumber),
+        onPress: () => navigation.navigate('EarlierRound', { eventId, roundNumber }),
       })),
     });
   }
@@ -80,13 +80,13 @@ export function RoundMenu({ eventId, overview, onSelectRound, onFinishEarly }) {
         icon: 'flag-checkered',
         onPress: onFinishEarly,
       },
-    round &&
-      canUndoRound(round) && {
-        label: 'Undo this round',
-        icon: 'undo',
-        destructive: true,
-        onPress: confirmUndo,
-      },
+    round && {
+      label: 'Undo this round',
+      ...(!canUndoRound(round) && { subtitle: 'Clear its results first', disabled: true }),
+      icon: 'undo',
+      destructive: true,
+      onPress: confirmUndo,
+    },
   ];
 
   return (

@@ -38,6 +38,11 @@ export const StandingRow = memo(({ player, tiebreakers, isCurrentUser, onPress }
           {isCurrentUser && <Tag variant="solid" tone="brand" label="You" />}
           {player.isDropped && <Tag label="Dropped" />}
         </View>
+        {player.description && (
+          <Text variant="caption" tone="muted">
+            {player.description}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
           {record ? formatTiebreakers(player, tiebreakers) : 'No results yet'}
         </Text>

@@ -1,8 +1,7 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import {
-  Avatar,
   Button,
   Divider,
   Footer,
@@ -23,28 +22,40 @@ import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { NoRoundsState } from '../components/NoRoundsState';
+import { PlayerAvatar } from '../components/PlayerAvatar';
 import { PlayerListSkeleton } from '../components/RoundSkeleton';
 import {
+  clearInvalidTables,
   closeTable,
   describeTables,
   EMPTY_TABLES,
   getSeatLabels,
+  sortForPairing,
   togglePlayer,
+  toRequestTables,
 } from '../manualPairing';
 import { usePairRoundMutation } from '../organizerQueries';
 import { getActivePlayers, MIN_PLAYER_COUNT } from '../overview';
-import { useLiveRounds } from '../useLiveRounds';
+import { useManagedRounds } from '../useManagedRounds';
 
 const DEFAULT_POD_SIZE = 4;
 const MAX_POD_SIZE = 8;
 
 export function ManualPairingScreen({ route }) {
-  const query = useLiveRounds(route.params.eventId);
+  const { eventId } = route.params;
+  const query = useManagedRounds(eventId);
   return (
     <Screen>
       <Header leading="close" title="Pair by hand" subtitle={query.data?.overview.nextRoundTitle} />
       <QueryView query={query} skeleton={<PlayerListSkeleton />}>
-        {data => <PairingForm {...data} onRefresh={query.refetch} />}
+        {data =>
+          query.isRunnable ? (
+            <PairingForm {...data} onRefresh={query.refetch} />
+          ) : (
+            <NoRoundsState eventId={eventId} />
+          )
+        }
       </QueryView>
     </Screen>
   );
@@ -57,21 +68,25 @@ function PairingForm({ event, overview, onRefresh }) {
   const pairRound = usePairRoundMutation(event, overview);
   const isPods = overview.settings.pairingSystem === 'pods';
   const [tableSize, setTableSize] = useState(isPods ? DEFAULT_POD_SIZE : MIN_PLAYER_COUNT);
-  const [tables, setTables] = useState(EMPTY_TABLES);
+  const [enteredTables, setEnteredTables] = useState(EMPTY_TABLES);
 
-  const players = getActivePlayers(overview);
+  const players = useMemo(() => sortForPairing(getActivePlayers(overview)), [overview]);
+  const tables = clearInvalidTables(enteredTables, players);
   const seatLabels = getSeatLabels(tables);
   const leaveScreen = useDiscardConfirmation(seatLabels.size > 0);
   const handlePlayerPress = useCallback(
-    registrationId => setTables(current => togglePlayer(current, registrationId, tableSize)),
-    [tableSize],
+    registrationId =>
+      setEnteredTables(current =>
+        togglePlayer(clearInvalidTables(current, players), registrationId, tableSize),
+      ),
+    [players, tableSize],
   );
 
   function submitTables() {
-    pairRound.mutate(
-      tables.filter(table => table.length > 0),
-      { onSuccess: () => leaveScreen(), onError: showError },
-    );
+    pairRound.mutate(toRequestTables(tables), {
+      onSuccess: () => leaveScreen(),
+      onError: showError,
+    });
   }
 
   return (
@@ -112,7 +127,7 @@ function PairingForm({ event, overview, onRefresh }) {
           variant="secondary"
           label="Next table"
           disabled={tables.at(-1).length === 0}
-          onPress={() => setTables(closeTable)}
+          onPress={() => setEnteredTables(closeTable(tables))}
         />
         <Button
           label="Start round"
@@ -129,9 +144,13 @@ const SeatRow = memo(({ player, seatLabel, onPress }) => (
   <ListRow
     role="checkbox"
     aria-checked={Boolean(seatLabel)}
-    leading={<Avatar name={player.displayName} avatarUrl={player.avatarUrl} />}
+    leading={<PlayerAvatar player={player} />}
     title={player.displayName}
-    subtitle={joinDetails(formatCount(player.matchPoints, 'pt'), formatRecord(player))}
+    subtitle={joinDetails(
+      formatCount(player.matchPoints, 'pt'),
+      formatRecord(player),
+      player.description,
+    )}
     trailing={
       seatLabel ? (
         <Tag tone="brand" label={seatLabel} />

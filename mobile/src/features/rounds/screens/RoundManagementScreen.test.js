@@ -22,9 +22,12 @@ async function renderMatches(matches, routes) {
   const view = await renderScreen(RoundManagementScreen, {
     params: { eventId: event.id },
     user: buildOrganizer(),
+    routeNames: ['ResultsEntry'],
     routes: {
       'GET /events/:id': event,
       'GET /events/:id/rounds': buildRoundsOverview({ rounds: [buildRound({ matches })] }),
+      'GET /events/:id/registrations': { items: [] },
+      'GET /events/:id/results': { results: [], revision: 0 },
       ...routes,
     },
   });
@@ -72,6 +75,15 @@ test('shows both reports of a dispute and preselects neither', async () => {
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
+test('choosing a winner in a dispute selects the games that they reported', async () => {
+  await renderMatches([disputedMatch]);
+  await pressButton(/Ana/);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Ben won' }));
+
+  expect(screen.getByRole('radio', { name: '2–1' })).toBeChecked();
+});
+
 test('shows a rejected result’s message inside the sheet', async () => {
   await renderMatches([reportedMatch], {
     'PUT /matches/:id/result': buildErrorResponse(422, { message: 'This match needs a winner.' }),
@@ -102,10 +114,52 @@ test('renders only the visible tables of a 512-player round', async () => {
   expect((await screen.findAllByText('Ana')).length).toBeLessThan(30);
 });
 
-test('does not offer to undo a round that has a result', async () => {
+test('explains why a round that has a result cannot be undone', async () => {
   await renderMatches([reportedMatch, pendingMatch]);
 
   await pressButton('Round options');
 
-  expect(screen.queryByText('Undo this round')).toBeNull();
+  expect(screen.getByText('Clear its results first')).toBeOnTheScreen();
+});
+
+describe('finishing early', () => {
+  const FILL_ROUTE = 'POST /events/:id/rounds/placements';
+
+  async function finishEarly(placedNames) {
+    const results = placedNames.map((name, index) => ({
+      registrationId: name,
+      placement: index + 1,
+    }));
+    const view = await renderMatches([reportedMatch], {
+      'GET /events/:id/results': { results, revision: 1 },
+      [FILL_ROUTE]: {},
+    });
+    await pressButton('Round options');
+    await pressButton(/Finish early/);
+    return view;
+  }
+
+  async function countFillRequests({ api, navigation }) {
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('ResultsEntry'));
+    return api.getRequests(FILL_ROUTE).length;
+  }
+
+  test('fills in empty results without a question', async () => {
+    expect(await countFillRequests(await finishEarly([]))).toBe(1);
+  });
+
+  test('does not rewrite results whose placements equal the standings', async () => {
+    expect(await countFillRequests(await finishEarly(['Ana', 'Ben', 'Cyd', 'Dov']))).toBe(0);
+  });
+
+  test.each([
+    ['Keep the saved placements', 0],
+    ['Replace with the standings', 1],
+  ])('with edited placements, "%s" sends %i fill requests', async (label, expectedCount) => {
+    const view = await finishEarly(['Ben', 'Ana', 'Cyd', 'Dov']);
+
+    await pressButton(label);
+
+    expect(await countFillRequests(view)).toBe(expectedCount);
+  });
 });

@@ -8,6 +8,7 @@ from dev.processes import wait_until
 from tests.auth.requests import sign_in
 from tests.factories.accounts import PASSWORD
 from tests.support import BCRYPT_ROUNDS
+from turnout.auth import passwords
 from turnout.auth.limits import SIGN_IN_ACCOUNT_LIMIT
 from turnout.auth.passwords import MAX_PENDING_ITERATION_COUNT, hash_password, hashing_queue
 from turnout.errors import ServiceUnavailableError
@@ -33,6 +34,17 @@ async def test_full_queue_refuses_a_job():
     async with fill_hashing_queue():
         with pytest.raises(ServiceUnavailableError):
             await hash_password(PASSWORD, BCRYPT_ROUNDS)
+
+
+async def test_slow_job_is_refused_after_the_timeout(monkeypatch):
+    monkeypatch.setattr(passwords, "JOB_TIMEOUT_SECONDS", 0)
+    is_released = threading.Event()
+
+    try:
+        with pytest.raises(ServiceUnavailableError, match="timeout"):
+            await hashing_queue.run_job(is_released.wait, BCRYPT_ROUNDS)
+    finally:
+        is_released.set()
 
 
 async def test_sign_in_gets_503_while_the_queue_is_full(client, player):

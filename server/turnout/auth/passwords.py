@@ -17,6 +17,8 @@ T = TypeVar("T")
 THREAD_COUNT = max(1, (os.cpu_count() or 1) // 2)
 # A hash is 2**rounds iterations, and 2**12 take about 0.25 seconds: 4 seconds of work per thread.
 MAX_PENDING_ITERATION_COUNT = THREAD_COUNT * 16 * 2**12
+# For a process that is short of CPU. The app gives up after 10 seconds.
+JOB_TIMEOUT_SECONDS = 7
 RETRY_AFTER_SECONDS = 4
 
 
@@ -37,7 +39,13 @@ class HashingQueue:
         await self.check_capacity()
         self.pending_iteration_count += 2**rounds
         try:
-            return await asyncio.get_running_loop().run_in_executor(self.executor, job)
+            async with asyncio.timeout(JOB_TIMEOUT_SECONDS):
+                return await asyncio.get_running_loop().run_in_executor(self.executor, job)
+        except TimeoutError as error:
+            raise ServiceUnavailableError(
+                f"bcrypt job exceeded timeout={JOB_TIMEOUT_SECONDS}s",
+                retry_after_seconds=RETRY_AFTER_SECONDS,
+            ) from error
         finally:
             self.pending_iteration_count -= 2**rounds
 

@@ -1,6 +1,7 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import { AppRegistry } from 'react-native';
 
+import { ignoreClicksAfterDrag } from './ignoreClicksAfterDrag';
 import { listQrCodes } from './listQrCodes';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
@@ -47,6 +48,7 @@ export async function startApp() {
   };
   const services = createBrowserServices();
   blockRequestsWhileOffline(services.controls);
+  ignoreClicksAfterDrag();
   await loadFonts();
 
   const config = { apiUrl: `${window.location.origin}/api` };

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,13 +11,26 @@ import { SHEET_INDEX } from '../map/snapPoints';
 import { useBackHandler } from '../useBackHandler';
 
 /** Moves the sheet by its ref, since a changed `index` prop makes the library write state in render. */
-function ControlledSheet({ index, ...props }) {
+function ControlledSheet({ index, onChange, ...props }) {
   const sheetRef = useRef(null);
   const [initialIndex] = useState(index);
   useEffect(() => {
     sheetRef.current.snapToIndex(index);
   }, [index]);
-  return <BottomSheet ref={sheetRef} index={initialIndex} animateOnMount={false} {...props} />;
+
+  // The library reports the sheet as closed when the window shrinks past it, as in split screen.
+  const handleChange = nextIndex =>
+    nextIndex < 0 ? sheetRef.current.snapToIndex(index) : onChange(nextIndex);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={initialIndex}
+      animateOnMount={false}
+      onChange={handleChange}
+      {...props}
+    />
+  );
 }
 
 function SheetBackground({ style }) {
@@ -39,9 +52,6 @@ export function NearestSheet({
 }) {
   const timing = useTheme().motion.quick;
   const styles = useStyles(createStyles);
-  // The library loses its index while a covered screen has no height, so it is mounted anew after.
-  const [hasHeight, setHasHeight] = useState(true);
-  const navigation = useNavigation();
   const topPosition = useSharedValue(0);
   const animatedIndex = useSharedValue(-1);
   const isExpanded = index === SHEET_INDEX.expanded;
@@ -52,12 +62,6 @@ export function NearestSheet({
   useFocusEffect(
     useCallback(() => (isExpanded ? () => Keyboard.dismiss() : undefined), [isExpanded]),
   );
-
-  function handleChange(nextIndex) {
-    if (navigation.isFocused() && hasHeight && nextIndex >= 0) {
-      onIndexChange(nextIndex);
-    }
-  }
 
   const layerStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isHidden ? height : 0, timing) }],
@@ -72,7 +76,6 @@ export function NearestSheet({
     <Animated.View
       accessibilityElementsHidden={isHidden}
       importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
-      onLayout={event => setHasHeight(event.nativeEvent.layout.height > 0)}
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, layerStyle]}
     >
@@ -87,10 +90,9 @@ export function NearestSheet({
         </Animated.View>
       )}
       <ControlledSheet
-        key={hasHeight}
         index={index}
         snapPoints={snapPoints}
-        onChange={handleChange}
+        onChange={onIndexChange}
         animationConfigs={timing}
         animatedIndex={animatedIndex}
         animatedPosition={topPosition}

@@ -1,8 +1,10 @@
 import { expect, openApp, test } from './support';
+import { dropNextResponse } from './support/counter';
 import {
   expectText,
   fillField,
   fillNewEvent,
+  pickStart,
   pressButton,
   selectRadio,
 } from './support/storeScreens';
@@ -40,11 +42,7 @@ test('a draft is saved with its time in the store’s zone and a fee with a comm
   await openApp(page, organizer);
   await fillNewEvent(page);
   await fillField(page, 'Entry fee', '7,50');
-  await pressButton(page, /^Starts/);
-  await fillField(page, 'Starts on', '2040-06-02');
-  await pressButton(page, 'Done');
-  await fillField(page, 'Starts at', '13:00');
-  await pressButton(page, 'Done');
+  await pickStart(page, '2040-06-02', '13:00');
 
   await pressButton(page, 'Save as draft');
 
@@ -76,6 +74,28 @@ test('a double tap on Publish creates one event', async ({ api, page }) => {
   await expectText(page, 'Event published');
   expect(await getStoreEvents(api, organizer)).toHaveLength(1);
 });
+
+for (const urlPattern of ['**/api/events', '**/api/events/*/publish?*']) {
+  test(`a retry after a lost response from ${urlPattern} updates the one event`, async ({
+    api,
+    page,
+  }) => {
+    const organizer = await api.createOrganizer();
+    await openApp(page, organizer);
+    await fillNewEvent(page);
+    await dropNextResponse(page, 'POST', urlPattern);
+    await pressButton(page, 'Publish');
+    await expectText(page, 'Can’t reach Turnout');
+    await fillField(page, 'Title', 'Spring Catan Open');
+
+    await pressButton(page, 'Publish');
+
+    await expectText(page, 'Event published');
+    expect(await getStoreEvents(api, organizer)).toMatchObject([
+      { title: 'Spring Catan Open', state: 'published' },
+    ]);
+  });
+}
 
 test('an approved store adds a missing game', async ({ api, page }) => {
   await openApp(page, await api.createOrganizer());

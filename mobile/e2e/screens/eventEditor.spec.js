@@ -50,10 +50,11 @@ test('editing a repeating event', async ({ api, page, reviewScreen }) => {
   const organizer = await api.createOrganizer();
   const event = await api.createEvent(organizer);
   await api.createRegisteredPlayers(event, ['NovaFinch', 'Bramblejack', 'Quillon']);
-  await api.sendRequest(organizer, `POST /events/${event.id}/occurrences`, {
+  const occurrences = await api.sendRequest(organizer, `POST /events/${event.id}/occurrences`, {
     intervalWeeks: 1,
     occurrenceCount: 3,
   });
+  await api.createRegisteredPlayers(occurrences.items[0], ['Emberwick']);
   await openApp(page, organizer, { device: { uses24HourClock: false } });
   await pressButton(page, /3 of 32 seats taken/);
   await pressButton(page, 'Event actions');
@@ -62,6 +63,7 @@ test('editing a repeating event', async ({ api, page, reviewScreen }) => {
   await fillField(page, 'Entry fee', '600');
   await pressButton(page, 'Save changes');
   await expectText(page, '3 players already have a seat.');
+  await expectText(page, 'Saving will notify 3 players, or up to 4');
   await reviewScreen('editor-errors');
 
   await fillField(page, 'Capacity', '40');
@@ -69,4 +71,10 @@ test('editing a repeating event', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Save changes');
   await expectText(page, 'Change which events?');
   await reviewScreen('editor-scope');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Cancel event');
+  await pressButton(page, /This and later events/);
+  await expectText(page, 'Cancel 4 events?');
+  await reviewScreen('editor-cancellation');
 });

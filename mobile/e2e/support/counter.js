@@ -95,7 +95,7 @@ export async function reviewLoadFailure({ page, reviewScreen }, name, urlPattern
   await reviewScreen(`${name}-loading`);
 
   failRequests();
-  await expect(getVisibleText(page, 'That didn’t load')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'That didn’t load' })).toBeVisible();
   await reviewScreen(`${name}-error`);
 
   await page.unroute(urlPattern);

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { fillField } from './accountSteps';
+
+export { fillField };
+
 /** Presses the topmost button named `name`; a dialog's buttons follow the screen's. */
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 export function selectRadio(page, name) {
@@ -32,6 +32,28 @@ export async function fillNewEvent(page) {
   await page.getByRole('searchbox').fill('catan');
   await selectRadio(page, 'Catan');
   await fillField(page, 'Format', '3 rounds, then a final table');
+}
+
+/** `date` is `YYYY-MM-DD` and `time` is `HH:mm`, both in the store's time zone. */
+export async function pickStart(page, date, time) {
+  await pressButton(page, /^Starts/);
+  await fillField(page, 'Starts on', date);
+  await pressButton(page, 'Done');
+  await fillField(page, 'Starts at', time);
+  await pressButton(page, 'Done');
+}
+
+/** Goes from the Store tab to a new staff code, and returns it. */
+export async function inviteStaff(page) {
+  await pressButton(page, 'Staff');
+  await pressButton(page, 'Invite staff');
+  return page.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
+}
+
+export async function joinStore(page, code) {
+  await pressButton(page, /staff code/);
+  await fillField(page, 'Staff code', code);
+  await pressButton(page, 'Join store');
 }
 
 export async function createEmployee(api, owner) {

@@ -4,7 +4,7 @@ import { number, object, ref, string } from 'yup';
 import { formatFeeInput, parseFeeCents } from './fee';
 import { getSchedule } from './schedule';
 import { DAY_MS } from '../../utils/durations';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, formatNumber } from '../../utils/numbers';
 import { createTextSchema } from '../../utils/textSchema';
 import { roundSettingsSchema } from '../rounds/roundSettings';
 
@@ -113,12 +113,26 @@ export function getStartError({ event, values, shouldPublish, now }) {
     : null;
 }
 
-export function countRegistrants(event) {
-  return event.registeredCount + event.waitlistCount;
+/** Counts the players who get a notification about `event`. Guests have no account. */
+export function countRecipients(event) {
+  return event.registeredCount + event.waitlistCount - event.guestCount;
 }
 
-/** Counts the players who are notified when `event` is saved with `values`. */
-export function countNotifiedPlayers(event, values) {
+/** Says who is notified when `event` is saved with `values`. Returns null when nobody is. */
+export function getNotificationMessage(event, values) {
   const changes = getEventChanges(event, values);
-  return NOTIFYING_FIELDS.some(name => name in changes) ? countRegistrants(event) : 0;
+  if (!NOTIFYING_FIELDS.some(name => name in changes)) {
+    return null;
+  }
+  const playerCount = countRecipients(event);
+  if (event.laterRegistrationCount > 0) {
+    // An upper bound, because one player can register for several occurrences.
+    const maxPlayerCount = playerCount + event.laterRegistrationCount;
+    const playersText =
+      playerCount > 0
+        ? `${formatCount(playerCount, 'player')}, or up to ${formatNumber(maxPlayerCount)}`
+        : `up to ${formatCount(maxPlayerCount, 'player')}`;
+    return `Saving will notify ${playersText} if you include later dates.`;
+  }
+  return playerCount > 0 ? `Saving will notify ${formatCount(playerCount, 'player')}.` : null;
 }

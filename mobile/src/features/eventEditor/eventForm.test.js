@@ -1,7 +1,7 @@
 import {
-  countNotifiedPlayers,
   eventSchema,
   getEventChanges,
+  getNotificationMessage,
   getStartError,
   toEventValues,
 } from './eventForm';
@@ -13,6 +13,7 @@ const event = buildEvent({
   startsAt: '2027-01-30T19:00:00Z',
   registeredCount: 5,
   waitlistCount: 2,
+  guestCount: 1,
 });
 const values = toEventValues(event, null);
 
@@ -58,11 +59,22 @@ test('getEventChanges returns only edited fields', () => {
 });
 
 test.each([
-  [7, { capacity: 40 }],
-  [7, { endsAt: values.endsAt + DAY_MS }],
-  [0, { title: 'Legacy Showdown' }],
-])('%i players are notified of %j', (expectedCount, overrides) => {
-  expect(countNotifiedPlayers(event, { ...values, ...overrides })).toBe(expectedCount);
+  [{ capacity: 40 }, 'Saving will notify 6 players.'],
+  [{ endsAt: values.endsAt + DAY_MS }, 'Saving will notify 6 players.'],
+  [{ title: 'Legacy Showdown' }, null],
+])('the notification message for %j is %j', (overrides, expectedMessage) => {
+  expect(getNotificationMessage(event, { ...values, ...overrides })).toBe(expectedMessage);
+});
+
+test.each([
+  ['6 players, or up to 16', {}],
+  ['up to 10 players', { registeredCount: 1, waitlistCount: 0 }],
+])('the notification message of a series counts %s', (expectedText, counts) => {
+  const occurrence = { ...event, laterRegistrationCount: 10, ...counts };
+
+  expect(getNotificationMessage(occurrence, { ...values, capacity: 40 })).toBe(
+    `Saving will notify ${expectedText} if you include later dates.`,
+  );
 });
 
 test.each([

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { getEventChanges, toEventBody } from './eventForm';
 import { useApiClient, useExclusiveMutation } from '../../api';
+import { createRandomId } from '../../utils/randomId';
 import { saveRoundSettings } from '../rounds/organizerQueries';
 import { OWN_STORE_KEY } from '../stores/organizerQueries';
 
@@ -62,18 +63,22 @@ function useSeriesMutation(sendRequests) {
 
 /** Saves the form's `values` over `event` and its `roundSettings`, or as a new event. */
 export function useSaveEventMutation({ event, roundSettings }) {
-  // Saving takes several requests. A retry continues with the draft that the first one created.
-  const createdDraftRef = useRef(null);
+  // Saving takes several requests. On a retry, `requestId` returns the event that was created.
+  const [requestId] = useState(createRandomId);
+  const isCreatedRef = useRef(false);
 
   return useSeriesMutation(async (client, { values, scope, shouldPublish }) => {
-    const savedEvent = event ?? createdDraftRef.current;
     const savedSettings = event ? roundSettings : null;
-    const isRetry = createdDraftRef.current !== null;
+    const isRetry = isCreatedRef.current;
 
-    const result = savedEvent
-      ? await updateEvent(client, savedEvent.id, getEventChanges(savedEvent, values), scope)
-      : await createDraft(client, toEventBody(values));
-    createdDraftRef.current = event ? null : result;
+    const savedEvent = event ?? (await createDraft(client, { ...toEventBody(values), requestId }));
+    isCreatedRef.current = !event;
+
+    const changes = getEventChanges(savedEvent, values);
+    const hasChanges = Object.keys(changes).length > 0;
+    const result = hasChanges
+      ? await updateEvent(client, savedEvent.id, changes, scope)
+      : savedEvent;
 
     if (isRetry || !shallowEqual(values.roundSettings, savedSettings)) {
       await saveRoundSettings(client, result.id, values.roundSettings, scope);

@@ -1,4 +1,4 @@
-import { countRegistrants } from './eventForm';
+import { countRecipients } from './eventForm';
 import { useCancelEventMutation } from './queries';
 import { useScopeSelection } from './useScopeSelection';
 import { useConfirm, useErrorToast, useToast } from '../../components';
@@ -35,11 +35,11 @@ function getCancellationTexts(event, scope) {
       successMessage: `${eventCount} events cancelled`,
     };
   }
-  const playerCount = countRegistrants(event);
+  const playerCount = countRecipients(event);
   const notice =
     playerCount > 0
       ? `${formatCount(playerCount, 'player')} will be notified.`
-      : 'Nobody has signed up yet.';
+      : 'Nobody needs to be notified.';
   return {
     title: 'Cancel this event?',
     message: `${notice} This can’t be undone.`,

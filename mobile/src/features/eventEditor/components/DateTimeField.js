@@ -11,6 +11,8 @@ export function DateTimeField({ label, value, timeZone, onChange, ...fieldProps 
   const { DateTimePicker } = useServices().pickers;
   const { formatTime } = useTimeFormatter(timeZone);
   const [pickerMode, setPickerMode] = useState(null);
+  // A value that wraps does so after the date, not before "PM" or the zone's name.
+  const timeText = formatTime(value).replaceAll(' ', '\u00a0');
 
   function handleConfirm(date) {
     onChange(date.getTime());
@@ -21,7 +23,7 @@ export function DateTimeField({ label, value, timeZone, onChange, ...fieldProps 
     <>
       <SelectField
         label={label}
-        value={`${formatDateWithYear(value, 'short', timeZone)}, ${formatTime(value)}`}
+        value={`${formatDateWithYear(value, 'short', timeZone)}, ${timeText}`}
         hasChevron={false}
         onPress={() => setPickerMode('date')}
         {...fieldProps}

@@ -18,16 +18,18 @@ import {
   useToast,
 } from '../../../components';
 import { useDiscardConfirmation } from '../../../navigation/useDiscardConfirmation';
-import { formatCount } from '../../../utils/numbers';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
-import { countNotifiedPlayers, eventSchema, getStartError } from '../eventForm';
+import { eventSchema, getNotificationMessage, getStartError } from '../eventForm';
 import { useSaveEventMutation } from '../queries';
 import { useScopeSelection } from '../useScopeSelection';
 
-function getSuccessMessage({ isDraft, shouldPublish, store }) {
-  if (!shouldPublish) {
-    return isDraft ? 'Draft saved' : 'Changes saved';
+function getSuccessMessage({ savedEvent, wasDraft, store }) {
+  if (!wasDraft) {
+    return 'Changes saved';
+  }
+  if (savedEvent.state === 'draft') {
+    return 'Draft saved';
   }
   return store.status === 'approved'
     ? 'Event published'
@@ -69,8 +71,8 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
     }
   }
 
-  function handleSaved(savedEvent, { shouldPublish }) {
-    showToast(getSuccessMessage({ isDraft, shouldPublish, store }));
+  function handleSaved(savedEvent) {
+    showToast(getSuccessMessage({ savedEvent, wasDraft: isDraft, store }));
     leaveScreen(() =>
       shouldRepeat
         ? navigation.replace('RepeatEvent', { eventId: savedEvent.id })
@@ -149,12 +151,6 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
 }
 
 function NotificationNotice({ control, event }) {
-  const playerCount = countNotifiedPlayers(event, useWatch({ control }));
-  return playerCount > 0 ? (
-    <Banner
-      tone="brand"
-      icon="bell-ring-outline"
-      message={`Saving will notify ${formatCount(playerCount, 'player')}.`}
-    />
-  ) : null;
+  const message = getNotificationMessage(event, useWatch({ control }));
+  return message && <Banner tone="brand" icon="bell-ring-outline" message={message} />;
 }

@@ -3,11 +3,15 @@ import { View } from 'react-native';
 
 import { Button, Card, CategoryCover, ProgressBar, StatRow, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
+import { hasEventEnded } from '../../../utils/eventWindows';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { countAttendance } from '../../checkins/registrationList';
 import { useManagedEvent } from '../../checkins/useManagedEvent';
 import { GameLabel } from '../../events/components/GameLabel';
 import { getTimeStat } from '../todayEvent';
+
+const SCAN_ACTION = { label: 'Scan QR', icon: 'qrcode-scan', routeName: 'Scanner' };
+const RESULTS_ACTION = { label: 'Enter results', routeName: 'ResultsEntry' };
 
 export function TodayCard({ event, now }) {
   const { color } = useTheme();
@@ -18,6 +22,8 @@ export function TodayCard({ event, now }) {
   // Also saves the tokens, so that scanning works if the network drops before the scanner opens.
   const { registrations } = useManagedEvent(eventId);
   const { checkedInCount } = registrations ? countAttendance(registrations) : event;
+  const needsResults = event.state === 'in_progress' && hasEventEnded(event, now);
+  const action = needsResults ? RESULTS_ACTION : SCAN_ACTION;
 
   return (
     <Card style={styles.card}>
@@ -44,9 +50,9 @@ export function TodayCard({ event, now }) {
       <ProgressBar value={checkedInCount / event.registeredCount} color={color.success.fill} />
       <View style={styles.actions}>
         <Button
-          label="Scan QR"
-          icon="qrcode-scan"
-          onPress={() => navigation.navigate('Scanner', { eventId })}
+          label={action.label}
+          icon={action.icon}
+          onPress={() => navigation.navigate(action.routeName, { eventId })}
           style={styles.action}
         />
         <Button

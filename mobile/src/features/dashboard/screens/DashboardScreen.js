@@ -18,11 +18,11 @@ import { RejectedScansBanner } from '../../checkins/components/RejectedScansBann
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { useLiveEvents } from '../../notifications/useLiveEvents';
 import { PendingApprovalCard } from '../../stores/components/PendingApprovalCard';
-import { StoreSkeleton } from '../../stores/components/StoreSkeleton';
 import { StoreStatusLabel } from '../../stores/components/StoreStatusLabel';
 import { useOwnStoreQuery } from '../../stores/organizerQueries';
 import { useOwnStoreRefresh } from '../../stores/useOwnStoreRefresh';
 import { useStoreAccessMonitor } from '../../stores/useStoreAccessMonitor';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
 import { StoreEventRow } from '../components/StoreEventRow';
 import { TodayCard } from '../components/TodayCard';
 import { useEventCounts, useStoreEventsQuery } from '../queries';
@@ -87,7 +87,7 @@ export function DashboardScreen({ navigation }) {
         subtitle={isApproved ? <StoreStatusLabel store={store} /> : store?.address}
         trailing={<NotificationBell />}
       />
-      <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
+      <QueryView query={storeQuery} skeleton={<DashboardSkeleton />}>
         {() => (
           <PagedList
             query={eventsQuery}

@@ -12,12 +12,15 @@ import {
 } from '../../../../testing';
 import { HOUR_MS } from '../../../utils/durations';
 
+// FlashList sets state in an animation frame, which a real timer would run outside `act`.
+beforeEach(() => jest.useFakeTimers());
+
 const ZERO_COUNTS = { draft: 0, published: 0, inProgress: 0, overdue: 0 };
 
 function renderDashboard({ store = buildStore(), events = [], counts, routes } = {}) {
   return renderScreen(DashboardScreen, {
     user: buildOrganizer(),
-    routeNames: ['EventEditor', 'EventManagement'],
+    routeNames: ['EventEditor', 'EventManagement', 'ResultsEntry'],
     routes: {
       'GET /stores/:id': store,
       'GET /me/store/events': buildPage(events, { counts: { ...ZERO_COUNTS, ...counts } }),
@@ -46,6 +49,18 @@ test('saves the registration list of today’s event before the scanner opens', 
   await screen.findByRole('button', { name: 'Scan QR' });
 
   await waitFor(() => expect(api.getRequests('GET /events/:id/registrations')).toHaveLength(1));
+});
+
+test('leads to the results of a running event once its check-in has closed', async () => {
+  const event = buildEvent({ state: 'in_progress', startsAt: buildInstant(-5 * HOUR_MS) });
+  const { navigation } = await renderDashboard({ events: [event] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Enter results' }));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ResultsEntry',
+    params: { eventId: event.id },
+  });
 });
 
 test.each([

@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../../api';
 import { Banner, Button, Card, Chip, ChipGroup, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
+import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
+import { useIsServerReachable } from '../../connectivity/reachability';
 import { useCreateGameMutation } from '../queries';
 
 export function AddGameForm({ name, initialCategory = null, onAdded }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  const isServerReachable = useIsServerReachable();
   const [category, setCategory] = useState(initialCategory);
   const createGame = useCreateGameMutation({ onCreated: onAdded });
 
@@ -32,11 +35,14 @@ export function AddGameForm({ name, initialCategory = null, onAdded }) {
           />
         ))}
       </ChipGroup>
-      {createGame.isError && <Banner tone="danger" message={getErrorMessage(createGame.error)} />}
+      <ConnectionBanner message="Offline – reconnect to add it" />
+      {createGame.isError && isServerReachable && (
+        <Banner tone="danger" message={getErrorMessage(createGame.error)} />
+      )}
       <Button
         label={`Add “${name}”`}
         icon="plus"
-        disabled={category === null}
+        disabled={category === null || !isServerReachable}
         loading={createGame.isPending}
         onPress={() => createGame.mutate({ name, category })}
       />

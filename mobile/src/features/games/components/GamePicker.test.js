@@ -7,12 +7,12 @@ const pokemon = buildGame({ id: 'pokemon-tcg', name: 'Pokémon TCG' });
 
 async function searchGames(searchText, props, routes) {
   const onChange = jest.fn();
-  const { api } = await renderScreen(
+  const view = await renderScreen(
     () => <GamePicker visible value={null} onChange={onChange} onClose={jest.fn()} {...props} />,
     { routes: { 'GET /games': buildPage([buildGame(), pokemon]), ...routes } },
   );
   await userEvent.paste(await screen.findByRole('searchbox'), searchText);
-  return { api, onChange };
+  return { ...view, onChange };
 }
 
 test('finds a game without its accent', async () => {
@@ -47,6 +47,14 @@ test('shows the server message when a game is rejected', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Add “Arcs”' }));
 
   expect(await screen.findByText('That game is already listed.')).toBeOnTheScreen();
+});
+
+test('disables adding a game while offline', async () => {
+  const { setOnline } = await searchGames('Arcs', { canAddGame: true, categories: ['board'] });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Add “Arcs”' })).toBeDisabled();
 });
 
 test.each([

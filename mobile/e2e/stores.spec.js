@@ -1,17 +1,20 @@
 import { callControl, expect, openApp, PLAYER_POSITION, test } from './support';
+import { openTab } from './support/player';
 import {
   createEmployee,
   expectText,
   fillField,
   fillNewEvent,
   fillStoreDetails,
+  inviteStaff,
+  joinStore,
   pressButton,
   selectRadio,
 } from './support/storeScreens';
 
 async function openStoreTab(page, organizer) {
   await openApp(page, organizer);
-  await page.getByRole('tab', { name: 'Store' }).click();
+  await openTab(page, 'Store');
 }
 
 test('players do not see a pending store’s event until the store is approved', async ({
@@ -77,17 +80,14 @@ test('an employee joins the store with the owner’s staff code', async ({
   createDevice,
 }) => {
   await openStoreTab(page, await api.createOrganizer());
-  await pressButton(page, 'Staff');
-  await pressButton(page, 'Invite staff');
-  const code = await page.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
+  const code = await inviteStaff(page);
   const employeePage = await createDevice();
-  await openApp(employeePage, await api.createAccount('organizer'));
-  await pressButton(employeePage, /staff code/);
-  await fillField(employeePage, 'Staff code', code.toLowerCase());
+  await openApp(employeePage, await api.createAccount('organizer', 'sam@example.com'));
 
-  await pressButton(employeePage, 'Join store');
+  await joinStore(employeePage, code.toLowerCase());
 
   await expect(employeePage.getByRole('heading', { name: 'Sleeve & Shuffle' })).toBeVisible();
+  await expectText(page, 'sam@example.com');
 });
 
 test('a removed employee loses the store at their next request', async ({
@@ -141,7 +141,7 @@ test('a player unfollows a store from the followed stores', async ({ api, page }
   const player = await api.createPlayer();
   await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
   await openApp(page, player);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await pressButton(page, 'Followed stores');
   await pressButton(page, /Sleeve & Shuffle/);
 

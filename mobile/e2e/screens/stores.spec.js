@@ -1,11 +1,21 @@
-import { openApp, test } from '../support';
+import { openApp, setAirplaneMode, test } from '../support';
+import { reviewLoadFailure } from '../support/counter';
+import { openTab } from '../support/player';
 import {
   createEmployee,
   expectText,
   fillField,
   fillStoreDetails,
+  joinStore,
   pressButton,
 } from '../support/storeScreens';
+
+async function openFollowerProfile(page, api, storeId) {
+  const player = await api.createPlayer();
+  await api.sendRequest(player, `PUT /stores/${storeId}/follow`);
+  await openApp(page, player);
+  await openTab(page, 'Profile');
+}
 
 test('store setup', async ({ api, page, reviewScreen }) => {
   await openApp(page, await api.createAccount('organizer'));
@@ -28,9 +38,7 @@ test('store setup', async ({ api, page, reviewScreen }) => {
   await reviewScreen('store-city-search');
   await pressButton(page, 'Close');
 
-  await pressButton(page, /staff code/);
-  await fillField(page, 'Staff code', 'ABCD2345');
-  await pressButton(page, 'Join store');
+  await joinStore(page, 'ABCD2345');
   await page.getByRole('alert').waitFor();
   await reviewScreen('store-join');
 });
@@ -38,15 +46,25 @@ test('store setup', async ({ api, page, reviewScreen }) => {
 test('store tab and staff', async ({ api, page, reviewScreen }) => {
   const owner = await api.createOrganizer();
   await createEmployee(api, owner);
-  await openApp(page, owner);
-  await page.getByRole('tab', { name: 'Store' }).click();
+  await reviewLoadFailure({ page, reviewScreen }, 'store-tab', '**/api/stores/*', async () => {
+    await openApp(page, owner);
+    await openTab(page, 'Store');
+  });
   await expectText(page, 'Edit store details');
   await reviewScreen('store-tab');
 
-  await pressButton(page, 'Staff');
+  await reviewLoadFailure({ page, reviewScreen }, 'store-staff', '**/api/stores/*/staff', () =>
+    pressButton(page, 'Staff'),
+  );
   await pressButton(page, 'Invite staff');
   await expectText(page, 'New staff code');
   await reviewScreen('store-staff');
+
+  await pressButton(page, 'Back');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Edit store details');
+  await expectText(page, 'Offline – reconnect to save');
+  await reviewScreen('store-details-offline');
 });
 
 test('store setup after a removal', async ({ api, page, reviewScreen }) => {
@@ -64,15 +82,19 @@ test('store page and followed stores', async ({ api, page, reviewScreen }) => {
   const organizer = await api.createOrganizer();
   await api.createEvent(organizer);
   await api.createEvent(organizer, { title: 'Harbour Cup', gameId: 'catan', startsInHours: 100 });
-  const player = await api.createPlayer();
-  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
-  await openApp(page, player);
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Followed stores');
+  await openFollowerProfile(page, api, organizer.storeId);
+  await reviewLoadFailure(
+    { page, reviewScreen },
+    'followed-stores',
+    '**/api/me/followed-stores',
+    () => pressButton(page, 'Followed stores'),
+  );
   await expectText(page, '2 upcoming events');
   await reviewScreen('followed-stores');
 
-  await pressButton(page, /2 upcoming events/);
+  await reviewLoadFailure({ page, reviewScreen }, 'store-page', '**/api/stores/*', () =>
+    pressButton(page, /2 upcoming events/),
+  );
   await expectText(page, 'Following');
   await reviewScreen('store-page');
 
@@ -80,4 +102,19 @@ test('store page and followed stores', async ({ api, page, reviewScreen }) => {
   await pressButton(page, 'Back');
   await expectText(page, 'You don’t follow any stores yet');
   await reviewScreen('followed-stores-empty');
+});
+
+test('store page with long details and no events, offline', async ({ api, page, reviewScreen }) => {
+  const { storeId } = await api.createOrganizer({
+    name: 'The Lantern Harbour Trading Card, Board Game and Miniatures Emporium of Chicago',
+    address: 'Second floor, above the bakery, 1842 North Damen Avenue, Chicago, Illinois 60647',
+    hours: 'Mon–Thu 12:00–22:00, Fri 12:00–01:00, Sat 10:00–01:00, Sun 10:00–20:00',
+  });
+  await openFollowerProfile(page, api, storeId);
+  await pressButton(page, 'Followed stores');
+  await pressButton(page, /Lantern Harbour/);
+  await expectText(page, 'Nothing scheduled yet');
+  await setAirplaneMode(page, true);
+  await expectText(page, 'Offline – showing saved data');
+  await reviewScreen('store-page-offline');
 });

@@ -7,6 +7,7 @@ import { CURRENT_USER_KEY, useCurrentUser } from '../accounts/queries';
 /** The prefix of every query about the organizer's own store. */
 export const OWN_STORE_KEY = queryKeys.stores('own');
 const STAFF_KEY = [...OWN_STORE_KEY, 'staff'];
+const STAFF_POLL_INTERVAL_MS = 5000;
 
 /**
  * @param {import('../../api/schema').StoreCreate} store
@@ -89,10 +90,15 @@ export function useUpdateStoreMutation() {
   return useOwnStoreMutation((client, changes) => updateStore(client, storeId, changes));
 }
 
-export function useStaffQuery() {
+/** With `isPolling`, an invited colleague appears without a refresh. */
+export function useStaffQuery({ isPolling }) {
   const client = useApiClient();
   const { storeId } = useCurrentUser();
-  return useQuery({ queryKey: STAFF_KEY, queryFn: () => fetchStaff(client, storeId) });
+  return useQuery({
+    queryKey: STAFF_KEY,
+    queryFn: () => fetchStaff(client, storeId),
+    refetchInterval: isPolling && STAFF_POLL_INTERVAL_MS,
+  });
 }
 
 export function useCreateInvitationMutation() {

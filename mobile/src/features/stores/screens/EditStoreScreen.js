@@ -1,4 +1,4 @@
-import { FormSkeleton, Header, QueryView, Screen, useToast } from '../../../components';
+import { FormSkeleton, Header, IconLabel, QueryView, Screen, useToast } from '../../../components';
 import { StoreForm } from '../components/StoreForm';
 import { useOwnStoreQuery, useUpdateStoreMutation } from '../organizerQueries';
 import { toStoreValues } from '../storeForm';
@@ -22,6 +22,12 @@ export function EditStoreScreen() {
             defaultValues={toStoreValues(store)}
             mutation={updateStore}
             submitLabel="Save changes"
+            footer={
+              <IconLabel
+                icon="information-outline"
+                label="Existing events change too. After a new time zone or currency, check their times and fees."
+              />
+            }
             onSaved={handleSaved}
           />
         )}

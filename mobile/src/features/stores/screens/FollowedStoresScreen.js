@@ -1,4 +1,13 @@
-import { EmptyState, Header, IconTile, ListRow, PagedList, Screen } from '../../../components';
+import {
+  EmptyState,
+  Header,
+  IconTile,
+  ListRow,
+  PagedList,
+  QueryView,
+  Screen,
+  SkeletonList,
+} from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
@@ -10,29 +19,33 @@ export function FollowedStoresScreen({ navigation }) {
   return (
     <Screen edges={['top', 'bottom']}>
       <Header title="Followed stores" />
-      <PagedList
-        query={storesQuery}
-        header={storesQuery.data && <ConnectionBanner style={styles.inset} />}
-        renderItem={({ item: store }) => (
-          <ListRow
-            leading={<IconTile icon="storefront-outline" tone="brand" size={52} />}
-            title={store.name}
-            subtitle={`${store.address}\n${formatCount(store.upcomingEventCount, 'upcoming event')}`}
-            onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
-            style={styles.inset}
+      <QueryView query={storesQuery} skeleton={<SkeletonList style={styles.inset} />}>
+        {() => (
+          <PagedList
+            query={storesQuery}
+            header={<ConnectionBanner style={styles.inset} />}
+            renderItem={({ item: store }) => (
+              <ListRow
+                leading={<IconTile icon="storefront-outline" tone="brand" size={52} />}
+                title={store.name}
+                subtitle={`${store.address}\n${formatCount(store.upcomingEventCount, 'upcoming event')}`}
+                onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
+                style={styles.inset}
+              />
+            )}
+            empty={
+              <EmptyState
+                icon="storefront-outline"
+                title="You don’t follow any stores yet"
+                message="Open a store from one of its events and tap Follow to hear about new ones first."
+                actionLabel="Find events"
+                onAction={() => navigation.popTo('PlayerTabs', { screen: 'Map' })}
+                style={styles.empty}
+              />
+            }
           />
         )}
-        empty={
-          <EmptyState
-            icon="storefront-outline"
-            title="You don’t follow any stores yet"
-            message="Open a store from one of its events and tap Follow to hear about new ones first."
-            actionLabel="Find events"
-            onAction={() => navigation.popTo('PlayerTabs', { screen: 'Map' })}
-            style={styles.empty}
-          />
-        }
-      />
+      </QueryView>
     </Screen>
   );
 }

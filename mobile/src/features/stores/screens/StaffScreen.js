@@ -47,8 +47,8 @@ function getRemovalConfirmation(member) {
 
 export function StaffScreen() {
   const user = useCurrentUser();
-  const staffQuery = useStaffQuery();
   const createInvitation = useCreateInvitationMutation();
+  const staffQuery = useStaffQuery({ isPolling: createInvitation.isSuccess });
   const removeMember = useRemoveStaffMemberMutation();
   const isServerReachable = useIsServerReachable();
   const confirm = useConfirm();

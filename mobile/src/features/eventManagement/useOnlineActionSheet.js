@@ -12,7 +12,10 @@ export function useOnlineActionSheet() {
       message: isServerReachable ? message : 'You’re offline. Most actions need a connection.',
       actions: actions
         .filter(Boolean)
-        .map(action => ({ ...action, disabled: !isServerReachable && !action.worksOffline })),
+        .map(action => ({
+          ...action,
+          disabled: action.disabled || (!isServerReachable && !action.worksOffline),
+        })),
     });
   };
 }

@@ -13,11 +13,12 @@ export function PlayerRoundLinks({ event, overview }) {
   const isServerReachable = useIsServerReachable();
   const confirmDropChange = useDropConfirmation(event.id, overview.myRegistrationId);
   const player = findOwnPlayer(overview);
-  const hasPlayed = player && player.wins + player.losses + player.draws > 0;
-  const canDrop =
-    player && !player.isDropped && event.state === 'in_progress' && overview.nextStage;
+  const isLive = event.state === 'in_progress';
+  // A final placement can differ from the rank, because staff can edit it.
+  const hasRank = isLive && player && player.wins + player.losses + player.draws > 0;
+  const canDrop = player && !player.isDropped && isLive && overview.nextStage;
   const earlierMatches = overview.rounds
-    .slice(0, event.state === 'in_progress' ? -1 : undefined)
+    .slice(0, isLive ? -1 : undefined)
     .flatMap(round => findMatch(round, overview.myRegistrationId) ?? [])
     .filter(hasResult);
 
@@ -26,8 +27,8 @@ export function PlayerRoundLinks({ event, overview }) {
       <ListGroup>
         <ListRow
           icon="format-list-numbered"
-          title={event.state === 'in_progress' ? 'Standings so far' : 'Points and tiebreakers'}
-          value={hasPlayed ? `You’re ${formatOrdinal(player.rank)}` : undefined}
+          title={isLive ? 'Standings so far' : 'Points and tiebreakers'}
+          value={hasRank ? `You’re ${formatOrdinal(player.rank)}` : undefined}
           onPress={() => navigation.navigate('RoundStandings', { eventId: event.id })}
         />
         {canDrop && (

@@ -6,13 +6,14 @@ import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { useRoundTimer } from '../useRoundTimer';
 
 export function TableCard({ tableNumber, round, timeZone }) {
-  const color = useTheme().color.brand.onFill;
+  const theme = useTheme();
   const styles = useStyles(createStyles);
   const { formatTime } = useTimeFormatter(timeZone);
   const { isPaused, isOvertime, text } = useRoundTimer(round);
+  const { fill, onFill: color } = isOvertime ? theme.color.danger : theme.color.brand;
   const endLabel = isOvertime ? 'Ended at' : 'Ends at';
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { backgroundColor: fill }]}>
       <View accessible role="heading" aria-label={`Your table: ${tableNumber}`}>
         <Text variant="bodyStrong" color={color}>
           Your table
@@ -45,7 +46,6 @@ const createStyles = theme => ({
     paddingTop: theme.spacing[5],
     paddingBottom: theme.spacing[2],
     borderRadius: theme.radius.cardLarge,
-    backgroundColor: theme.color.brand.fill,
   },
   // iOS clips the top of a glyph whose line height is below its font size.
   tableNumber: { lineHeight: theme.typography.numeral.fontSize },

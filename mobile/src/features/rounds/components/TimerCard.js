@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { Button, Card, IconButton, Text, useErrorToast } from '../../../components';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { useTimerMutation } from '../organizerQueries';
 import { describeReportedTables } from '../overview';
@@ -32,8 +31,13 @@ export function TimerCard({ eventId, round }) {
         <Text variant="display" tone={tone} style={styles.countdown}>
           {timer.text}
         </Text>
+        {status && (
+          <Text variant="label" tone={tone}>
+            {status}
+          </Text>
+        )}
         <Text variant="bodySmall" tone="muted">
-          {joinDetails(status, describeReportedTables(round))}
+          {describeReportedTables(round)}
         </Text>
       </View>
       <Button

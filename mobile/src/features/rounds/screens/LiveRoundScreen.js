@@ -13,13 +13,14 @@ import { useIsServerReachable } from '../../connectivity/reachability';
 import { OwnMatchView } from '../components/OwnMatchView';
 import { PlayerRoundLinks } from '../components/PlayerRoundLinks';
 import { RoundProgress } from '../components/RoundProgress';
-import { RoundSkeleton } from '../components/RoundSkeleton';
+import { OwnMatchSkeleton } from '../components/RoundSkeleton';
 import { findMatch, findOwnPlayer, getCurrentRound, isBye } from '../overview';
 import { useLiveRounds } from '../useLiveRounds';
 import { useRoundTimer } from '../useRoundTimer';
 
 const UNSEATED_STATES = {
   cancelled: {
+    plain: true,
     icon: 'calendar-remove-outline',
     title: 'This event was cancelled',
     message: 'No more rounds will be played.',
@@ -114,7 +115,7 @@ export function LiveRoundScreen({ navigation, route }) {
           isLive && isServerReachable && <Tag tone="success" icon="access-point" label="Live" />
         }
       />
-      <QueryView query={query} skeleton={<RoundSkeleton />}>
+      <QueryView query={query} skeleton={<OwnMatchSkeleton />}>
         {renderContent}
       </QueryView>
     </Screen>

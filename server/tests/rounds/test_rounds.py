@@ -87,6 +87,22 @@ async def test_player_overview_has_the_standings_of_only_them_and_their_opponent
     ]
 
 
+@pytest.mark.parametrize(
+    ("params", "expected_counts"),
+    [({}, [0, 2]), ({"roundNumber": 1}, [2, 0]), ({"roundNumber": 3}, [0, 0])],
+)
+async def test_organizer_overview_has_the_matches_of_one_round(
+    client, session, params, expected_counts
+):
+    attended = await create_tournament(session)
+    await play_round(client, attended)
+    await pair_round(client, attended)
+
+    response = await client.get(f"{attended.path}/rounds", params=params, headers=attended.headers)
+
+    assert [len(round_["matches"]) for round_ in response.json()["rounds"]] == expected_counts
+
+
 async def test_spectator_overview_has_the_round_but_no_players(client, session, player):
     attended = await create_tournament(session)
     await pair_round(client, attended)

@@ -55,13 +55,18 @@ async def find_snapshot(session: AsyncSession, event: Event) -> TournamentSnapsh
     return await snapshot_coalescer.get_value(event.id, load_snapshot)
 
 
-def build_overview(snapshot: TournamentSnapshot, user: AuthenticatedUser) -> RoundsOverview:
+def build_overview(
+    snapshot: TournamentSnapshot, user: AuthenticatedUser, round_number: int | None
+) -> RoundsOverview:
+    """An organizer gets the matches of `round_number`, by default of the current round."""
     tournament = snapshot.tournament
     settings = tournament.settings
     is_organizer = user.store_id == tournament.event.store_id
     registration_id = snapshot.ids_by_user_id.get(user.id)
     if is_organizer:
-        standings, matches = snapshot.standings, snapshot.matches
+        round_number = round_number or len(tournament.rounds)
+        standings = snapshot.standings
+        matches = [match for match in snapshot.matches if match.round_number == round_number]
     else:
         standings, matches = snapshot.select_player_rows(registration_id)
     next_stage = tournament.next_stage

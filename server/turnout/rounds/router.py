@@ -32,6 +32,7 @@ from turnout.schemas.rounds import (
     RoundRequest,
     RoundSettingsBody,
     RoundsOverview,
+    RoundsQuery,
     RoundStandingPage,
     TimerExtension,
 )
@@ -82,10 +83,13 @@ async def delete_round_settings(
 
 @router.get("/events/{event_id}/rounds")
 async def get_rounds(
-    session: DatabaseSession, user: CurrentUser, event_id: uuid.UUID
+    session: DatabaseSession,
+    user: CurrentUser,
+    event_id: uuid.UUID,
+    query: Annotated[RoundsQuery, Query()],
 ) -> RoundsOverview:
     snapshot = await find_snapshot(session, await get_visible_event(session, user, event_id))
-    return build_overview(snapshot, user) if snapshot else RoundsOverview()
+    return build_overview(snapshot, user, query.round_number) if snapshot else RoundsOverview()
 
 
 @router.get("/events/{event_id}/rounds/standings")

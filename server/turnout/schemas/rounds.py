@@ -124,6 +124,12 @@ class RoundStandingPage(Page[RoundStanding]):
     pass
 
 
+class RoundsQuery(ApiModel):
+    round_number: int | None = Field(
+        default=None, ge=1, description="The round whose matches an organizer gets; default latest."
+    )
+
+
 class RoundsOverview(ApiModel):
     """Every field has its default when the event uses no rounds."""
 
@@ -135,7 +141,9 @@ class RoundsOverview(ApiModel):
         description="In rank order. A player gets only their own row and their opponents'.",
     )
     my_registration_id: uuid.UUID | None = None
-    rounds: list[RoundDetail] = Field(default=[], description="A player gets only their matches.")
+    rounds: list[RoundDetail] = Field(
+        default=[], description="A player gets only their matches, an organizer one round's."
+    )
     next_stage: RoundStage | None = Field(default=None, description="Null after the last round.")
     next_round_title: str | None = None
     display_path: str | None = Field(default=None, description="The TV page; organizers only.")

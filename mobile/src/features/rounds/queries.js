@@ -3,8 +3,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 
 /** @returns {Promise<import('../../api/schema').RoundsOverview>} */
-async function fetchRounds(client, eventId) {
-  const response = await client.get(`/events/${eventId}/rounds`);
+async function fetchRounds(client, eventId, params) {
+  const response = await client.get(`/events/${eventId}/rounds`, { params });
   return response.data;
 }
 
@@ -26,11 +26,12 @@ async function updateDrop(client, { registrationId, isDropped }) {
   });
 }
 
-export function useRoundsQuery(eventId) {
+/** An organizer's overview has the matches of one round: `roundNumber`, or else the current one. */
+export function useRoundsQuery(eventId, roundNumber) {
   const client = useApiClient();
   return useQuery({
-    queryKey: queryKeys.event(eventId, 'rounds'),
-    queryFn: () => fetchRounds(client, eventId),
+    queryKey: queryKeys.event(eventId, 'rounds').concat(roundNumber ?? []),
+    queryFn: () => fetchRounds(client, eventId, { roundNumber }),
     enabled: Boolean(eventId),
   });
 }

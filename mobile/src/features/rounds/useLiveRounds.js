@@ -7,10 +7,10 @@ import { useEventQuery } from '../events/queries';
 import { useLiveEvents } from '../notifications/useLiveEvents';
 
 /** One live query for `QueryView`, whose data is `{ event, overview }`. */
-export function useLiveRounds(eventId) {
+export function useLiveRounds(eventId, roundNumber) {
   const queryClient = useQueryClient();
   const eventQuery = useEventQuery(eventId);
-  const roundsQuery = useRoundsQuery(eventId);
+  const roundsQuery = useRoundsQuery(eventId, roundNumber);
   useLiveEvents([eventId]);
 
   const unloadedQuery = [eventQuery, roundsQuery].find(query => !hasUsableData(query));

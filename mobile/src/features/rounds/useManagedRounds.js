@@ -10,8 +10,8 @@ import { isEventActive } from '../eventManagement/eventStates';
  * `useLiveRounds` for staff, with duplicate names labelled. `isRunnable` is false until it has
  * loaded, and for an event that is over or uses no rounds.
  */
-export function useManagedRounds(eventId) {
-  const query = useLiveRounds(eventId);
+export function useManagedRounds(eventId, roundNumber) {
+  const query = useLiveRounds(eventId, roundNumber);
   const { data: registrations } = useEventRegistrationsQuery(eventId);
   const { event, overview } = query.data ?? {};
   const timeFormatter = useTimeFormatter(event?.store.timeZone);

@@ -7,7 +7,7 @@ import { useManagedRounds } from '../useManagedRounds';
 /** Where staff correct the results of a round that is over. */
 export function EarlierRoundScreen({ route }) {
   const { eventId, roundNumber } = route.params;
-  const query = useManagedRounds(eventId);
+  const query = useManagedRounds(eventId, roundNumber);
   const { event, overview } = query.data ?? {};
   const round = overview?.rounds[roundNumber - 1];
 

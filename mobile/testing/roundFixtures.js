@@ -18,6 +18,7 @@ export function buildStanding(displayName, overrides) {
   return {
     registrationId: displayName,
     displayName,
+    pairingName: displayName,
     avatarUrl: null,
     rank: 1,
     isDropped: false,

@@ -39,7 +39,8 @@ async function reviewFailedLoad({ page, reviewScreen }, name, url, openScreen) {
 }
 
 test('a round in overtime', async ({ api, page, createDevice, reviewScreen }) => {
-  const { organizer, players, pairRound } = await createTournament(api, 4);
+  const { organizer, players, addGuest, pairRound } = await createTournament(api, 3);
+  await addGuest('NovaFinch');
   await pairRound();
   await expireTimer(page);
   await openLiveRound(page, players[0]);

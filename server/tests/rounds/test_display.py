@@ -29,6 +29,17 @@ async def test_display_sorts_pairings_by_name_ignoring_case_and_accents(client, 
     assert re.findall(r'class="name">(.*?)<', html)[:4] == ["bram", "Émile", "Fay", "Zed"]
 
 
+async def test_display_numbers_duplicate_names_in_pairings_and_standings(client, session):
+    attended = await create_tournament(session, player_count=0)
+    for _ in range(2):
+        await create_guest(session, attended.event, "Sam")
+    await play_round(client, attended)
+
+    html = await get_display_html(client, attended)
+
+    assert sorted(re.findall(r'class="name">(.*?)<', html)) == ["Sam #1"] * 2 + ["Sam #2"] * 2
+
+
 async def test_display_has_the_remaining_time_by_the_server_clock(client, session, clock):
     attended = await create_tournament(session)
     await pair_round(client, attended)

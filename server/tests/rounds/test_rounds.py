@@ -112,6 +112,17 @@ async def test_spectator_overview_has_the_round_but_no_players(client, session, 
     assert (overview["players"], overview["rounds"][0]["matches"]) == ([], [])
 
 
+async def test_pairing_names_number_duplicates_in_registration_order(client, session):
+    attended = await create_tournament(session, player_count=0)
+    for name in ("Zoë", "Ana", "zoe"):
+        await create_guest(session, attended.event, name)
+
+    players = (await get_overview(client, attended))["players"]
+
+    names = {player["displayName"]: player["pairingName"] for player in players}
+    assert names == {"Zoë": "Zoë #1", "Ana": "Ana", "zoe": "zoe #2"}
+
+
 async def test_standings_have_points_and_the_tiebreakers_of_the_preset(client, session):
     attended = await create_tournament(session, player_count=2)
     await play_round(client, attended, scores=(2, 1))

@@ -14,7 +14,7 @@ from turnout.results.importing.matching import fold_name
 from turnout.results.queries import list_final_standings
 from turnout.rounds.timer import get_remaining_seconds
 from turnout.rounds.tournament import Tournament, load_tournament
-from turnout.rounds.views import build_standings, get_round_title
+from turnout.rounds.views import build_pairing_names, build_standings, get_round_title
 from turnout.templating import render_page
 
 
@@ -64,7 +64,7 @@ def build_current_round(tournament: Tournament, now: datetime) -> CurrentRound |
     if not tournament.rounds or tournament.event.state is not EventState.IN_PROGRESS:
         return None
     round_ = tournament.get_current_round()
-    names = {id_: item.display_name for id_, item in tournament.participants_by_id.items()}
+    names = build_pairing_names(tournament)
     seats = [
         Seat(names[id_], [names[other] for other in match.registration_ids if other != id_], match)
         for match in round_.matches

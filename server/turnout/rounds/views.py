@@ -1,10 +1,14 @@
 """Builds the API's responses from a tournament."""
 
+import uuid
+from collections import defaultdict
 from collections.abc import Sequence
 
 from turnout.models.round import Match, Round
 from turnout.models.round_format import PairingSystem, RoundStage
+from turnout.results.importing.matching import fold_name
 from turnout.rounds.tournament import Tournament
+from turnout.schemas.results import Participant
 from turnout.schemas.rounds import (
     MatchDetail,
     MatchReport,
@@ -78,12 +82,26 @@ def build_current_round_detail(tournament: Tournament) -> RoundDetail:
     return build_round_detail(tournament, round_, round_.matches)
 
 
+def build_pairing_names(tournament: Tournament) -> dict[uuid.UUID, str]:
+    """Map registration ids to display names, with duplicates numbered in registration order."""
+    groups: dict[str, list[Participant]] = defaultdict(list)
+    for participant in tournament.participants_by_id.values():
+        groups[fold_name(participant.display_name)].append(participant)
+    return {
+        item.registration_id: item.display_name + (f" #{number}" if len(group) > 1 else "")
+        for group in groups.values()
+        for number, item in enumerate(group, start=1)
+    }
+
+
 def build_standings(tournament: Tournament) -> list[RoundStanding]:
+    pairing_names = build_pairing_names(tournament)
     return [
         RoundStanding.model_validate(
             {
                 **tournament.participants_by_id[player.record.player_id].model_dump(),
                 **{name.value: float(value) for name, value in player.tiebreakers.items()},
+                "pairing_name": pairing_names[player.record.player_id],
                 "rank": rank,
                 "is_dropped": player.record.player_id in tournament.dropped_ids,
                 "wins": player.record.wins,

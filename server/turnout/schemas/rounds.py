@@ -106,6 +106,7 @@ class RoundDetail(ApiModel):
 class RoundStanding(Participant):
     """A tiebreaker that the scoring preset does not use is null."""
 
+    pairing_name: str = Field(description="The display name, numbered if others share it: Sam #2.")
     rank: int
     is_dropped: bool
     wins: int

@@ -10,7 +10,7 @@ export const EMPTY_TABLES = [[]];
 export function sortForPairing(players) {
   return [...players].sort(
     (left, right) =>
-      right.matchPoints - left.matchPoints || compareText(left.displayName, right.displayName),
+      right.matchPoints - left.matchPoints || compareText(left.pairingName, right.pairingName),
   );
 }
 

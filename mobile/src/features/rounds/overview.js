@@ -20,6 +20,10 @@ export function findOwnPlayer({ players, myRegistrationId }) {
   return players.find(player => player.registrationId === myRegistrationId);
 }
 
+export function hasDuplicateName(player) {
+  return player.pairingName !== player.displayName;
+}
+
 export function findMatch(round, registrationId) {
   return round.matches.find(match => match.registrationIds.includes(registrationId));
 }
@@ -33,7 +37,7 @@ export function getOwnTable(overview, match) {
   );
   return {
     players: [findOwnPlayer(overview), ...opponents],
-    names: ['You', ...opponents.map(opponent => opponent.displayName)],
+    names: ['You', ...opponents.map(opponent => opponent.pairingName)],
   };
 }
 

@@ -3,10 +3,10 @@ import { useCallback } from 'react';
 import { useDropMutation } from './queries';
 import { useConfirm, useErrorToast } from '../../components';
 
-function getConfirmation({ displayName, isDropped }, isCurrentUser) {
+function getConfirmation({ pairingName, isDropped }, isCurrentUser) {
   if (isDropped) {
     return {
-      title: `Bring ${displayName} back?`,
+      title: `Bring ${pairingName} back?`,
       message: 'They’ll be paired again from the next round.',
       confirmLabel: 'Bring back',
     };
@@ -19,7 +19,7 @@ function getConfirmation({ displayName, isDropped }, isCurrentUser) {
         cancelLabel: 'Keep playing',
       }
     : {
-        title: `Drop ${displayName}?`,
+        title: `Drop ${pairingName}?`,
         message: 'They won’t be paired again. Their current table still needs a result.',
         confirmLabel: 'Drop player',
       };

@@ -24,9 +24,9 @@
 </section>
 {% endmacro %}
 
-{% macro render_ranked_name(rank, player) %}
+{% macro render_ranked_name(rank, name, player) %}
 <span class="number rank-{{ rank }}">{{ rank }}</span>
-<bdi class="name">{{ player.display_name }}</bdi>
+<bdi class="name">{{ name }}</bdi>
 {% if player.wins is not none %}
 <span class="record">{{ player.wins }}–{{ player.losses or 0 }}–{{ player.draws or 0 }}</span>
 {% endif %}

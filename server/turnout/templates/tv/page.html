@@ -46,7 +46,7 @@
   {% if has_played_match %}
   {% call(player) render_panel("standings", "Standings", standings, 1) %}
   <li>
-    {{ render_ranked_name(player.rank, player) }}
+    {{ render_ranked_name(player.rank, player.pairing_name, player) }}
     <span class="points">{{ player.match_points }} <small>pts</small></span>
   </li>
   {% endcall %}
@@ -54,7 +54,7 @@
   {% elif final_standings %}
   {% call(player) render_panel("results", "Final results", final_standings, 2) %}
   <li>
-    {{ render_ranked_name(player.placement, player) }}
+    {{ render_ranked_name(player.placement, player.display_name, player) }}
     <span class="xp">{{ "" if player.is_guest else "+{:,} XP".format(player.xp_awarded) }}</span>
   </li>
   {% endcall %}

@@ -30,7 +30,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
   const [editedResult, setEditedResult] = useState(null);
 
   const { scoringPreset } = overview.settings;
-  const names = players.map(player => player.displayName);
+  const names = players.map(player => player.pairingName);
   const duplicatePlayers = players.filter(player => player.description);
   // A dispute starts empty, so that neither report is favoured.
   const savedSource = match.status === 'disputed' ? { scores: [], drawnGameCount: 0 } : match;
@@ -59,7 +59,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
             <ListRow
               key={player.registrationId}
               leading={<PlayerAvatar player={player} />}
-              title={player.displayName}
+              title={player.pairingName}
               subtitle={player.description}
             />
           ))}

@@ -16,7 +16,7 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
       <View accessible style={styles.row}>
         <NumberTile label="Table" value="–" />
         <Text numberOfLines={1} style={styles.name}>
-          {players[0].displayName}
+          {players[0].pairingName}
         </Text>
         <Tag icon="coffee-outline" label="Bye" />
       </View>
@@ -39,7 +39,7 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
           return (
             <View key={player.registrationId} style={styles.player}>
               <Text numberOfLines={1} ellipsizeMode="middle" style={styles.name} {...textProps}>
-                {player.displayName}
+                {player.pairingName}
               </Text>
               {outcome !== null && <Text {...textProps}>{result.scores[index]}</Text>}
             </View>

@@ -18,7 +18,7 @@ export function OpponentsCard({ players, names }) {
           <ListRow
             key={player.registrationId}
             leading={<PlayerAvatar player={player} size={32} />}
-            title={player.displayName}
+            title={player.pairingName}
             value={formatRecord(player)}
           />
         ))}

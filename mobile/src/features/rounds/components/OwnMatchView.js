@@ -10,6 +10,7 @@ import {
   Button,
   Footer,
   FormScrollView,
+  IconLabel,
   SectionHeader,
   useErrorToast,
   useToast,
@@ -19,7 +20,7 @@ import { useStyles } from '../../../theme';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { isResultValid, toResult, toResultBody } from '../matchResults';
-import { canDraw, getOwnTable } from '../overview';
+import { canDraw, getOwnTable, hasDuplicateName } from '../overview';
 import { useSaveMatchResultMutation } from '../queries';
 import { SCORING_PRESETS } from '../roundSettings';
 
@@ -35,6 +36,7 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
 
   const { scoringPreset } = overview.settings;
   const { players, names } = getOwnTable(overview, match);
+  const [ownPlayer] = players;
   const ownReport = match.reports.find(
     report => report.registrationId === overview.myRegistrationId,
   );
@@ -102,10 +104,16 @@ export function OwnMatchView({ event, overview, round, match, onRefresh, childre
       <FormScrollView onRefresh={onRefresh} contentContainerStyle={styles.content}>
         <RoundProgress settings={overview.settings} round={round} />
         <ConnectionBanner message="Offline – tell the counter your result" />
-        {players[0].isDropped && (
+        {ownPlayer.isDropped && (
           <Banner icon="exit-run" message="You’ve dropped, so this is your last round." />
         )}
         <TableCard tableNumber={match.tableNumber} round={round} timeZone={event.store.timeZone} />
+        {hasDuplicateName(ownPlayer) && (
+          <IconLabel
+            icon="account-multiple-outline"
+            label={`You’re listed as ${ownPlayer.pairingName}.`}
+          />
+        )}
         {!isResultFirst && opponents}
         <SectionHeader
           title={isEditing ? 'How did it go?' : 'Result'}

@@ -59,7 +59,6 @@ export function RoundMenu({ eventId, overview, onFinishEarly }) {
     overview.rounds.length > 1 && {
       label: 'Correct an earlier round',
       icon: 'history',
-      worksOffline: true,
       onPress: selectEarlierRound,
     },
     {

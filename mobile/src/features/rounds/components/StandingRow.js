@@ -33,7 +33,7 @@ export const StandingRow = memo(({ player, tiebreakers, isCurrentUser, onPress }
             numberOfLines={1}
             style={styles.name}
           >
-            {player.displayName}
+            {player.pairingName}
           </Text>
           {isCurrentUser && <Tag variant="solid" tone="brand" label="You" />}
           {player.isDropped && <Tag label="Dropped" />}

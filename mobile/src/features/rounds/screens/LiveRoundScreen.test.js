@@ -144,3 +144,13 @@ test('confirms a drop while the player still has a table', async () => {
 
   expect(screen.getByText(/this is your last round/)).toBeOnTheScreen();
 });
+
+test('numbers the players of a pod who share a name', async () => {
+  const players = POD.registrationIds.map((registrationId, index) =>
+    buildStanding('Sam', { registrationId, pairingName: `Sam #${index + 1}` }),
+  );
+  await renderRound({ match: POD, players, settings: { scoringPreset: 'single_game' } });
+
+  expect(screen.getByText('You’re listed as Sam #2.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Sam #3 won' })).toBeOnTheScreen();
+});

@@ -145,7 +145,7 @@ const SeatRow = memo(({ player, seatLabel, onPress }) => (
     role="checkbox"
     aria-checked={Boolean(seatLabel)}
     leading={<PlayerAvatar player={player} />}
-    title={player.displayName}
+    title={player.pairingName}
     subtitle={joinDetails(
       formatCount(player.matchPoints, 'pt'),
       formatRecord(player),

@@ -5,6 +5,7 @@ import {
   createOpenEvent,
   createRunningEvent,
   fetchRegistrations,
+  finalizeResults,
   getVisibleText,
   openEventManagement,
   openResultsEntry,
@@ -17,12 +18,6 @@ async function placePlayers(page, displayNames) {
   for (const displayName of displayNames) {
     await clickButton(page, displayName);
   }
-}
-
-async function finalizeResults(page) {
-  await clickButton(page, 'Finalize');
-  await clickDialogButton(page, 'Finalize');
-  await expect(page.getByRole('button', { name: 'Reopen event' })).toBeVisible();
 }
 
 function fetchXp(api, players) {

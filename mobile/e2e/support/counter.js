@@ -71,6 +71,12 @@ export async function previewPastedStandings(page, text) {
   await clickButton(page, 'Preview standings');
 }
 
+export async function finalizeResults(page) {
+  await clickButton(page, 'Finalize');
+  await clickDialogButton(page, 'Finalize');
+  await expect(page.getByRole('button', { name: 'Reopen event' })).toBeVisible();
+}
+
 /** Lets the next `method` request to `urlPattern` reach the server, and drops its response. */
 export function dropNextResponse(page, method, urlPattern) {
   return page.route(urlPattern, async function dropResponse(route) {

@@ -10,12 +10,10 @@ export function useOnlineActionSheet() {
     showActionSheet({
       title,
       message: isServerReachable ? message : 'You’re offline. Most actions need a connection.',
-      actions: actions
-        .filter(Boolean)
-        .map(action => ({
-          ...action,
-          disabled: action.disabled || (!isServerReachable && !action.worksOffline),
-        })),
+      actions: actions.filter(Boolean).map(action => ({
+        ...action,
+        disabled: action.disabled || (!isServerReachable && !action.worksOffline),
+      })),
     });
   };
 }

@@ -167,6 +167,12 @@ def test_row_numbers_are_placements_when_the_other_columns_agree():
         "Rank,Name,First name\n2,Player 2,Player",
         "Rank\tPlayers/Teams\tGame Record\n2\tPlayer 2\t6-1-0",
         "Rank   Name        Pod   Points\n2      Player 2          4",
+        "Rank   Name        Pod   Points\n2      Player  2         4",
+        "Rank   Name        Points\n2      Player 2    DQ",
+        "#  Participant name  Points\n2  Player 2  4",
+        "Rank  Name  Deck\n2  Player 2  Red",
+        "Rank,Name,Points\n2,Player 2,4,",
+        "Rank, Name, Deck\n2, Player 2, Red",
         "#,Name,Rank\n1,Player 2,2",
         "#,Username\n#2,Player 2",
         "Pos.,Last name,First name,Win %\n2.,2,Player,50",
@@ -189,6 +195,23 @@ def test_layout_without_a_record_is_read(text):
 )
 def test_record_is_read_under_its_synonyms(text):
     assert read_matched_rows(text) == [(2, "Player 2", 3, 1, 0)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Rank   Name          Pod   Points\n1      Zoë  Quill          9",
+        "Rank   Name          Points   Deck\n1      Zoë  Quill    9",
+        "Rank  Name        Points  Deck\n1     Zoë  Quill  9",
+        "Rank  Player name  Deck\n1     Zoë  Quill",
+        "Rank   Pod   Name          Points\n1            Zoë  Quill    9",
+        "Rank   Pod   Name\n1            Zoë  Quill",
+    ],
+)
+def test_double_spaced_name_beside_a_blank_cell_is_read_whole(text):
+    [row] = read_standings(text)
+
+    assert row.names == ("Zoë Quill",)
 
 
 @given(st.text(st.characters(categories=["L"]), min_size=1, max_size=24))
@@ -215,7 +238,16 @@ def test_utf8_name_in_any_script_is_read_unchanged(name):
         ("Rank,Name\n1,Ada\n1,Bo", "Row 3 repeats rank 1"),
         ("Rank,Name,Wins\n1,Ada,2.5", 'Row 2 has "2.5" as its wins'),
         ("Rank,Name,Record\n1,Ada,1/1/2001", 'Row 2 has "1/1/2001" as its record'),
-        ("Rank,Name\n1,Quill, Zoë", "Row 2 has more values"),
+        ("Rank,Name\n1,Quill, Zoë", "Row 2 may have a comma in its name"),
+        ("Rank,Name,Notes\n1,Ada,paid\n2,Quill, Zoë,", "Row 3 may have a comma in its name"),
+        ("Rank,Name,Points,Notes\n1,Quill, Zoë,9,", "Row 2 may have a comma in its name"),
+        ("Rank,Name,Notes\n1,Quill, Zoë", "Row 2 may have a comma in its name"),
+        ("Rank,Name,\n1,Quill, Zoë", "Row 2 may have a comma in its name"),
+        ("Rank,Name,Notes\n1,Quill,Zoë,", "Row 2 may have a comma in its name"),
+        ("Rank,Name,Wins\n1,Ada,2,5", "Row 2 has more values"),
+        ("Rank,Name,Username\n1,Quill, Zoë,", "Row 2 may have a comma in its name"),
+        ("Rank  Name  Pod  Points\n1  Zoë  Quill    9\n2  Bo  1  4", "Row 2 doesn't have one"),
+        ("Rank  Name  Points\n1  Zoë  Quill", "Row 2 doesn't have one value"),
         ('Rank,Name,Notes\n1,Ada,"paid\n2,Bo,late', "Row 2 is too long"),
         ("Rank,Name\n1,Ada\n2;Bo", "Row 3 doesn't have one value under each heading"),
         ("Place Name\n1. Ada Lee\n2) Bo", "Row 3 doesn't have one value under each heading"),

@@ -13,6 +13,7 @@ from turnout.results.importing.numbers import (
     parse_placement,
 )
 from turnout.results.importing.row_numbering import validate_row_numbering
+from turnout.results.importing.spaced_text import create_cell_count_error
 from turnout.results.importing.tables import Table
 from turnout.schemas.results import MAX_IMPORTED_NAME_LENGTH, MAX_RECORD_COUNT
 
@@ -88,7 +89,7 @@ def require_no_skipped_player(rows: list[TableRow], placements: Set[int]) -> Non
     missing_placements = set(range(1, len(placements) + 2)) - placements
     for row in rows:
         if parse_leading_placement(row.get_value(Column.PLACEMENT)) in missing_placements:
-            raise row.create_error("doesn't have one value under each heading.")
+            raise create_cell_count_error(row.number)
 
 
 def index_columns(headers: list[str]) -> dict[Column, list[int]]:

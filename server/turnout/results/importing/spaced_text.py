@@ -8,12 +8,15 @@ from turnout.results.importing.columns import (
     MAX_COLUMN_COUNT,
     NAME_COLUMNS,
     PLACEMENT_COLUMNS,
+    Column,
     identify_column,
     is_header_row,
 )
 from turnout.results.importing.numbers import parse_leading_placement, parse_placement
 
 ALIGNED_CELL = re.compile(r"\S+(?: \S+)*")
+DOUBLE_SPACED_NAME = re.compile(r"(?<!\S)\S+(?: {1,2}\S+)*")
+CELL_GAP = re.compile(r"(?<=\S) {2,}(?=\S)")
 UNALIGNED_HEADER_CELL = re.compile(
     r"(?:(?:match(?:es)?|games?|final|total|victory) \S+|(?:player|full|display|user) name|\S+)"
     r"(?: %| \d+\b)?",
@@ -39,6 +42,7 @@ class SpacedLayout:
                 self.headers.append(header[0])
                 self.spans.append(range(*header.span()))
         self.columns = [identify_column(header) for header in self.headers]
+        self.gaps = set(CELL_GAP.findall(header_line))
 
     @property
     def name_index(self) -> int:
@@ -57,16 +61,29 @@ class SpacedLayout:
             return cells
         if self.is_note(line):
             return []
-        raise UnreadableStandingsError(
-            f"Row {row_number} doesn't have one value under each heading.", row_number=row_number
-        )
+        raise create_cell_count_error(row_number)
 
     def split_by_position(self, line: str) -> list[str] | None:
-        matches = list(ALIGNED_CELL.finditer(line))
-        if len(matches) == len(self.headers):
-            return [match[0] for match in matches]
+        line = self.collapse_name_spaces(line)
+        cells = ALIGNED_CELL.findall(line)
+        return cells if len(cells) == len(self.headers) else self.split_by_alignment(line)
+
+    def collapse_name_spaces(self, line: str) -> str:
+        """In an aligned line, a double space within the name's column does not separate cells."""
+        has_fixed_separator = len(self.gaps.union(CELL_GAP.findall(line))) == 1
+        name_span, *later_spans = self.spans[self.name_index :]
+        column_end = later_spans[0].start if later_spans else len(line)
+        cell_ends = (cell.end() for cell in ALIGNED_CELL.finditer(line))
+        name_end = max((end for end in cell_ends if end <= column_end), default=0)
+        name = DOUBLE_SPACED_NAME.match(line, name_span.start, name_end)
+        if has_fixed_separator or not name:
+            return line
+        collapsed_name = " ".join(name[0].split()).ljust(len(name[0]))
+        return line[: name.start()] + collapsed_name + line[name.end() :]
+
+    def split_by_alignment(self, line: str) -> list[str] | None:
         cells = [""] * len(self.headers)
-        for match in matches:
+        for match in ALIGNED_CELL.finditer(line):
             indexes = [
                 index
                 for index, span in enumerate(self.spans)
@@ -96,6 +113,29 @@ class SpacedLayout:
             and parse_leading_placement(line) is None
             and not all(map(NUMERIC_CELL.fullmatch, split_words(line)[-trailing_count:]))
         )
+
+    def require_whole_names(self, lines_by_row_number: dict[int, str]) -> None:
+        """Unaligned text in a numeric column after the name is the rest of a double-spaced name."""
+        index = self.name_index + 1
+        values = {
+            row_number: cells[index]
+            for row_number, line in lines_by_row_number.items()
+            if any((cells := self.split_line(line, row_number))[index : index + 1])
+        }
+        text_row_numbers = [
+            key for key, value in values.items() if not NUMERIC_CELL.fullmatch(value)
+        ]
+        is_mostly_numeric = len(text_row_numbers) <= len(values) / 2
+        for row_number in text_row_numbers:
+            is_aligned = self.split_by_alignment(lines_by_row_number[row_number]) is not None
+            if not is_aligned and (is_mostly_numeric or self.columns[index] is Column.POINTS):
+                raise create_cell_count_error(row_number)
+
+
+def create_cell_count_error(row_number: int) -> UnreadableStandingsError:
+    return UnreadableStandingsError(
+        f"Row {row_number} doesn't have one value under each heading.", row_number=row_number
+    )
 
 
 def split_words(line: str) -> list[str]:

@@ -22,6 +22,7 @@ from turnout.results.importing.columns import (
     identify_column,
     is_header_row,
 )
+from turnout.results.importing.quoted_names import require_quoted_names
 from turnout.results.importing.spaced_text import SpacedLayout, find_header_index
 
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_STANDINGS_FILE_BYTES
@@ -131,6 +132,8 @@ def find_delimited_table(text: str, delimiter: str) -> Table | None:
         continuations = (cell.partition("\n")[2] for cell in cells)
         if any(lines.count(delimiter) >= len(table.headers) // 2 for lines in continuations):
             raise create_quotation_error(row_number)
+    if delimiter == ",":
+        require_quoted_names(text, table.headers, table.cells_by_row_number)
     return table
 
 
@@ -146,7 +149,9 @@ def find_spaced_table(lines: list[str]) -> Table | None:
         for row_number, line in numbered_lines[header_index:]
         if line.split() != header_line.split()
     )
-    return build_table(layout.headers, rows)
+    table = build_table(layout.headers, rows)
+    layout.require_whole_names({number: lines[number - 1] for number in table.cells_by_row_number})
+    return table
 
 
 def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:

@@ -92,6 +92,35 @@ test('edited placements survive a second Fill in results', async ({ api, page })
   await expect(page.getByLabel('Placement of NovaFinch')).toHaveValue('2');
 });
 
+test('correcting an earlier round asks before replacing edited placements', async ({
+  api,
+  page,
+}) => {
+  const { organizer, event, players, pairRound, reportResult } = await createTournament(api, 2, {
+    roundCount: 2,
+  });
+  for (const scores of [
+    [1, 1],
+    [1, 1],
+  ]) {
+    const { matches } = await pairRound([[0, 1]]);
+    await reportResult(organizer, matches[0], scores);
+  }
+  const resultsPath = `/events/${event.id}/results`;
+  const editedResults = await api.sendRequest(organizer, `PUT ${resultsPath}`, {
+    results: [{ registrationId: players[1].registration.id, placement: 1 }],
+  });
+  await openRoundManagement(page, organizer);
+  await selectRoundOption(page, 'Correct an earlier round');
+  await pressButton(page, 'Round 1 of 2');
+  await expectText(page, /Tap a table to correct it/);
+
+  await saveWin(page, players);
+  await pressButton(page, 'Keep the saved placements');
+
+  expect(await api.sendRequest(organizer, `GET ${resultsPath}`)).toEqual(editedResults);
+});
+
 test('a late entry is paired in the next round', async ({ api, page }) => {
   const tournament = await createTournament(api, 3);
   const { matches } = await tournament.pairRound([[0, 1], [2]]);

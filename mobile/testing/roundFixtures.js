@@ -88,6 +88,7 @@ export function buildRoundsOverview(overrides) {
     rounds: [buildRound()],
     nextStage: 'regular',
     nextRoundTitle: 'Round 2 of 3',
+    hasFilledResults: false,
     displayPath: '/tv/token',
     ...overrides,
   };

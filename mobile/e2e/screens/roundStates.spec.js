@@ -72,6 +72,28 @@ test('live round and standings while loading and failed', async ({ api, page, re
   await expectText(page, 'How ties are broken');
 });
 
+test('manual pairing from loading to a rematch', async ({ api, page, reviewScreen }) => {
+  const { organizer, players, pairRound, reportResult } = await createTournament(api, 4);
+  for (const table of [
+    [0, 1],
+    [0, 2],
+  ]) {
+    const { matches } = await pairRound([table]);
+    await reportResult(organizer, matches[0], [2, 0]);
+  }
+  await openRoundManagement(page, organizer);
+  await reviewFailedLoad({ page, reviewScreen }, 'round-manual-pairing', /roundNumber=all/, () =>
+    selectRoundOption(page, 'Pair round 3 by hand'),
+  );
+
+  for (const { displayName } of players) {
+    await page.getByRole('checkbox', { name: displayName }).click();
+  }
+  await expectText(page, /^Rematch with NovaFinch/);
+  await expectText(page, '2 tables · 1 rematch');
+  await reviewScreen('round-manual-rematch');
+});
+
 test('rounds of a cancelled event', async ({ api, page, createDevice, reviewScreen }) => {
   const { organizer, event, players, pairRound } = await createTournament(api, 2);
   await pairRound();
@@ -104,7 +126,7 @@ test('live round from a drop to the end of the event', async ({ api, page, revie
   await reviewScreen('live-round-finished');
 });
 
-test('a pod with duplicate names, finished early', async ({ api, page, reviewScreen }) => {
+test('a pod with duplicate names and edited placements', async ({ api, page, reviewScreen }) => {
   const { organizer, event, players, addGuest, pairRound } = await createTournament(api, 3, {
     pairingSystem: 'pods',
     scoringPreset: 'victory_points',
@@ -127,7 +149,6 @@ test('a pod with duplicate names, finished early', async ({ api, page, reviewScr
   await reviewScreen('round-result-duplicate-names');
 
   await pressButton(page, 'Save result');
-  await selectRoundOption(page, /^Finish early/);
   await expectText(page, 'Replace the saved placements?');
   await reviewScreen('round-replace-placements');
 });

@@ -66,6 +66,10 @@ test('round management', async ({ api, page, reviewScreen }) => {
   await expectText(page, '3 tables to go');
   await reviewScreen('round-management');
 
+  await page.getByRole('searchbox', { name: 'Find a player' }).fill('ÉMBER');
+  await expect(page.getByRole('button', { name: /^Table/ })).toHaveCount(1);
+  await reviewScreen('round-search');
+
   await pressButton(page, /^Table 3/);
   await selectRadio(page, 'Emberwick won');
   await reviewScreen('round-result');

@@ -71,17 +71,46 @@ async def test_dispute_in_the_last_round_blocks_finalize(client, session):
     assert get_error(await post_finalize(client, attended)) == (409, "results_incomplete")
 
 
-@pytest.mark.parametrize("role", ["opponent", "organizer"])
-async def test_unchanged_result_keeps_placements_that_the_organizer_edited(client, session, role):
+async def create_edited_tournament(client, session):
+    """Return a finished tournament, its only match and its results, saved in reverse order."""
     attended = await create_tournament(session, player_count=2, round_count=1)
-    account = attended.organizer if role == "organizer" else attended.players[1]
     [match] = await pair_round(client, attended)
     await put_match_result(client, attended.players[0], match, (2, 0))
     edited = (await put_results(client, attended, match["registrationIds"][::-1])).json()
+    return attended, match, edited
 
-    await put_match_result(client, account, match, (2, 0))
 
+@pytest.mark.parametrize("role", ["opponent", "organizer"])
+@pytest.mark.parametrize("scores", [(2, 0), (2, 1), (0, 2)])
+async def test_match_result_keeps_edited_placements(client, session, role, scores):
+    attended, match, edited = await create_edited_tournament(client, session)
+    account = attended.organizer if role == "organizer" else attended.players[1]
+
+    response = await put_match_result(client, account, match, scores)
+
+    assert response.is_success
     assert await get_saved_results(client, attended) == edited
+
+
+async def test_clearing_a_result_keeps_edited_placements(client, session):
+    attended, match, edited = await create_edited_tournament(client, session)
+
+    response = await client.delete(f"/matches/{match['id']}/result", headers=attended.headers)
+
+    assert response.is_success
+    assert await get_saved_results(client, attended) == edited
+
+
+async def test_results_that_are_saved_unchanged_follow_a_correction(client, session):
+    attended, match, _ = await create_edited_tournament(client, session)
+    filled = (await post_placements(client, attended)).json()
+    response = await client.put(f"{attended.path}/results", json=filled, headers=attended.headers)
+    response.raise_for_status()
+
+    await put_match_result(client, attended.organizer, match, (0, 2))
+
+    loser_id, winner_id = match["registrationIds"]
+    assert await get_saved_records(client, attended) == [(winner_id, 1, 0), (loser_id, 0, 1)]
 
 
 async def test_organizer_ends_the_rounds_early(client, session):

@@ -89,9 +89,14 @@ async def test_player_overview_has_the_standings_of_only_them_and_their_opponent
 
 @pytest.mark.parametrize(
     ("params", "expected_counts"),
-    [({}, [0, 2]), ({"roundNumber": 1}, [2, 0]), ({"roundNumber": 3}, [0, 0])],
+    [
+        ({}, [0, 2]),
+        ({"roundNumber": 1}, [2, 0]),
+        ({"roundNumber": 3}, [0, 0]),
+        ({"roundNumber": "all"}, [2, 2]),
+    ],
 )
-async def test_organizer_overview_has_the_matches_of_one_round(
+async def test_organizer_overview_has_the_matches_of_the_requested_rounds(
     client, session, params, expected_counts
 ):
     attended = await create_tournament(session)

@@ -4,12 +4,13 @@ import uuid
 from collections import Counter
 from collections.abc import Sequence
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.live_updates import publish_event_changes
 from turnout.models.event import Event, EventState
 from turnout.models.result import Result
+from turnout.models.round import RoundSettings
 from turnout.registrations.errors import check_event_state
 from turnout.results.errors import (
     InvalidResultsError,
@@ -36,7 +37,14 @@ async def save_results(session: AsyncSession, event: Event, body: ResultsUpdate)
         )
     participants = await list_participants(session, event.id)
     validate_entries(body.results, {participant.registration_id for participant in participants})
-    return await replace_results(session, event, body.results)
+    previous = await get_results(session, event)
+    saved = await replace_results(session, event, body.results)
+    if saved.results != previous.results:
+        # Edited results stop following the rounds, so that a correction cannot overwrite them.
+        await session.execute(
+            update(RoundSettings).filter_by(event_id=event.id).values(has_filled_results=False)
+        )
+    return saved
 
 
 def validate_entries(entries: Sequence[ResultEntry], checked_in_ids: set[uuid.UUID]) -> None:

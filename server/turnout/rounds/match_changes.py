@@ -27,7 +27,6 @@ async def propagate_match_change(
 ) -> None:
     """Notify every subscriber only of a corrected result or a complete batch of new results."""
     result = get_table_result(match)
-    # An unchanged result must not refill the placements, which the organizer may have edited.
     if result != previous_result and (previous_result or is_result_batch_complete(round_)):
         await propagate_round_change(session, await get_running_tournament(session, event))
     else:

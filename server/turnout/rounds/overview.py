@@ -2,6 +2,7 @@
 
 import uuid
 from collections import defaultdict
+from typing import Literal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -56,7 +57,7 @@ async def find_snapshot(session: AsyncSession, event: Event) -> TournamentSnapsh
 
 
 def build_overview(
-    snapshot: TournamentSnapshot, user: AuthenticatedUser, round_number: int | None
+    snapshot: TournamentSnapshot, user: AuthenticatedUser, round_number: int | Literal["all"] | None
 ) -> RoundsOverview:
     """An organizer gets the matches of `round_number`, by default of the current round."""
     tournament = snapshot.tournament
@@ -66,7 +67,9 @@ def build_overview(
     if is_organizer:
         round_number = round_number or len(tournament.rounds)
         standings = snapshot.standings
-        matches = [match for match in snapshot.matches if match.round_number == round_number]
+        matches = [
+            match for match in snapshot.matches if round_number in ("all", match.round_number)
+        ]
     else:
         standings, matches = snapshot.select_player_rows(registration_id)
     next_stage = tournament.next_stage
@@ -87,5 +90,6 @@ def build_overview(
         ],
         next_stage=next_stage,
         next_round_title=get_round_title(tournament, next_round_number) if next_stage else None,
+        has_filled_results=settings.has_filled_results,
         display_path=f"/tv/{settings.display_token}" if is_organizer else None,
     )

@@ -3,7 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.live_updates import publish_event_changes
-from turnout.results.service import replace_results
+from turnout.results.service import get_results, replace_results
 from turnout.rounds.errors import NoRoundError
 from turnout.rounds.records import build_records
 from turnout.rounds.tournament import Tournament, list_table_results
@@ -35,13 +35,17 @@ async def propagate_round_change(session: AsyncSession, tournament: Tournament) 
     """Keep the saved results equal to the rounds, and notify live clients.
 
     The results are filled once the last round is decided, follow later corrections, and are
-    cleared while a match is undecided, so that a stale ranking cannot be finalized.
+    cleared while a match is undecided, so that a stale ranking cannot be finalized. Results that
+    an organizer entered or edited are left unchanged.
     """
     settings = tournament.settings
     is_decided = bool(tournament.rounds) and not tournament.undecided_matches
-    if is_decided and (tournament.next_stage is None or settings.has_filled_results):
-        await fill_results(session, tournament)
-    elif settings.has_filled_results:
+    is_finished = is_decided and tournament.next_stage is None
+    if settings.has_filled_results and not is_decided:
         settings.has_filled_results = False
         await replace_results(session, tournament.event, [])
+    elif settings.has_filled_results or (
+        is_finished and not (await get_results(session, tournament.event)).results
+    ):
+        await fill_results(session, tournament)
     await publish_event_changes(session, [tournament.event.id])

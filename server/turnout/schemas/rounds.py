@@ -1,6 +1,6 @@
 import uuid
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, StrictInt, model_validator
 
@@ -126,8 +126,8 @@ class RoundStandingPage(Page[RoundStanding]):
 
 
 class RoundsQuery(ApiModel):
-    round_number: int | None = Field(
-        default=None, ge=1, description="The round whose matches an organizer gets; default latest."
+    round_number: Annotated[int, Field(ge=1)] | Literal["all"] | None = Field(
+        default=None, description="The round whose matches an organizer gets; default latest."
     )
 
 
@@ -147,4 +147,7 @@ class RoundsOverview(ApiModel):
     )
     next_stage: RoundStage | None = Field(default=None, description="Null after the last round.")
     next_round_title: str | None = None
+    has_filled_results: bool = Field(
+        default=False, description="Whether the saved results came from the rounds, unedited."
+    )
     display_path: str | None = Field(default=None, description="The TV page; organizers only.")

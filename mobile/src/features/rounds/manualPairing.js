@@ -59,12 +59,34 @@ export function getSeatLabels(tables) {
   );
 }
 
-/** "3 tables · 1 bye · 2 sitting out". */
-export function describeTables(tables, playerCount) {
+/** Maps each registration id to the ids of everyone who shared a table with it in `rounds`. */
+export function indexOpponents(rounds) {
+  const opponentsById = new Map();
+  for (const { registrationIds } of rounds.flatMap(round => round.matches)) {
+    for (const id of registrationIds) {
+      const otherIds = registrationIds.filter(otherId => otherId !== id);
+      opponentsById.set(id, [...(opponentsById.get(id) ?? []), ...otherIds]);
+    }
+  }
+  return opponentsById;
+}
+
+/** Maps each registration id that is seated with earlier opponents to their ids. */
+export function findRematches(tables, opponentsById) {
+  const entries = tables.flatMap(table =>
+    table.map(id => [id, table.filter(otherId => opponentsById.get(id)?.includes(otherId))]),
+  );
+  return new Map(entries.filter(([, opponentIds]) => opponentIds.length > 0));
+}
+
+/** "3 tables · 1 rematch · 1 bye · 2 sitting out". */
+export function describeTables(tables, playerCount, rematches) {
+  const rematchCount = tables.filter(table => table.some(id => rematches.has(id))).length;
   const byeCount = tables.filter(table => table.length === 1).length;
   const unseatedCount = playerCount - tables.flat().length;
   return joinDetails(
     formatCount(tables.filter(table => table.length > 1).length, 'table'),
+    rematchCount > 0 && formatCount(rematchCount, 'rematch', 'rematches'),
     byeCount > 0 && formatCount(byeCount, 'bye'),
     unseatedCount > 0 && `${unseatedCount} sitting out`,
   );

@@ -2,12 +2,14 @@ import {
   clearInvalidTables,
   closeTable,
   describeTables,
+  findRematches,
   getSeatLabels,
+  indexOpponents,
   sortForPairing,
   togglePlayer,
   toRequestTables,
 } from './manualPairing';
-import { buildStanding } from '../../../testing/roundFixtures';
+import { buildMatch, buildRound, buildStanding } from '../../../testing/roundFixtures';
 
 test('a full table is closed', () => {
   expect(togglePlayer([['a']], 'b', 2)).toEqual([['a', 'b'], []]);
@@ -38,7 +40,7 @@ test('a bye takes no table number', () => {
 });
 
 test('describeTables counts tables, byes and unseated players', () => {
-  expect(describeTables([['a', 'b'], ['c']], 5)).toBe('1 table · 1 bye · 2 sitting out');
+  expect(describeTables([['a', 'b'], ['c']], 5, new Map())).toBe('1 table · 1 bye · 2 sitting out');
 });
 
 test('the request lists byes last and omits the empty table', () => {
@@ -65,4 +67,32 @@ test('players are sorted by points, then by name', () => {
   ];
 
   expect(sortForPairing(players).map(player => player.displayName)).toEqual(['Cyd', 'ana', 'Ben']);
+});
+
+describe('rematches', () => {
+  const opponentsById = indexOpponents(
+    [
+      ['a', 'b'],
+      ['a', 'c'],
+      ['d', 'e'],
+    ].map(registrationIds => buildRound({ matches: [buildMatch({ registrationIds })] })),
+  );
+
+  test('only the players of a pod who met in any earlier round have a rematch', () => {
+    const rematches = findRematches([['a', 'b', 'c', 'd'], ['e']], opponentsById);
+
+    expect(Object.fromEntries(rematches)).toEqual({ a: ['b', 'c'], b: ['a'], c: ['a'] });
+  });
+
+  test('describeTables counts the tables with a rematch', () => {
+    const tables = [
+      ['a', 'b'],
+      ['d', 'e'],
+      ['c', 'f'],
+    ];
+
+    expect(describeTables(tables, 6, findRematches(tables, opponentsById))).toBe(
+      '3 tables · 2 rematches',
+    );
+  });
 });

@@ -26,7 +26,7 @@ async function updateDrop(client, { registrationId, isDropped }) {
   });
 }
 
-/** An organizer's overview has the matches of one round: `roundNumber`, or else the current one. */
+/** An organizer gets the matches of `roundNumber`: a number, 'all', or by default the latest. */
 export function useRoundsQuery(eventId, roundNumber) {
   const client = useApiClient();
   return useQuery({

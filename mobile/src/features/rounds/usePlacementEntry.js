@@ -1,60 +1,87 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useFillPlacementsMutation } from './organizerQueries';
-import { matchesStandings } from './overview';
+import { countTables, getCurrentRound, matchesStandings } from './overview';
+import { useRoundsQuery } from './queries';
 import { useExclusiveMutation } from '../../api';
 import { useActionSheet, useErrorToast } from '../../components';
 import { useResultsQuery } from '../results/queries';
 
+function hasEditedResults({ results, overview }) {
+  return results.length > 0 && !overview.hasFilledResults;
+}
+
 /**
- * `enterPlacements` opens the results for Finalize, filled in from the standings. It asks before
- * it replaces saved placements that differ from them.
+ * `enterPlacements` opens the results for Finalize, filled in from the standings.
+ * `reviewPlacements` is called after a match result is saved. Both ask before they replace
+ * placements that staff have edited.
  */
-export function usePlacementEntry(eventId, overview) {
+export function usePlacementEntry(eventId) {
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
   const showError = useErrorToast();
-  const { refetch } = useResultsQuery(eventId);
-  const reloadResults = useExclusiveMutation({ mutationFn: () => refetch({ throwOnError: true }) });
+  const resultsQuery = useResultsQuery(eventId);
+  const roundsQuery = useRoundsQuery(eventId);
+  const reload = useExclusiveMutation({ mutationFn: refetchQueries });
   const fillPlacements = useFillPlacementsMutation(eventId);
+
+  async function refetchQueries() {
+    const [saved, rounds] = await Promise.all(
+      [resultsQuery, roundsQuery].map(query => query.refetch({ throwOnError: true })),
+    );
+    return { results: saved.data.results, overview: rounds.data };
+  }
 
   function openResults() {
     navigation.replace('ResultsEntry', { eventId });
   }
 
-  function replaceResults() {
-    fillPlacements.mutate(undefined, { onSuccess: openResults, onError: showError });
+  function replaceResults(onSuccess) {
+    fillPlacements.mutate(undefined, { onSuccess, onError: showError });
   }
 
-  function confirmReplacement() {
+  function confirmReplacement(onDone) {
     showActionSheet({
       title: 'Replace the saved placements?',
-      message: 'They differ from the standings.',
+      message: 'They were edited by hand, so they don’t follow the match results.',
       actions: [
-        { label: 'Keep the saved placements', icon: 'pencil-outline', onPress: openResults },
+        { label: 'Keep the saved placements', icon: 'pencil-outline', onPress: () => onDone?.() },
         {
           label: 'Replace with the standings',
           icon: 'swap-horizontal',
           destructive: true,
-          onPress: replaceResults,
+          onPress: () => replaceResults(onDone),
         },
       ],
     });
   }
 
-  function handleSavedResults({ data: { results } }) {
-    if (results.length === 0) {
-      replaceResults();
-    } else if (matchesStandings(results, overview)) {
+  function fillAndOpenResults(state) {
+    if (hasEditedResults(state)) {
+      confirmReplacement(openResults);
+    } else if (matchesStandings(state.results, state.overview)) {
       openResults();
     } else {
+      replaceResults(openResults);
+    }
+  }
+
+  function offerReplacement(state) {
+    if (hasEditedResults(state) && countTables(getCurrentRound(state.overview)).openCount === 0) {
       confirmReplacement();
+    }
+  }
+
+  function reviewPlacements() {
+    if (resultsQuery.data?.results.length !== 0) {
+      reload.mutate(undefined, { onSuccess: offerReplacement, onError: showError });
     }
   }
 
   return {
     enterPlacements: () =>
-      reloadResults.mutate(undefined, { onSuccess: handleSavedResults, onError: showError }),
-    isPending: reloadResults.isPending || fillPlacements.isPending,
+      reload.mutate(undefined, { onSuccess: fillAndOpenResults, onError: showError }),
+    reviewPlacements,
+    isPending: reload.isPending || fillPlacements.isPending,
   };
 }

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 
 import { MatchResultSheet } from './MatchResultSheet';
 import { MatchRow } from './MatchRow';
-import { Divider, ScreenList, Tabs, Text } from '../../../components';
+import { Divider, ScreenList, SearchField, Tabs, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { matchesSearchText } from '../../../utils/text';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { hasResult, indexPlayers, isBye } from '../overview';
+
+const MIN_MATCH_COUNT_FOR_SEARCH = 6;
 
 const FILTERS = {
   all: { label: 'All', includesMatch: () => true },
@@ -27,6 +30,16 @@ const FILTERS = {
   },
 };
 
+function createNameFilter(searchText, playersById) {
+  return {
+    includesMatch: match =>
+      match.registrationIds.some(id =>
+        matchesSearchText(playersById.get(id).pairingName, searchText),
+      ),
+    emptyText: 'Nobody by that name is in this round.',
+  };
+}
+
 /** "Disputed" is listed only while it has tables or is selected. */
 function getTabOptions(matches, selectedFilter) {
   const tables = matches.filter(match => !isBye(match));
@@ -39,39 +52,63 @@ function getTabOptions(matches, selectedFilter) {
     .filter(({ value, count }) => value !== 'disputed' || count > 0 || value === selectedFilter);
 }
 
-/** The tables of `round`, below `children`. Pressing one opens its result. */
-export function MatchList({ eventId, overview, round, onRefresh, children }) {
+/**
+ * The tables of `round`, below `children`. Pressing one opens its result. A search hides `children`
+ * and the tabs, so that the matching tables are above the keyboard.
+ */
+export function MatchList({ eventId, overview, round, onRefresh, onResultSaved, children }) {
   const styles = useStyles(createStyles);
   const [filter, setFilter] = useState('all');
+  const [searchText, setSearchText] = useState('');
   const [openMatchId, setOpenMatchId] = useState(null);
   const playersById = useMemo(() => indexPlayers(overview.players), [overview.players]);
   const openMatch = round.matches.find(match => match.id === openMatchId);
+  const isSearching = searchText.trim() !== '';
+  const { includesMatch, emptyText } = isSearching
+    ? createNameFilter(searchText, playersById)
+    : FILTERS[filter];
+
+  function handleResultSaved() {
+    setOpenMatchId(null);
+    onResultSaved();
+  }
 
   return (
     <>
       <ScreenList
-        data={round.matches.filter(FILTERS[filter].includesMatch)}
+        data={round.matches.filter(includesMatch)}
         keyExtractor={match => match.id}
         renderItem={({ item }) => (
           <MatchRow match={item} playersById={playersById} onPress={setOpenMatchId} />
         )}
         onRefresh={onRefresh}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View style={styles.header}>
-            {children}
+            {(isSearching || round.matches.length >= MIN_MATCH_COUNT_FOR_SEARCH) && (
+              <SearchField
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder="Find a player"
+              />
+            )}
+            {!isSearching && children}
             <ConnectionBanner />
-            <Tabs
-              options={getTabOptions(round.matches, filter)}
-              value={filter}
-              onChange={setFilter}
-              style={styles.tabs}
-            />
+            {!isSearching && (
+              <Tabs
+                options={getTabOptions(round.matches, filter)}
+                value={filter}
+                onChange={setFilter}
+                style={styles.tabs}
+              />
+            )}
           </View>
         }
         ListEmptyComponent={
           <Text tone="muted" align="center" style={styles.empty}>
-            {FILTERS[filter].emptyText}
+            {emptyText}
           </Text>
         }
       />
@@ -82,6 +119,7 @@ export function MatchList({ eventId, overview, round, onRefresh, children }) {
           round={round}
           match={openMatch}
           players={openMatch.registrationIds.map(id => playersById.get(id))}
+          onSaved={handleResultSaved}
           onClose={() => setOpenMatchId(null)}
         />
       )}

@@ -22,7 +22,7 @@ const DISCARD_CONFIRMATION = {
 };
 
 /** Where staff enter, override or correct the result of `match`. */
-export function MatchResultSheet({ eventId, overview, round, match, players, onClose }) {
+export function MatchResultSheet({ eventId, overview, round, match, players, onSaved, onClose }) {
   const isServerReachable = useIsServerReachable();
   const confirm = useConfirm();
   const saveResult = useSaveMatchResultMutation(eventId, match.id);
@@ -87,7 +87,7 @@ export function MatchResultSheet({ eventId, overview, round, match, players, onC
         label="Save result"
         disabled={!isServerReachable || !isResultValid(result)}
         loading={saveResult.isPending}
-        onPress={() => saveResult.mutate(toResultBody(result, players), { onSuccess: onClose })}
+        onPress={() => saveResult.mutate(toResultBody(result, players), { onSuccess: onSaved })}
       />
       {canClear && (
         <Button

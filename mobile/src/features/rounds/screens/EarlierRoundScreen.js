@@ -3,12 +3,14 @@ import { MatchList } from '../components/MatchList';
 import { NoRoundsState } from '../components/NoRoundsState';
 import { RoundSkeleton } from '../components/RoundSkeleton';
 import { useManagedRounds } from '../useManagedRounds';
+import { usePlacementEntry } from '../usePlacementEntry';
 
 /** Where staff correct the results of a round that is over. */
 export function EarlierRoundScreen({ route }) {
   const { eventId, roundNumber } = route.params;
   const query = useManagedRounds(eventId, roundNumber);
   const { event, overview } = query.data ?? {};
+  const { reviewPlacements } = usePlacementEntry(eventId);
   const round = overview?.rounds[roundNumber - 1];
 
   function renderContent() {
@@ -16,7 +18,13 @@ export function EarlierRoundScreen({ route }) {
       return <NoRoundsState eventId={eventId} />;
     }
     return (
-      <MatchList eventId={eventId} overview={overview} round={round} onRefresh={query.refetch}>
+      <MatchList
+        eventId={eventId}
+        overview={overview}
+        round={round}
+        onRefresh={query.refetch}
+        onResultSaved={reviewPlacements}
+      >
         <Banner
           tone="brand"
           icon="history"

@@ -30,13 +30,15 @@ import {
   closeTable,
   describeTables,
   EMPTY_TABLES,
+  findRematches,
   getSeatLabels,
+  indexOpponents,
   sortForPairing,
   togglePlayer,
   toRequestTables,
 } from '../manualPairing';
 import { usePairRoundMutation } from '../organizerQueries';
-import { getActivePlayers, MIN_PLAYER_COUNT } from '../overview';
+import { getActivePlayers, indexPlayers, MIN_PLAYER_COUNT } from '../overview';
 import { useManagedRounds } from '../useManagedRounds';
 
 const DEFAULT_POD_SIZE = 4;
@@ -44,7 +46,7 @@ const MAX_POD_SIZE = 8;
 
 export function ManualPairingScreen({ route }) {
   const { eventId } = route.params;
-  const query = useManagedRounds(eventId);
+  const query = useManagedRounds(eventId, 'all');
   return (
     <Screen>
       <Header leading="close" title="Pair by hand" subtitle={query.data?.overview.nextRoundTitle} />
@@ -71,8 +73,11 @@ function PairingForm({ event, overview, onRefresh }) {
   const [enteredTables, setEnteredTables] = useState(EMPTY_TABLES);
 
   const players = useMemo(() => sortForPairing(getActivePlayers(overview)), [overview]);
+  const playersById = useMemo(() => indexPlayers(players), [players]);
+  const opponentsById = useMemo(() => indexOpponents(overview.rounds), [overview.rounds]);
   const tables = clearInvalidTables(enteredTables, players);
   const seatLabels = getSeatLabels(tables);
+  const rematches = findRematches(tables, opponentsById);
   const leaveScreen = useDiscardConfirmation(seatLabels.size > 0);
   const handlePlayerPress = useCallback(
     registrationId =>
@@ -81,6 +86,11 @@ function PairingForm({ event, overview, onRefresh }) {
       ),
     [players, tableSize],
   );
+
+  function describeRematch({ registrationId }) {
+    const names = rematches.get(registrationId)?.map(id => playersById.get(id).pairingName);
+    return names && `Rematch with ${names.join(', ')}`;
+  }
 
   function submitTables() {
     pairRound.mutate(toRequestTables(tables), {
@@ -98,6 +108,7 @@ function PairingForm({ event, overview, onRefresh }) {
           <SeatRow
             player={item}
             seatLabel={seatLabels.get(item.registrationId)}
+            rematchLabel={describeRematch(item)}
             onPress={handlePlayerPress}
           />
         )}
@@ -122,7 +133,7 @@ function PairingForm({ event, overview, onRefresh }) {
           </View>
         }
       />
-      <Footer note={describeTables(tables, players.length)}>
+      <Footer note={describeTables(tables, players.length, rematches)}>
         <Button
           variant="secondary"
           label="Next table"
@@ -140,20 +151,21 @@ function PairingForm({ event, overview, onRefresh }) {
   );
 }
 
-const SeatRow = memo(({ player, seatLabel, onPress }) => (
+const SeatRow = memo(({ player, seatLabel, rematchLabel, onPress }) => (
   <ListRow
     role="checkbox"
     aria-checked={Boolean(seatLabel)}
     leading={<PlayerAvatar player={player} />}
     title={player.pairingName}
     subtitle={joinDetails(
+      rematchLabel,
       formatCount(player.matchPoints, 'pt'),
       formatRecord(player),
       player.description,
     )}
     trailing={
       seatLabel ? (
-        <Tag tone="brand" label={seatLabel} />
+        <Tag tone={rematchLabel ? 'warning' : 'brand'} label={seatLabel} />
       ) : (
         <Icon name="plus-circle-outline" tone="muted" />
       )

@@ -15,7 +15,7 @@ export function RoundManagementScreen({ route }) {
   const { eventId } = route.params;
   const query = useManagedRounds(eventId);
   const { event, overview } = query.data ?? {};
-  const placementEntry = usePlacementEntry(eventId, overview);
+  const placementEntry = usePlacementEntry(eventId);
   const round = overview && getCurrentRound(overview);
 
   function renderContent() {
@@ -26,7 +26,12 @@ export function RoundManagementScreen({ route }) {
     return (
       <>
         {round ? (
-          <MatchList key={round.roundNumber} round={round} {...viewProps}>
+          <MatchList
+            key={round.roundNumber}
+            round={round}
+            onResultSaved={placementEntry.reviewPlacements}
+            {...viewProps}
+          >
             <RoundProgress settings={overview.settings} round={round} />
             <TimerCard eventId={eventId} round={round} />
           </MatchList>

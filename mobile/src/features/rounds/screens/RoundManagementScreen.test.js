@@ -8,7 +8,10 @@ import {
   buildRound,
   buildRoundSettings,
   buildRoundsOverview,
+  buildStanding,
 } from '../../../../testing/roundFixtures';
+
+const FILL_ROUTE = 'POST /events/:id/rounds/placements';
 
 const reportedMatch = buildReportedMatch({ Ana: { Ana: 2, Ben: 0 } });
 const pendingMatch = buildMatch({ tableNumber: 2, registrationIds: ['Cyd', 'Dov'] });
@@ -122,15 +125,50 @@ test('explains why a round that has a result cannot be undone', async () => {
   expect(screen.getByText('Clear its results first')).toBeOnTheScreen();
 });
 
-describe('finishing early', () => {
-  const FILL_ROUTE = 'POST /events/:id/rounds/placements';
+test('finds a table by a name without its case and accents, from any tab', async () => {
+  const names = ['Zoë Quill', 'Ben', 'Cyd', 'Dov', 'Eli', 'Fay'];
+  const matches = names.map((name, index) =>
+    buildMatch({ tableNumber: index + 1, registrationIds: [`Guest ${index}`, name] }),
+  );
+  const players = matches.flatMap(match => match.registrationIds).map(id => buildStanding(id));
+  await renderMatches([], {
+    'GET /events/:id/rounds': buildRoundsOverview({ players, rounds: [buildRound({ matches })] }),
+  });
+  await userEvent.press(screen.getByRole('tab', { name: /Reported/ }));
 
-  async function finishEarly(placedNames) {
+  await userEvent.paste(screen.getByLabelText('Find a player'), 'ZOE');
+
+  expect(await screen.findByText('Zoë Quill')).toBeOnTheScreen();
+  expect(screen.queryByText('Ben')).toBeNull();
+});
+
+test('a corrected result replaces edited placements only after a confirmation', async () => {
+  const { api } = await renderMatches([reportedMatch], {
+    'GET /events/:id/results': { results: [{ registrationId: 'Ben', placement: 1 }], revision: 2 },
+    'PUT /matches/:id/result': {},
+    [FILL_ROUTE]: {},
+  });
+  await pressButton(/Ana/);
+  await pressButton('Save result');
+  await screen.findByText('Replace the saved placements?');
+  expect(api.getRequests(FILL_ROUTE)).toHaveLength(0);
+
+  await pressButton('Replace with the standings');
+
+  await waitFor(() => expect(api.getRequests(FILL_ROUTE)).toHaveLength(1));
+});
+
+describe('finishing early', () => {
+  async function finishEarly(placedNames, hasFilledResults = false) {
     const results = placedNames.map((name, index) => ({
       registrationId: name,
       placement: index + 1,
     }));
     const view = await renderMatches([reportedMatch], {
+      'GET /events/:id/rounds': buildRoundsOverview({
+        rounds: [buildRound({ matches: [reportedMatch] })],
+        hasFilledResults,
+      }),
       'GET /events/:id/results': { results, revision: 1 },
       [FILL_ROUTE]: {},
     });
@@ -148,8 +186,8 @@ describe('finishing early', () => {
     expect(await countFillRequests(await finishEarly([]))).toBe(1);
   });
 
-  test('does not rewrite results whose placements equal the standings', async () => {
-    expect(await countFillRequests(await finishEarly(['Ana', 'Ben', 'Cyd', 'Dov']))).toBe(0);
+  test('does not rewrite filled results that equal the standings', async () => {
+    expect(await countFillRequests(await finishEarly(['Ana', 'Ben', 'Cyd', 'Dov'], true))).toBe(0);
   });
 
   test.each([

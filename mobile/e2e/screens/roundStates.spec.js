@@ -72,6 +72,20 @@ test('live round and standings while loading and failed', async ({ api, page, re
   await expectText(page, 'How ties are broken');
 });
 
+test('an earlier round while loading and failed', async ({ api, page, reviewScreen }) => {
+  const { organizer, pairRound, reportResult } = await createTournament(api, 2);
+  const { matches } = await pairRound();
+  await reportResult(organizer, matches[0], [2, 0]);
+  await pairRound();
+  await openRoundManagement(page, organizer);
+  await selectRoundOption(page, 'Correct an earlier round');
+
+  await reviewFailedLoad({ page, reviewScreen }, 'round-earlier', /roundNumber=1/, () =>
+    pressButton(page, 'Round 1 of 3'),
+  );
+  await expectText(page, /Tap a table to correct it/);
+});
+
 test('manual pairing from loading to a rematch', async ({ api, page, reviewScreen }) => {
   const { organizer, players, pairRound, reportResult } = await createTournament(api, 4);
   for (const table of [
@@ -89,7 +103,7 @@ test('manual pairing from loading to a rematch', async ({ api, page, reviewScree
   for (const { displayName } of players) {
     await page.getByRole('checkbox', { name: displayName }).click();
   }
-  await expectText(page, /^Rematch with NovaFinch/);
+  await expectText(page, /Rematch with NovaFinch/);
   await expectText(page, '2 tables · 1 rematch');
   await reviewScreen('round-manual-rematch');
 });

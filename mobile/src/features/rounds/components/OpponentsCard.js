@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { PlayerAvatar } from './PlayerAvatar';
-import { Card, ListGroup, ListRow, Text } from '../../../components';
+import { ValueRow } from './ValueRow';
+import { Card, ListGroup, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatCount, formatRecord } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -15,7 +16,7 @@ export function OpponentsCard({ players, names }) {
     return (
       <ListGroup title="At your table">
         {players.slice(1).map(player => (
-          <ListRow
+          <ValueRow
             key={player.registrationId}
             leading={<PlayerAvatar player={player} size={32} />}
             title={player.pairingName}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ValueRow } from './ValueRow';
 import { ListGroup, ListRow, NumberTile } from '../../../components';
 import { formatOrdinal } from '../../../utils/numbers';
 import { useIsServerReachable } from '../../connectivity/reachability';
@@ -25,7 +26,7 @@ export function PlayerRoundLinks({ event, overview }) {
   return (
     <>
       <ListGroup>
-        <ListRow
+        <ValueRow
           icon="format-list-numbered"
           title={isLive ? 'Standings so far' : 'Points and tiebreakers'}
           value={hasRank ? `You’re ${formatOrdinal(player.rank)}` : undefined}

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { LiveRoundScreen } from './LiveRoundScreen';
 import { buildEvent, renderScreen } from '../../../../testing';
@@ -153,4 +154,15 @@ test('numbers the players of a pod who share a name', async () => {
 
   expect(screen.getByText('You’re listed as Sam #2.')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Sam #3 won' })).toBeOnTheScreen();
+});
+
+test('200% text does not truncate the player’s rank', async () => {
+  const dimensionsSpy = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+
+  await renderRound({ players: [buildStanding('Ben', { wins: 1 }), buildStanding('Ana')] });
+
+  expect(screen.getByText('You’re 1st').props.numberOfLines).toBeUndefined();
+  dimensionsSpy.mockRestore();
 });

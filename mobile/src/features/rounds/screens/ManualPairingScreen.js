@@ -158,10 +158,10 @@ const SeatRow = memo(({ player, seatLabel, rematchLabel, onPress }) => (
     leading={<PlayerAvatar player={player} />}
     title={player.pairingName}
     subtitle={joinDetails(
-      rematchLabel,
       formatCount(player.matchPoints, 'pt'),
       formatRecord(player),
       player.description,
+      rematchLabel,
     )}
     trailing={
       seatLabel ? (

@@ -16,9 +16,7 @@ const STORES = [
   ['The Meeple Loft', 41.926, -87.646, 'catan', ['Sunday Settlers']],
 ];
 
-// While the sheet is moving, `click()` scrolls its clipped container, which displaces the sheet.
-const pressButton = (page, name) =>
-  page.getByRole('button', { name }).first().dispatchEvent('click');
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function openBusyMap(page, api) {
   for (const [name, lat, lng, gameId, titles] of STORES) {

@@ -17,3 +17,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls a hidden overflow to reveal a focused row, which would displace the map's sheet. */
+:has([data-testid='nearest-list']):is(:has(> [data-testid='map']), [style*='overflow: hidden']) {
+  overflow: clip !important;
+}

@@ -1,4 +1,9 @@
-import { callControl, expect, openApp, setAirplaneMode, test } from './support';
+import { callControl, expect, openApp, PLAYER_POSITION, setAirplaneMode, test } from './support';
+import { waitUntilSaved } from './support/player';
+
+const SHEET_TOP_GAP = 10;
+// The sheet follows the pointer, so it covers the target of a drag.
+const DRAG_OPTIONS = { steps: 8, force: true };
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const getRows = page => page.getByTestId('nearest-list').getByRole('button');
@@ -11,6 +16,13 @@ async function openMap(page, api, serviceOptions) {
   await api.createEvent(far, { title: 'Harbour Cup', gameId: 'catan', startsInHours: 26 });
   await openApp(page, await api.createPlayer(), serviceOptions);
   return { farStore: far.store, nearEvent };
+}
+
+/** The list does not scroll until the sheet has reached the top. */
+async function waitUntilSheetIsOpen(page) {
+  const chipBox = await getButton(page, /^Distance/).boundingBox();
+  const getSheetTop = async () => (await getButton(page, /^Nearest/).boundingBox()).y;
+  await expect.poll(getSheetTop).toBeCloseTo(chipBox.y + chipBox.height + SHEET_TOP_GAP);
 }
 
 async function chooseDistance(page, label) {
@@ -48,14 +60,46 @@ test('a pin opens a card that leads to the event', async ({ page, api }) => {
 test('a sheet dragged open stays open after viewing an event', async ({ page, api }) => {
   await openMap(page, api);
   const header = getButton(page, /Nearest.*1 event/);
-  await header.dragTo(page.getByRole('searchbox'), { steps: 8 });
+  await getRows(page).hover();
+  await getRows(page).dragTo(page.getByRole('searchbox'), DRAG_OPTIONS);
   await expect(header).toHaveAttribute('aria-expanded', 'true');
+  await waitUntilSheetIsOpen(page);
   const openBox = await header.boundingBox();
 
   await getRows(page).click();
   await getButton(page, 'Back').click();
 
   await expect.poll(() => header.boundingBox()).toEqual(openBox);
+});
+
+test('dragging the open sheet down leaves only its header', async ({ page, api }) => {
+  await openMap(page, api);
+  const header = getButton(page, /Nearest.*1 event/);
+  await header.click();
+  await waitUntilSheetIsOpen(page);
+
+  await header.dragTo(page.getByRole('tab', { name: 'My events' }), DRAG_OPTIONS);
+
+  await expect(getRows(page)).not.toBeInViewport();
+  await expect(header).toBeInViewport({ ratio: 1 });
+});
+
+test('the list keeps its scroll position after viewing an event', async ({ page, api }) => {
+  for (let distanceKm = 1; distanceKm <= 8; distanceKm += 1) {
+    await api.createEvent(await api.createOrganizer({ distanceKm }));
+  }
+  await openApp(page, await api.createPlayer());
+  await getButton(page, /Nearest.*8 events/).click();
+  await waitUntilSheetIsOpen(page);
+  await getRows(page).first().hover();
+  await page.mouse.wheel(0, 1000);
+  const lastRow = getButton(page, /8\.0 km/);
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+
+  await lastRow.click();
+  await getButton(page, 'Back').click();
+
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
 });
 
 test('a cluster opens into its stores’ pins', async ({ page, api }) => {
@@ -75,6 +119,7 @@ test('a busy store’s further events open from its count row', async ({ page, a
   }
   await openApp(page, await api.createPlayer());
   await getButton(page, /Nearest.*5 events/).click();
+  await waitUntilSheetIsOpen(page);
 
   await getButton(page, '2 more at this store').click();
 
@@ -88,6 +133,7 @@ test('scrolling the list loads the next page', async ({ page, api }) => {
   }
   await openApp(page, await api.createPlayer());
   await getButton(page, /Nearest.*54 events/).click();
+  await waitUntilSheetIsOpen(page);
   await getRows(page).first().hover();
 
   await expect(async () => {
@@ -138,6 +184,17 @@ test('Search this area lists the events where the map was moved', async ({ page,
   await expect(getRows(page)).toHaveText([/40\.0 km.*Harbour Cup/]);
 });
 
+test('without the permission the map uses the IP lookup', async ({ page, api }) => {
+  await page.route('**/api/location', route =>
+    route.fulfill({ json: { position: PLAYER_POSITION } }),
+  );
+
+  await openMap(page, api, { permissions: { location: 'blocked' } });
+
+  await expect(getRows(page)).toHaveText([/3\.0 km.*Modern Showdown/]);
+  await expect(getButton(page, 'Location: Approximate')).toBeVisible();
+});
+
 test('without a position the player chooses a city', async ({ page, api }) => {
   await openMap(page, api, { permissions: { location: 'blocked' } });
 
@@ -158,7 +215,7 @@ test('seats left change without a refresh', async ({ page, api }) => {
 
 test('a cold start without a network shows the saved events and pins', async ({ page, api }) => {
   await openMap(page, api);
-  await page.waitForFunction(() => localStorage.queryCache?.includes('Modern Showdown'));
+  await waitUntilSaved(page, 'Modern Showdown');
   await setAirplaneMode(page, true);
 
   await page.reload();

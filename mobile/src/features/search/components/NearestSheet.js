@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -10,28 +10,10 @@ import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner
 import { SHEET_INDEX } from '../map/snapPoints';
 import { useBackHandler } from '../useBackHandler';
 
-/** Moves the sheet by its ref, since a changed `index` prop makes the library write state in render. */
-function ControlledSheet({ index, onChange, ...props }) {
-  const sheetRef = useRef(null);
-  const [initialIndex] = useState(index);
-  useEffect(() => {
-    sheetRef.current.snapToIndex(index);
-  }, [index]);
-
-  // The library reports the sheet as closed when the window shrinks past it, as in split screen.
-  const handleChange = nextIndex =>
-    nextIndex < 0 ? sheetRef.current.snapToIndex(index) : onChange(nextIndex);
-
-  return (
-    <BottomSheet
-      ref={sheetRef}
-      index={initialIndex}
-      animateOnMount={false}
-      onChange={handleChange}
-      {...props}
-    />
-  );
-}
+// The header is the sheet's handle, because a downward drag on its open content is a pull to
+// refresh. The library passes no props to a handle, and mounts a new function anew.
+const HeaderContext = createContext(null);
+const SheetHandle = () => useContext(HeaderContext);
 
 function SheetBackground({ style }) {
   const styles = useStyles(createStyles);
@@ -43,9 +25,8 @@ export function NearestSheet({
   title,
   summary,
   snapPoints,
-  index,
+  sheet,
   isHidden,
-  onIndexChange,
   onHeaderLayout,
   onLocate,
   children,
@@ -53,10 +34,10 @@ export function NearestSheet({
   const timing = useTheme().motion.quick;
   const styles = useStyles(createStyles);
   const topPosition = useSharedValue(0);
-  const animatedIndex = useSharedValue(-1);
+  const { sheetRef, animatedIndex, index, moveSheet } = sheet;
   const isExpanded = index === SHEET_INDEX.expanded;
   const height = snapPoints[index];
-  const toggleSheet = () => onIndexChange(isExpanded ? SHEET_INDEX.half : index + 1);
+  const toggleSheet = () => moveSheet(isExpanded ? SHEET_INDEX.half : index + 1);
   useBackHandler(isExpanded && !isHidden, toggleSheet);
   // The search field's keyboard would hide a lowered sheet, or stay open over the next screen.
   useFocusEffect(
@@ -71,6 +52,18 @@ export function NearestSheet({
     opacity: animatedIndex.get() < 0 ? 0 : Math.min(1, SHEET_INDEX.expanded - animatedIndex.get()),
     transform: [{ translateY: topPosition.get() }],
   }));
+
+  const header = (
+    <Touchable
+      aria-expanded={isExpanded}
+      onLayout={onHeaderLayout}
+      onPress={toggleSheet}
+      style={styles.header}
+    >
+      <View style={styles.grabber} />
+      <SectionHeader variant="headingMedium" title={title} detail={summary} />
+    </Touchable>
+  );
 
   return (
     <Animated.View
@@ -89,35 +82,31 @@ export function NearestSheet({
           />
         </Animated.View>
       )}
-      <ControlledSheet
-        index={index}
-        snapPoints={snapPoints}
-        onChange={onIndexChange}
-        animationConfigs={timing}
-        animatedIndex={animatedIndex}
-        animatedPosition={topPosition}
-        enableDynamicSizing={false}
-        backgroundComponent={SheetBackground}
-        handleComponent={null}
-        // By default the sheet is one accessibility element, which hides its rows.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <Touchable
-          aria-expanded={isExpanded}
-          onLayout={onHeaderLayout}
-          onPress={toggleSheet}
-          style={styles.header}
+      <HeaderContext value={header}>
+        <BottomSheet
+          ref={sheetRef}
+          index={SHEET_INDEX.half}
+          animateOnMount={false}
+          snapPoints={snapPoints}
+          // The library closes the sheet when the window shrinks past it, as in split screen.
+          onClose={() => moveSheet(index)}
+          animationConfigs={timing}
+          animatedIndex={animatedIndex}
+          animatedPosition={topPosition}
+          enableDynamicSizing={false}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          // By default the sheet is one accessibility element, which hides its rows.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
         >
-          <View style={styles.grabber} />
-          <SectionHeader variant="headingMedium" title={title} detail={summary} />
-        </Touchable>
-        <ConnectionBanner style={styles.banner} />
-        <View style={[styles.content, { maxHeight: snapPoints[SHEET_INDEX.expanded] }]}>
-          {children}
-        </View>
-      </ControlledSheet>
+          <ConnectionBanner style={styles.banner} />
+          <View style={[styles.content, { maxHeight: snapPoints[SHEET_INDEX.expanded] }]}>
+            {children}
+          </View>
+        </BottomSheet>
+      </HeaderContext>
     </Animated.View>
   );
 }

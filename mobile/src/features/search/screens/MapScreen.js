@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Chip, Screen } from '../../../components';
@@ -12,6 +12,7 @@ import { focusPosition, getFocus } from '../map/camera';
 import { SHEET_INDEX } from '../map/snapPoints';
 import { useMapCamera } from '../map/useMapCamera';
 import { useMapLayout } from '../map/useMapLayout';
+import { useSheet } from '../map/useSheet';
 import { useStoreSelection } from '../map/useStoreSelection';
 import { useMapSearch } from '../useMapSearch';
 import { usePlayerLocation } from '../usePlayerLocation';
@@ -25,14 +26,14 @@ export function MapScreen({ navigation }) {
   const origin = location?.position ?? search.area;
   const needsCity = isLocationUnknown && search.area === null;
 
-  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
+  const sheet = useSheet();
   const { selectedStore, clearSelection, ...selection } = useStoreSelection(search);
 
   const layout = useMapLayout({ hasMessage: needsCity || search.isEmpty || search.hasFailed });
   const { screenSize, snapPoints, viewport } = layout;
   const bottomInset = selectedStore
     ? layout.pagerHeight
-    : snapPoints[Math.min(sheetIndex, SHEET_INDEX.half)];
+    : snapPoints[Math.min(sheet.index, SHEET_INDEX.half)];
   const visibleViewport = { ...viewport, bottomInset };
   const { mapRef, camera, moveCamera, ...map } = useMapCamera({
     results: search,
@@ -92,7 +93,7 @@ export function MapScreen({ navigation }) {
 
   function handleSearchFocus() {
     clearSelection();
-    setSheetIndex(SHEET_INDEX.expanded);
+    sheet.moveSheet(SHEET_INDEX.expanded);
   }
 
   function handleMapPress() {
@@ -125,7 +126,7 @@ export function MapScreen({ navigation }) {
           value={search.typedText}
           onChangeText={search.setTypedText}
           onFocus={handleSearchFocus}
-          onSubmitEditing={() => setSheetIndex(SHEET_INDEX.half)}
+          onSubmitEditing={() => sheet.moveSheet(SHEET_INDEX.half)}
           onOpenFilters={openFilters}
           onChooseCity={changeCity}
           onLayout={layout.onControlsLayout}
@@ -143,9 +144,8 @@ export function MapScreen({ navigation }) {
           title={search.area ? 'In this area' : 'Nearest'}
           summary={needsCity ? null : search.summary}
           snapPoints={snapPoints}
-          index={sheetIndex}
+          sheet={sheet}
           isHidden={Boolean(selectedStore)}
-          onIndexChange={setSheetIndex}
           onHeaderLayout={layout.onHeaderLayout}
           onLocate={locatePlayer}
         >

@@ -25,8 +25,19 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock');
+  // The official mock leaves out the handle.
+  class BottomSheet extends mock.default {
+    render() {
+      const { handleComponent: Handle, children } = this.props;
+      return (
+        <>
+          {Handle && <Handle />}
+          {children}
+        </>
+      );
+    }
+  }
+  return { ...mock, __esModule: true, default: BottomSheet };
+});

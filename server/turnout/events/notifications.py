@@ -1,7 +1,7 @@
 """What an event's players and a store's followers are told."""
 
 import uuid
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime
 
@@ -25,7 +25,10 @@ class Message:
 
 
 async def notify_registrants(
-    session: AsyncSession, messages_by_event_id: Mapping[uuid.UUID, Message], now: datetime
+    session: AsyncSession,
+    messages_by_event_id: Mapping[uuid.UUID, Message],
+    now: datetime,
+    excluded_user_ids: Collection[uuid.UUID] = (),
 ) -> int:
     """Notify the seated and waitlisted players of each event; return the notification count."""
     result = await session.execute(
@@ -38,7 +41,7 @@ async def notify_registrants(
             user_id=user_id, event_id=event_id, **asdict(messages_by_event_id[event_id])
         )
         for event_id, user_id in result
-        if user_id is not None
+        if user_id is not None and user_id not in excluded_user_ids
     ]
     await create_notifications(session, notifications, now)
     return len(notifications)

@@ -18,33 +18,34 @@ const combinedReducer = combineReducers({
   checkInQueue: checkInQueueReducer,
   notifications: notificationsSlice.reducer,
   resultDrafts: resultDraftsReducer,
-  /** The check-in queues of expired sessions by user id, until that user signs in again. */
-  retainedQueues: (state = {}) => state,
+  /** The unsent work of expired sessions by user id, until that user signs in again. */
+  retainedSlices: (state = {}) => state,
   search: searchReducer,
   session: sessionSlice.reducer,
 });
 
-function retainCheckInQueue(state, userId) {
-  return selectQueuedScanCount(state) > 0
-    ? { ...state.retainedQueues, [userId]: state.checkInQueue }
-    : state.retainedQueues;
+function retainUnsentSlices(state, userId) {
+  const { checkInQueue, resultDrafts } = state;
+  return selectQueuedScanCount(state) > 0 || Object.keys(resultDrafts).length > 0
+    ? { ...state.retainedSlices, [userId]: { checkInQueue, resultDrafts } }
+    : state.retainedSlices;
 }
 
 /** Returns the state that survives `action`. An omitted slice returns to its initial state. */
 function isolateAccountState(state, action) {
   if (sessionEnded.match(action)) {
-    // The socket can report a deleted account's session as expired first, which retains its queue.
-    const { [action.payload?.deletedUserId]: deletedQueue, ...retainedQueues } =
-      state.retainedQueues;
-    return { appearance: state.appearance, retainedQueues };
+    // The socket can report a deleted account's session as expired first, which retains its work.
+    const { [action.payload?.deletedUserId]: deletedSlices, ...retainedSlices } =
+      state.retainedSlices;
+    return { appearance: state.appearance, retainedSlices };
   }
   if (sessionExpired.match(action)) {
     const userId = state.session.userId ?? action.payload.userId;
-    return { appearance: state.appearance, retainedQueues: retainCheckInQueue(state, userId) };
+    return { appearance: state.appearance, retainedSlices: retainUnsentSlices(state, userId) };
   }
   if (sessionStarted.match(action)) {
-    const { [action.payload.userId]: checkInQueue, ...retainedQueues } = state.retainedQueues;
-    return { appearance: state.appearance, retainedQueues, checkInQueue };
+    const { [action.payload.userId]: ownSlices, ...retainedSlices } = state.retainedSlices;
+    return { appearance: state.appearance, retainedSlices, ...ownSlices };
   }
   if (storeLeft.match(action)) {
     const { checkInQueue, resultDrafts, ...accountState } = state;

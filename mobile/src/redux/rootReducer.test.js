@@ -7,9 +7,16 @@ import {
   sessionStarted,
 } from '../features/auth/sessionSlice';
 import { enqueueScan, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
+import { selectResultDraft, setResultDraft } from '../features/results/resultDraftsSlice';
 import { selectLocation, setLocation } from '../features/search/searchSlice';
 
 const ENQUEUE_SCAN = enqueueScan({ requestId: 'request-1', eventId: 'event-1', token: 'token-1' });
+const RESULT_DRAFT = {
+  entries: { 'registration-1': { placement: '1' } },
+  sortEntries: {},
+  revision: 0,
+};
+const EDIT_RESULTS = setResultDraft({ eventId: 'event-1', draft: RESULT_DRAFT });
 
 const signIn = userId => sessionStarted({ userId, startedAt: 0 });
 const expireSession = userId => sessionExpired({ userId });
@@ -62,6 +69,18 @@ test('clears the queue of a deleted account whose session expired first', () => 
   );
 
   expect(JSON.stringify(state)).not.toContain('token-1');
+});
+
+test('returns the unsaved results of an expired session to the same account', () => {
+  const state = reduceActions(signIn('a'), EDIT_RESULTS, expireSession('a'), signIn('a'));
+
+  expect(selectResultDraft(state, 'event-1')).toEqual(RESULT_DRAFT);
+});
+
+test('hides the unsaved results of an expired session from another account', () => {
+  const state = reduceActions(signIn('a'), EDIT_RESULTS, expireSession('a'), signIn('b'));
+
+  expect(selectResultDraft(state, 'event-1')).toBeUndefined();
 });
 
 test.each([sessionEnded(), expireSession('a')])('clears the search position on $type', action => {

@@ -134,16 +134,49 @@ test('a duplicate copies the event to a later date', async ({ api, page }) => {
   expect(Date.parse(duplicate.startsAt)).toBeGreaterThan(Date.parse(startsAt));
 });
 
-test('a new event repeats weekly', async ({ api, page }) => {
-  await openApp(page, await api.createOrganizer());
+async function fillNewSeries(page, organizer, submitLabel = 'Choose dates') {
+  await openApp(page, organizer);
   await fillNewEvent(page);
   await page.getByRole('switch', { name: 'Repeat this event' }).click();
-  await pressButton(page, 'Publish');
+  await pressButton(page, submitLabel);
   await fillField(page, 'Number of repeats', '3');
+}
 
-  await pressButton(page, 'Add 3 events');
+test('a new event repeats weekly, with one notification to a follower', async ({ api, page }) => {
+  const organizer = await api.createOrganizer();
+  const follower = await api.createPlayer();
+  await api.sendRequest(follower, `PUT /stores/${organizer.storeId}/follow`);
+  await fillNewSeries(page, organizer);
+
+  await pressButton(page, 'Publish 4 events');
 
   await expect(page.getByRole('button', { name: /Winter Catan Open 19:00/ })).toHaveCount(4);
+  expect((await api.sendRequest(follower, 'GET /me/notifications')).items).toMatchObject([
+    { body: expect.stringContaining('has 4 new dates') },
+  ]);
+});
+
+test('a series is published on a retry after a lost response', async ({ api, page }) => {
+  const organizer = await api.createOrganizer();
+  await fillNewSeries(page, organizer);
+  await dropNextResponse(page, 'POST', '**/occurrences');
+  await pressButton(page, 'Publish 4 events');
+  await expectText(page, /already has 3 later dates/);
+
+  await pressButton(page, 'Publish 4 events');
+
+  await expect(page.getByRole('tab', { name: 'Published 4' })).toBeVisible();
+});
+
+test('a new draft repeats as drafts', async ({ api, page }) => {
+  const organizer = await api.createOrganizer();
+  await fillNewSeries(page, organizer, 'Save as draft');
+
+  await pressButton(page, 'Add 3 drafts');
+
+  await expectText(page, '3 drafts added');
+  const events = await getStoreEvents(api, organizer);
+  expect(events.map(event => event.state)).toEqual(Array(4).fill('draft'));
 });
 
 for (const [scopeLabel, expectedTitles] of [

@@ -85,9 +85,9 @@ test('a store runs its first week in the app', async ({ api, page: ownerPage, cr
     await pickStart(ownerPage, format(start, 'yyyy-MM-dd'), format(start, 'HH:mm'));
     await fillField(ownerPage, 'Capacity', '2');
     await ownerPage.getByRole('switch', { name: 'Repeat this event' }).click();
-    await pressButton(ownerPage, 'Publish');
+    await pressButton(ownerPage, 'Choose dates');
     await fillField(ownerPage, 'Number of repeats', '3');
-    await pressButton(ownerPage, 'Add 3 events');
+    await pressButton(ownerPage, 'Publish 4 events');
     await expect(ownerPage.getByRole('tab', { name: 'Published 4' })).toBeVisible();
   });
 

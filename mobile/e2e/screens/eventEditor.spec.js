@@ -26,7 +26,7 @@ test('new event', async ({ api, page, reviewScreen }) => {
   await expectText(page, /We suggest/);
   await reviewScreen('editor-rounds');
 
-  await pressButton(page, 'Publish');
+  await pressButton(page, 'Choose dates');
   await expectText(page, 'New dates');
   await reviewScreen('editor-repeat');
 });

@@ -67,7 +67,7 @@ export function useSaveEventMutation({ event, roundSettings }) {
   const [requestId] = useState(createRandomId);
   const isCreatedRef = useRef(false);
 
-  return useSeriesMutation(async (client, { values, scope, shouldPublish }) => {
+  return useSeriesMutation(async (client, { values, scope, shouldPublish, shouldRepeat }) => {
     const savedSettings = event ? roundSettings : null;
     const isRetry = isCreatedRef.current;
 
@@ -83,7 +83,8 @@ export function useSaveEventMutation({ event, roundSettings }) {
     if (isRetry || !shallowEqual(values.roundSettings, savedSettings)) {
       await saveRoundSettings(client, result.id, values.roundSettings, scope);
     }
-    return shouldPublish && result.state === 'draft'
+    // An event to repeat is published with its occurrences, so followers get one notification.
+    return shouldPublish && !shouldRepeat && result.state === 'draft'
       ? changeEventState(client, result.id, 'publish', scope)
       : result;
   });
@@ -97,4 +98,19 @@ export function useCancelEventMutation() {
 
 export function useRepeatEventMutation(eventId) {
   return useSeriesMutation((client, repetition) => createOccurrences(client, eventId, repetition));
+}
+
+/** Repeats the draft `eventId` and publishes all of its dates in one request. */
+export function usePublishSeriesMutation(eventId) {
+  return useSeriesMutation(async (client, repetition) => {
+    try {
+      await createOccurrences(client, eventId, repetition);
+    } catch (error) {
+      // A retry finds the occurrences that the failed attempt created.
+      if (error.code !== 'occurrence_exists') {
+        throw error;
+      }
+    }
+    return changeEventState(client, eventId, 'publish', 'following');
+  });
 }

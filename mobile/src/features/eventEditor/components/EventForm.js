@@ -45,7 +45,7 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
   const showError = useErrorToast();
   const scrollRef = useRef(null);
   const shouldScrollToRoundsRef = useRef(section === 'rounds');
-  const [shouldRepeat, setShouldRepeat] = useState(false);
+  const [isRepeating, setIsRepeating] = useState(false);
   const isDraft = !event || event.state === 'draft';
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     // A refetch of the event updates the fields that the organizer has not edited.
@@ -71,11 +71,11 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
     }
   }
 
-  function handleSaved(savedEvent) {
+  function handleSaved(savedEvent, { shouldPublish, shouldRepeat }) {
     showToast(getSuccessMessage({ savedEvent, wasDraft: isDraft, store }));
     leaveScreen(() =>
       shouldRepeat
-        ? navigation.replace('RepeatEvent', { eventId: savedEvent.id })
+        ? navigation.replace('RepeatEvent', { eventId: savedEvent.id, shouldPublish })
         : navigation.goBack(),
     );
   }
@@ -88,7 +88,10 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
       return;
     }
     selectScope(event, shouldPublish ? 'Publish which events?' : 'Change which events?', scope =>
-      save.mutate({ values, scope, shouldPublish }, { onSuccess: handleSaved, onError: showError }),
+      save.mutate(
+        { values, scope, shouldPublish, shouldRepeat: isRepeating },
+        { onSuccess: handleSaved, onError: showError },
+      ),
     );
   }
 
@@ -123,9 +126,9 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
             <SwitchRow
               icon="repeat"
               title="Repeat this event"
-              subtitle="Choose the dates after saving"
-              value={shouldRepeat}
-              onValueChange={setShouldRepeat}
+              subtitle="Choose the dates next"
+              value={isRepeating}
+              onValueChange={setIsRepeating}
             />
           </ListGroup>
         )}
@@ -144,7 +147,9 @@ export function EventForm({ store, event, initialValues, initialGame, hasRounds,
           variant={isDraft ? 'secondary' : 'primary'}
           {...getSubmitProps(false)}
         />
-        {isDraft && <Button label="Publish" {...getSubmitProps(true)} />}
+        {isDraft && (
+          <Button label={isRepeating ? 'Choose dates' : 'Publish'} {...getSubmitProps(true)} />
+        )}
       </Footer>
     </>
   );

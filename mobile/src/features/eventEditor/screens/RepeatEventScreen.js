@@ -28,32 +28,50 @@ import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { useEventQuery } from '../../events/queries';
-import { useRepeatEventMutation } from '../queries';
+import { usePublishSeriesMutation, useRepeatEventMutation } from '../queries';
 import { getOccurrenceStarts } from '../schedule';
 
 const INTERVAL_OPTIONS = [1, 2, 3, 4].map(value => ({ value, label: formatCount(value, 'week') }));
 const DEFAULT_OCCURRENCE_COUNT = 8;
 const MAX_OCCURRENCE_COUNT = 26;
 
+function describePublication(isDraft, shouldPublish) {
+  if (shouldPublish) {
+    return 'They’re published together with the first date, and your followers get one notification.';
+  }
+  return isDraft
+    ? 'They’re added as drafts, which you can publish together.'
+    : 'They’re published at once, and your followers get one notification.';
+}
+
+/** With `shouldPublish`, the draft `eventId` is published together with its new dates. */
 export function RepeatEventScreen({ navigation, route }) {
-  const eventQuery = useEventQuery(route.params.eventId);
+  const { eventId, shouldPublish } = route.params;
+  const eventQuery = useEventQuery(eventId);
   return (
     <Screen>
       <Header leading="close" title="Repeat event" />
       <QueryView query={eventQuery} skeleton={<FormSkeleton fieldCount={3} />}>
-        {event => <RepeatForm event={event} onRepeated={navigation.popToTop} />}
+        {event => (
+          <RepeatForm
+            event={event}
+            shouldPublish={shouldPublish}
+            onRepeated={navigation.popToTop}
+          />
+        )}
       </QueryView>
     </Screen>
   );
 }
 
-function RepeatForm({ event, onRepeated }) {
+function RepeatForm({ event, shouldPublish, onRepeated }) {
   const { timeZone } = event.store;
   const { formatSchedule, formatTime } = useTimeFormatter(timeZone);
   const isServerReachable = useIsServerReachable();
   const showToast = useToast();
   const showError = useErrorToast();
   const repeatEvent = useRepeatEventMutation(event.id);
+  const publishSeries = usePublishSeriesMutation(event.id);
   const [intervalWeeks, setIntervalWeeks] = useState(1);
   const [occurrenceCount, setOccurrenceCount] = useState(DEFAULT_OCCURRENCE_COUNT);
 
@@ -61,9 +79,21 @@ function RepeatForm({ event, onRepeated }) {
   const isValid = occurrenceCount >= 1 && occurrenceCount <= MAX_OCCURRENCE_COUNT;
   const isDraft = event.state === 'draft';
   const countText = formatCount(occurrenceCount, isDraft ? 'draft' : 'event');
+  const submission = shouldPublish
+    ? {
+        mutation: publishSeries,
+        label: isValid ? `Publish ${occurrenceCount + 1} events` : 'Publish events',
+        getSuccessMessage: ({ laterOccurrenceCount }) =>
+          `${laterOccurrenceCount + 1} events published`,
+      }
+    : {
+        mutation: repeatEvent,
+        label: isValid ? `Add ${countText}` : 'Add events',
+        getSuccessMessage: () => `${countText} added`,
+      };
 
-  function handleRepeated() {
-    showToast(`${countText} added`);
+  function handleRepeated(response) {
+    showToast(submission.getSuccessMessage(response));
     onRepeated();
   }
 
@@ -115,21 +145,22 @@ function RepeatForm({ event, onRepeated }) {
               ))}
             </ChipGroup>
             <Text variant="bodySmall" tone="muted">
-              {isDraft
-                ? 'They’re added as drafts, which you can publish together.'
-                : 'They’re published at once, and your followers get one notification.'}{' '}
-              You can edit or cancel each date on its own.
+              {describePublication(isDraft, shouldPublish)} You can edit or cancel each date on its
+              own.
             </Text>
           </>
         )}
       </FormScrollView>
       <Footer note={<ConnectionBanner message="Offline – reconnect to save" />}>
         <Button
-          label={isValid ? `Add ${countText}` : 'Add events'}
+          label={submission.label}
           disabled={!isValid || !isServerReachable}
-          loading={repeatEvent.isPending}
+          loading={submission.mutation.isPending}
           onPress={() =>
-            repeatEvent.mutate(repetition, { onSuccess: handleRepeated, onError: showError })
+            submission.mutation.mutate(repetition, {
+              onSuccess: handleRepeated,
+              onError: showError,
+            })
           }
         />
       </Footer>

@@ -3,4 +3,5 @@ export { buildErrorResponse } from './createFakeApi';
 export { createTestEnvironment } from './createTestEnvironment';
 export { FakeWebSocket } from './FakeWebSocket';
 export * from './fixtures';
+export { setUpLargeText } from './largeText';
 export { renderAppHook, renderScreen } from './renderScreen';

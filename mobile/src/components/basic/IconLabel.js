@@ -11,8 +11,8 @@ export function IconLabel({
   tone = 'muted',
   color,
   iconColor = color,
-  numberOfLines,
   style,
+  ...textProps
 }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
@@ -20,13 +20,7 @@ export function IconLabel({
   return (
     <View style={[styles.row, style]}>
       <Icon name={icon} size={iconSize} tone={tone} color={iconColor} />
-      <Text
-        variant={variant}
-        tone={tone}
-        color={color}
-        numberOfLines={numberOfLines}
-        style={styles.label}
-      >
+      <Text variant={variant} tone={tone} color={color} style={styles.label} {...textProps}>
         {label}
       </Text>
     </View>

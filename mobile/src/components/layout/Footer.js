@@ -10,9 +10,10 @@ const MIN_ACTION_WIDTH = 136;
 
 /**
  * The action bar at the bottom of a screen. It stays above the keyboard. Its children share one
- * row, and stack when large text makes them too wide. `note` is shown above them.
+ * row, and stack when large text makes them too wide. `note` is shown above them. With `fitContent`
+ * each action starts from the width of its label, so short labels stay in one row.
  */
-export function Footer({ note, style, children }) {
+export function Footer({ note, fitContent = false, style, children }) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
@@ -31,7 +32,7 @@ export function Footer({ note, style, children }) {
           {Children.toArray(children).map(child => (
             <View
               key={child.key}
-              style={[styles.action, { flexBasis: MIN_ACTION_WIDTH * fontScale }]}
+              style={[styles.action, !fitContent && { flexBasis: MIN_ACTION_WIDTH * fontScale }]}
             >
               {child}
             </View>

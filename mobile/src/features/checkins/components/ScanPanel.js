@@ -4,11 +4,13 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon, Text, useEntryProgress } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { useStyles, useTheme } from '../../../theme';
+import { useMaxNoticeFontScale, useStyles, useTheme } from '../../../theme';
 
 // Shared by every panel, so that the frame above does not move between scans.
 export const PANEL_MIN_HEIGHT = 152;
 const ICON_CIRCLE_SIZE = 52;
+// The panel does not scroll, and shares the screen with the camera frame.
+const MAX_FONT_SCALE = 1.5;
 const HAPTIC_TYPES = { success: 'success', warning: 'warning', danger: 'error' };
 
 /** The panel before the first scan, and while a scan `isPending`. */
@@ -38,6 +40,10 @@ export function ScanPrompt({ isPending }) {
 export function ScanPanel({ tone, icon, overline, title, subtitle, message, children }) {
   const { fill, onFill } = useTheme().color[tone];
   const styles = useStyles(createStyles);
+  const textProps = {
+    color: onFill,
+    maxFontSizeMultiplier: Math.min(useMaxNoticeFontScale(), MAX_FONT_SCALE),
+  };
   const { haptics } = useServices();
   const progress = useEntryProgress();
   const entryStyle = useAnimatedStyle(() => ({
@@ -62,25 +68,25 @@ export function ScanPanel({ tone, icon, overline, title, subtitle, message, chil
         </View>
         <View style={styles.titles}>
           {overline && (
-            <Text variant="bodyStrong" color={onFill}>
+            <Text variant="bodyStrong" {...textProps}>
               {overline}
             </Text>
           )}
           <Text
             variant={overline ? 'headingLarge' : 'headingMedium'}
-            color={onFill}
+            {...textProps}
             numberOfLines={2}
           >
             {title}
           </Text>
           {subtitle && (
-            <Text variant="bodyStrong" color={onFill}>
+            <Text variant="bodyStrong" {...textProps}>
               {subtitle}
             </Text>
           )}
         </View>
       </View>
-      {message && <Text color={onFill}>{message}</Text>}
+      {message && <Text {...textProps}>{message}</Text>}
       {children}
     </Animated.View>
   );

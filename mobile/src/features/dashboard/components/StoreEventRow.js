@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { IconLabel, NumberTile, ProgressBar, Tag, Text, Touchable } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
+import { useHasRowArtwork, useStyles, useTheme } from '../../../theme';
 import { formatDate, getDayOffset } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -17,10 +17,12 @@ export const StoreEventRow = memo(({ event, isHidden, onPress }) => {
   const styles = useStyles(createStyles);
   const category = useTheme().category[event.game.category];
   const lineCount = Math.ceil(useWindowDimensions().fontScale);
+  const isSingleRow = useHasRowArtwork();
   const { timeZone } = event.store;
   const { formatTime } = useTimeFormatter(timeZone);
   const dayOffset = getDayOffset(event.startsAt, timeZone);
   const isSoon = dayOffset >= 0 && dayOffset < WEEKDAY_RANGE_DAYS;
+  const status = <EventStatus event={event} isHidden={isHidden} color={category.text} />;
 
   return (
     <Touchable onPress={() => onPress(event)} style={styles.row}>
@@ -38,8 +40,9 @@ export const StoreEventRow = memo(({ event, isHidden, onPress }) => {
           label={joinDetails(formatTime(event.startsAt), event.game.name)}
           numberOfLines={lineCount}
         />
+        {!isSingleRow && <View style={styles.stackedStatus}>{status}</View>}
       </View>
-      <EventStatus event={event} isHidden={isHidden} color={category.text} />
+      {isSingleRow && status}
     </Touchable>
   );
 });
@@ -78,5 +81,6 @@ const createStyles = theme => ({
     paddingVertical: theme.spacing[3],
   },
   titles: { flex: 1 },
+  stackedStatus: { alignItems: 'flex-start', marginTop: theme.spacing[1] },
   seats: { minWidth: theme.size.listRow, gap: theme.spacing[1] },
 });

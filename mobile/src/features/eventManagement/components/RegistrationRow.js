@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Button, Icon, Tag, Text, Touchable } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useHasRowArtwork, useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { describePlayer } from '../../checkins/registrationList';
 
@@ -39,12 +39,13 @@ export const RegistrationRow = memo(function RegistrationRowContent({
   onAdmit,
 }) {
   const styles = useStyles(createStyles);
+  const hasArtwork = useHasRowArtwork();
   const { displayName, status, queuedScan } = registration;
   const needsAdmission = status === 'waitlisted' || (status === 'registered' && !onCheckIn);
   return (
     <View style={styles.row}>
       <Touchable onPress={() => onOpenMenu(registration)} style={styles.player}>
-        <Avatar name={displayName} avatarUrl={registration.avatarUrl} />
+        {hasArtwork && <Avatar name={displayName} avatarUrl={registration.avatarUrl} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {displayName}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { EventManagementScreen } from './EventManagementScreen';
-import { buildErrorResponse, buildInstant, buildPage } from '../../../../testing';
+import { buildErrorResponse, buildInstant, buildPage, setUpLargeText } from '../../../../testing';
 import {
   buildCheckedInRegistration,
   buildNumberedPlayers,
@@ -226,5 +226,16 @@ describe('with 512 players', () => {
 
     expect(screen.getByText('Player 40')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Player \d+$/).length).toBeLessThan(30);
+  });
+});
+
+describe('with text at 200%', () => {
+  setUpLargeText();
+
+  test('a row omits the avatar', async () => {
+    await renderManagement();
+
+    await screen.findByText('Zoë Quill');
+    expect(screen.queryByText('Z', { includeHiddenElements: true })).toBeNull();
   });
 });

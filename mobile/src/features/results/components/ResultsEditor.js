@@ -5,13 +5,16 @@ import { AccessibilityInfo, View } from 'react-native';
 import { ResultList } from './ResultList';
 import { ResultsFooter } from './ResultsFooter';
 import { Button, Header, ProgressBar, SearchField, Text, useConfirm } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useScaledWidth, useStyles } from '../../../theme';
 import { joinDetails, matchesSearchText } from '../../../utils/text';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { filterByStatus } from '../../checkins/registrationList';
 import { describeErrors, findRowErrors, findUnplacedPlayers } from '../resultEntries';
 import { useResultDraft } from '../useResultDraft';
 import { useResultSubmission } from '../useResultSubmission';
+
+const SEARCH_LABEL = 'Find a player';
+const MIN_FULL_LABEL_WIDTH = 280;
 
 const DISCARD_CONFIRMATION = {
   icon: 'pencil-off-outline',
@@ -40,6 +43,7 @@ function useImportedResults(replaceResults) {
 
 export function ResultsEditor({ event, registrations, savedResults, onRefresh }) {
   const styles = useStyles(createStyles);
+  const scaledWidth = useScaledWidth();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const listRef = useRef(null);
@@ -133,7 +137,8 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
           <SearchField
             value={searchText}
             onChangeText={setSearchText}
-            placeholder="Find a player"
+            aria-label={SEARCH_LABEL}
+            placeholder={scaledWidth < MIN_FULL_LABEL_WIDTH ? 'Find' : SEARCH_LABEL}
             style={styles.search}
           />
           <Button

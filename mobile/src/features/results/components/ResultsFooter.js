@@ -1,8 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Footer, IconLabel } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useMaxNoticeFontScale, useStyles } from '../../../theme';
 import { useIsServerReachable } from '../../connectivity/reachability';
 
 function getNotice({ errorSummary, hasPlayers, isComplete, isOutdated }) {
@@ -37,6 +37,8 @@ export function ResultsFooter({
   onFinalize,
 }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const maxFontScale = useMaxNoticeFontScale();
   const isServerReachable = useIsServerReachable();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
@@ -46,11 +48,13 @@ export function ResultsFooter({
   }
   return (
     <Footer
+      fitContent={fontScale > 1}
       style={styles.footer}
       note={
         <View style={styles.notice}>
           <IconLabel
             variant="label"
+            maxFontSizeMultiplier={maxFontScale}
             {...getNotice({ errorSummary, hasPlayers, isComplete, isOutdated })}
             style={styles.label}
           />

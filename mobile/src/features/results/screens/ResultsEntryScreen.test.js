@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { ResultsEntryScreen } from './ResultsEntryScreen';
 import { createMemoryStorage } from '../../../../dev/fakes/deviceState';
-import { buildErrorResponse, buildPage } from '../../../../testing';
+import { buildErrorResponse, buildPage, setUpLargeText } from '../../../../testing';
 import {
   buildCheckedInRegistration,
   buildNumberedPlayers,
@@ -225,5 +225,23 @@ describe('with 512 players', () => {
 
     const renderedNames = ResultCell.mock.calls.map(([props]) => props.label.split(' of ')[1]);
     expect(new Set(renderedNames)).toEqual(new Set(['Player 3']));
+  });
+});
+
+describe('with text at 200%', () => {
+  setUpLargeText();
+
+  test('the search field shortens its placeholder and keeps its label', async () => {
+    await renderResults();
+
+    expect(screen.getByLabelText('Find a player')).toHaveProp('placeholder', 'Find');
+  });
+
+  test.each([/^Offline/, /^Tap players/])('the notice %s limits its font scale', async text => {
+    const { setOnline } = await renderResults();
+
+    await setOnline(false);
+
+    expect(await screen.findByText(text)).toHaveProp('maxFontSizeMultiplier', 1.3);
   });
 });

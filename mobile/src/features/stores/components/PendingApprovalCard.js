@@ -55,7 +55,12 @@ const createStyles = theme => ({
     backgroundColor: theme.color.brand.fill,
   },
   title: { flex: 1 },
-  steps: { flexDirection: 'row', gap: theme.spacing[1.5], marginTop: theme.spacing[1] },
+  steps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: theme.spacing[1.5],
+    marginTop: theme.spacing[1],
+  },
   step: { flexGrow: 1, flexShrink: 1, gap: theme.spacing[2] },
   track: { backgroundColor: theme.color.stroke.strong },
 });

@@ -11,6 +11,8 @@ const WORLD_CAMERA = { center: { lat: 35, lng: -40 }, zoom: 1 };
 const CITY_ZOOM = 12;
 const STREET_ZOOM = 15;
 const MAP_ASPECT_RATIO = 1.45;
+// At a larger scale the instruction covers the pin.
+const MAX_INSTRUCTION_FONT_SCALE = 1.1;
 
 /** A map with a draggable pin. `value` is null until the organizer has placed the pin. */
 export function PositionField({ value, error, onChange }) {
@@ -75,6 +77,7 @@ export function PositionField({ value, error, onChange }) {
           icon={pinPosition ? 'cursor-move' : 'magnify'}
           label={pinPosition ? 'Tap your door or drag the pin' : 'Find your city to place the pin'}
           variant="label"
+          maxFontSizeMultiplier={MAX_INSTRUCTION_FONT_SCALE}
           color={color.fg.inverse}
           style={styles.instruction}
         />

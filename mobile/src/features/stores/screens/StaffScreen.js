@@ -15,6 +15,7 @@ import {
   useConfirm,
   useErrorToast,
 } from '../../../components';
+import { useHasRowArtwork } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentUser } from '../../accounts/queries';
@@ -133,10 +134,15 @@ export function StaffScreen() {
 }
 
 function MemberRow({ member, isCurrentUser, trailing }) {
+  const hasArtwork = useHasRowArtwork();
   const name = getMemberName(member);
   return (
     <ListRow
-      leading={<Avatar name={name} avatarUrl={member.avatarUrl} highlighted={isCurrentUser} />}
+      leading={
+        hasArtwork && (
+          <Avatar name={name} avatarUrl={member.avatarUrl} highlighted={isCurrentUser} />
+        )
+      }
       title={name}
       subtitle={joinDetails(
         isCurrentUser ? 'You' : member.displayName && member.email,

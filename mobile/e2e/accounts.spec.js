@@ -1,5 +1,6 @@
 import { callControl, expect, openApp, test } from './support';
-import { fillField, getButton, openSettings, readMailedCode, signIn } from './support/accountSteps';
+import { openSettings, readMailedCode, signIn } from './support/accountSteps';
+import { fillField, getButton } from './support/pageActions';
 
 const getReminders = page => callControl(page, 'getScheduledNotifications');
 

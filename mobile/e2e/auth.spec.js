@@ -1,12 +1,6 @@
 import { callControl, expect, openApp, setAirplaneMode, test, TEST_PASSWORD } from './support';
-import {
-  fillField,
-  getButton,
-  openSettings,
-  readMailedCode,
-  signIn,
-  signUp,
-} from './support/accountSteps';
+import { openSettings, readMailedCode, signIn, signUp } from './support/accountSteps';
+import { fillField, getButton } from './support/pageActions';
 
 const NEW_PASSWORD = 'a different password';
 

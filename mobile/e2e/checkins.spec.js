@@ -1,16 +1,14 @@
 import { decodeQrCode, expect, openApp, setAirplaneMode, test } from './support';
 import {
-  clickButton,
-  clickDialogButton,
   createOpenEvent,
-  dropNextResponse,
   fetchRegistrations,
   getScanResult,
-  getVisibleText,
   openScanner,
   scanCode,
   scanPass,
 } from './support/counter';
+import { getVisibleText, pressButton, pressDialogButton } from './support/pageActions';
+import { dropNextResponse } from './support/requestFaults';
 
 test("scanning the code on a player's screen checks them in once", async ({
   api,
@@ -104,8 +102,8 @@ test('a scan that syncs after finalize offers to reopen the event and applies', 
   await api.completeEvent(scenario.organizer, scenario.event, [winnerRegistration]);
   await setAirplaneMode(page, false);
 
-  await clickButton(page, 'Review');
-  await clickDialogButton(page, 'Reopen event and check in');
+  await pressButton(page, 'Review');
+  await pressDialogButton(page, 'Reopen event and check in');
 
   await expect
     .poll(() => fetchRegistrations(api, scenario))
@@ -118,11 +116,11 @@ test('without the camera a player is checked in by name, ignoring accents', asyn
 }) => {
   const scenario = await createOpenEvent(api, ['Zoë Quill', 'NovaFinch']);
   await openScanner(page, scenario.organizer, { permissions: { camera: 'blocked' } });
-  await clickButton(page, 'Check in by name');
+  await pressButton(page, 'Check in by name');
   await expect(page.getByRole('searchbox')).toBeFocused();
 
   await page.keyboard.type('ZOE');
-  await clickButton(page, /^Check in /);
+  await pressButton(page, /^Check in /);
 
   await expect
     .poll(() => fetchRegistrations(api, scenario))

@@ -1,13 +1,7 @@
 import { expect, openApp, test } from './support';
-import { dropNextResponse } from './support/counter';
-import {
-  expectText,
-  fillField,
-  fillNewEvent,
-  pickStart,
-  pressButton,
-  selectRadio,
-} from './support/storeScreens';
+import { expectText, fillField, pressButton, selectRadio } from './support/pageActions';
+import { dropNextResponse } from './support/requestFaults';
+import { fillNewEvent, pickStart } from './support/storeScreens';
 
 async function getStoreEvents(api, organizer) {
   return (await api.sendRequest(organizer, 'GET /me/store/events')).items;

@@ -1,16 +1,14 @@
 import { decodeQrCode, expect, openApp, test } from './support';
 import {
-  clickButton,
-  clickDialogButton,
   createOpenEvent,
   createRunningEvent,
-  dropNextResponse,
   fetchRegistrations,
   getScanResult,
-  getVisibleText,
   openEventManagement,
   scanCode,
 } from './support/counter';
+import { getVisibleText, pressButton, pressDialogButton } from './support/pageActions';
+import { dropNextResponse } from './support/requestFaults';
 
 const FULL_EVENT_NAMES = ['NovaFinch', 'Quillon', 'Emberwick'];
 
@@ -20,18 +18,18 @@ function getPlayerRow(page, displayName) {
 
 async function choosePlayerAction(page, displayName, actionName) {
   await getPlayerRow(page, displayName).click();
-  await clickDialogButton(page, actionName);
+  await pressDialogButton(page, actionName);
 }
 
 async function chooseEventAction(page, actionName) {
-  await clickButton(page, 'Event actions');
-  await clickDialogButton(page, actionName);
+  await pressButton(page, 'Event actions');
+  await pressDialogButton(page, actionName);
 }
 
 async function addGuest(page, displayName) {
-  await clickButton(page, 'Add walk-in');
+  await pressButton(page, 'Add walk-in');
   await page.getByLabel('Guest’s name').fill(displayName);
-  await clickButton(page, 'Add guest');
+  await pressButton(page, 'Add guest');
 }
 
 async function fetchLatestNotification(api, player) {
@@ -67,7 +65,7 @@ test('a guest is added once when the response is lost and the request is retried
   await addGuest(page, 'Ada Lovelace');
   await expect(page.getByRole('dialog')).toContainText('Can’t reach Turnout');
 
-  await clickButton(page, 'Add guest');
+  await pressButton(page, 'Add guest');
 
   await expect(page.getByText('Ada Lovelace is checked in')).toBeVisible();
   await expect(getPlayerRow(page, 'Ada Lovelace Walk-in')).toHaveCount(1);
@@ -81,7 +79,7 @@ test('a walk-in to a full event gets the raised seat ahead of the waitlist', asy
   await openEventManagement(page, organizer);
   await addGuest(page, 'Ada Lovelace');
 
-  await clickDialogButton(page, 'Raise capacity');
+  await pressDialogButton(page, 'Raise capacity');
 
   await expect(getPlayerRow(page, 'Ada Lovelace')).toContainText('Walk-in');
   await expect(getPlayerRow(page, 'Emberwick')).toContainText('Waitlist #1');
@@ -97,10 +95,10 @@ test("scanning the personal code on a player's profile adds their account", asyn
   const playerPage = await createDevice();
   await openApp(playerPage, player);
   await playerPage.getByRole('tab', { name: 'Profile' }).click();
-  await clickButton(playerPage, 'Personal code');
+  await pressButton(playerPage, 'Personal code');
   await openEventManagement(page, scenario.organizer);
-  await clickButton(page, 'Add walk-in');
-  await clickDialogButton(page, /^Scan a personal code/);
+  await pressButton(page, 'Add walk-in');
+  await pressDialogButton(page, /^Scan a personal code/);
 
   await scanCode(page, await decodeQrCode(playerPage));
 
@@ -133,7 +131,7 @@ test('a removed player leaves the list and is notified', async ({ api, page }) =
   await openEventManagement(page, organizer);
 
   await choosePlayerAction(page, 'NovaFinch', 'Remove from event');
-  await clickDialogButton(page, 'Remove player');
+  await pressDialogButton(page, 'Remove player');
 
   await expect(page.getByText('No players yet')).toBeVisible();
   expect(await fetchLatestNotification(api, players[0])).toMatchObject({
@@ -145,8 +143,8 @@ test('a waitlisted player who is present is admitted', async ({ api, page }) => 
   const { organizer } = await createOpenEvent(api, FULL_EVENT_NAMES, { capacity: 2 });
   await openEventManagement(page, organizer);
 
-  await clickButton(page, 'Admit Emberwick');
-  await clickDialogButton(page, 'Raise capacity');
+  await pressButton(page, 'Admit Emberwick');
+  await pressDialogButton(page, 'Raise capacity');
 
   await expect(getPlayerRow(page, 'Emberwick')).toContainText('Checked in');
 });
@@ -157,7 +155,7 @@ test("an announcement reaches the event's players", async ({ api, page }) => {
   await chooseEventAction(page, 'Send an announcement');
 
   await page.getByLabel('Message').fill('Use the side entrance.');
-  await clickButton(page, 'Send announcement');
+  await pressButton(page, 'Send announcement');
 
   await expect(getVisibleText(page, 'Sent to 1 player')).toBeVisible();
   expect(await fetchLatestNotification(api, players[0])).toMatchObject({

@@ -1,5 +1,6 @@
 import { callControl, expect, openApp, setServerReachable, test } from './support';
-import { getButton, openNotifications } from './support/accountSteps';
+import { openNotifications } from './support/accountSteps';
+import { getButton } from './support/pageActions';
 
 const DAY_MS = 86_400_000;
 

@@ -1,5 +1,6 @@
 import { expect, openApp, test } from './support';
-import { getButton, openSettings } from './support/accountSteps';
+import { openSettings } from './support/accountSteps';
+import { getButton } from './support/pageActions';
 
 test.use({ viewport: { width: 1280, height: 720 } });
 

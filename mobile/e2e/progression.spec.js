@@ -1,9 +1,9 @@
 import { PNG } from 'pngjs';
 
 import { callControl, expect, openApp, setAirplaneMode, test } from './support';
-import { getButton } from './support/accountSteps';
 import { createOpenEvent } from './support/counter';
-import { openEvent, openTab, skipCelebrations, waitUntilSaved } from './support/player';
+import { getButton, openTab } from './support/pageActions';
+import { openEvent, skipCelebrations, waitUntilSaved } from './support/player';
 
 async function createTwoPlayerEvent(api) {
   const { organizer, event, players, registrations } = await createOpenEvent(api, [

@@ -1,6 +1,7 @@
 import { callControl, decodeQrCode, expect, openApp, setAirplaneMode, test } from './support';
-import { getButton, signUp } from './support/accountSteps';
-import { openEvent, openTab, waitUntilSaved } from './support/player';
+import { signUp } from './support/accountSteps';
+import { getButton, openTab } from './support/pageActions';
+import { openEvent, waitUntilSaved } from './support/player';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 const DAY_MS = 86_400_000;

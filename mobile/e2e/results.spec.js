@@ -1,22 +1,20 @@
 import { callControl, expect, setAirplaneMode, test } from './support';
 import {
-  clickButton,
-  clickDialogButton,
   createOpenEvent,
   createRunningEvent,
   fetchRegistrations,
   finalizeResults,
-  getVisibleText,
   openEventManagement,
   openResultsEntry,
   previewPastedStandings,
 } from './support/counter';
+import { getVisibleText, pressButton, pressDialogButton } from './support/pageActions';
 
 const FINISHING_ORDER = ['Quillon', 'Bramblejack', 'mothlight', 'NovaFinch'];
 
 async function placePlayers(page, displayNames) {
   for (const displayName of displayNames) {
-    await clickButton(page, displayName);
+    await pressButton(page, displayName);
   }
 }
 
@@ -33,9 +31,9 @@ test('finalizing awards XP by placement and marks the absent player as a no-show
     await api.checkInRegistration(scenario.organizer, registration);
   }
   await openEventManagement(page, scenario.organizer);
-  await clickButton(page, 'Start event');
-  await clickDialogButton(page, 'Start event');
-  await clickButton(page, 'Enter results');
+  await pressButton(page, 'Start event');
+  await pressDialogButton(page, 'Start event');
+  await pressButton(page, 'Enter results');
   await placePlayers(page, FINISHING_ORDER);
 
   await finalizeResults(page);
@@ -61,7 +59,7 @@ test('a missing placement blocks Finalize and scrolls to its highlighted row', a
   await api.sendRequest(organizer, `PUT /events/${event.id}/results`, { results });
   await openResultsEntry(page, organizer);
 
-  await clickButton(page, 'Finalize');
+  await pressButton(page, 'Finalize');
 
   await expect(page.getByRole('button', { name: 'NovaFinch Needs a placement' })).toBeInViewport();
   expect(await api.sendRequest(organizer, `GET /events/${event.id}`)).toMatchObject({
@@ -75,9 +73,9 @@ test('a reopened event is corrected and its XP moves', async ({ api, page }) => 
   await placePlayers(page, ['Quillon', 'NovaFinch']);
   await finalizeResults(page);
 
-  await clickButton(page, 'Reopen event');
-  await clickDialogButton(page, 'Reopen event');
-  await clickButton(page, 'Enter results');
+  await pressButton(page, 'Reopen event');
+  await pressDialogButton(page, 'Reopen event');
+  await pressButton(page, 'Enter results');
   await page.getByLabel('Placement of Quillon').fill('2');
   await page.getByLabel('Placement of NovaFinch').fill('1');
   await finalizeResults(page);
@@ -94,14 +92,14 @@ test('results entered offline survive a restart and are finalized online', async
   await openEventManagement(page, organizer);
   await resultsResponse;
   await setAirplaneMode(page, true);
-  await clickButton(page, 'Enter results');
+  await pressButton(page, 'Enter results');
   await placePlayers(page, FINISHING_ORDER);
   await expect(page.getByText('Ready to finalize')).toBeVisible();
 
   await page.reload();
   await setAirplaneMode(page, false);
-  await clickButton(page, 'Manage');
-  await clickButton(page, 'Enter results');
+  await pressButton(page, 'Manage');
+  await pressButton(page, 'Enter results');
   await finalizeResults(page);
 
   expect(await fetchXp(api, players)).toEqual([90, 80, 70, 60]);
@@ -115,10 +113,10 @@ test('a picked standings file fills placements and records', async ({ api, page 
     type: 'text/csv',
     text: 'Rank,Name,Wins,Losses\n1,"Quill, Zoe",3,0\n2,MOTHLIGHT,1,2\n',
   });
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
 
-  await clickButton(page, /^Choose a file/);
-  await clickButton(page, 'Use these standings');
+  await pressButton(page, /^Choose a file/);
+  await pressButton(page, 'Use these standings');
 
   await expect(page.getByLabel('Placement of mothlight')).toHaveValue('2');
   await expect(page.getByLabel('Wins of Zoë Quill')).toHaveValue('3');
@@ -130,12 +128,12 @@ test('an unknown name in pasted standings becomes a guest in the final standings
 }) => {
   const { organizer, event } = await createRunningEvent(api, ['NovaFinch']);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await previewPastedStandings(page, 'Rank\tName\n1\tAda Lovelace\n2\tNovaFinch');
 
-  await clickButton(page, /Ada Lovelace/);
+  await pressButton(page, /Ada Lovelace/);
   await page.getByRole('radio', { name: 'Add as a guest' }).click();
-  await clickButton(page, 'Use these standings');
+  await pressButton(page, 'Use these standings');
   await finalizeResults(page);
 
   const standings = await api.sendRequest(organizer, `GET /events/${event.id}/standings`);
@@ -149,12 +147,12 @@ test('an imported player who missed the check-in is admitted and earns XP', asyn
   const { organizer, event, players } = await createOpenEvent(api, ['NovaFinch']);
   await api.startEvent(organizer, event);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await previewPastedStandings(page, 'Rank,Name\n1,novafinch');
 
-  await clickButton(page, /1 possible match/);
+  await pressButton(page, /1 possible match/);
   await page.getByRole('radio', { name: /^NovaFinch/ }).click();
-  await clickButton(page, 'Use these standings');
+  await pressButton(page, 'Use these standings');
   await finalizeResults(page);
 
   expect(await fetchXp(api, players)).toEqual([60]);
@@ -164,13 +162,13 @@ test('a pick between two candidates is remembered for the next import', async ({
   const standingsText = 'Rank,Name\n1,Sam Reed';
   const { organizer } = await createRunningEvent(api, ['SAM REED', 'Sam Réed']);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await previewPastedStandings(page, standingsText);
-  await clickButton(page, /2 possible matches/);
+  await pressButton(page, /2 possible matches/);
   await page.getByRole('radio', { name: /^Sam Réed/ }).click();
-  await clickButton(page, 'Use these standings');
+  await pressButton(page, 'Use these standings');
 
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await previewPastedStandings(page, standingsText);
 
   await expect(getVisibleText(page, 'Matched to Sam Réed')).toBeVisible();

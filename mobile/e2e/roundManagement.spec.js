@@ -1,11 +1,11 @@
 import { callControl, expect, test } from './support';
+import { expectText, pressButton, selectRadio } from './support/pageActions';
 import {
   createTournament,
   openRoundManagement,
   saveWin,
   selectRoundOption,
 } from './support/rounds';
-import { expectText, pressButton, selectRadio } from './support/storeScreens';
 
 const getSeat = (page, { displayName }) => page.getByRole('checkbox', { name: displayName });
 

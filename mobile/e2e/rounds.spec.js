@@ -1,4 +1,5 @@
 import { callControl, expect, openApp, setAirplaneMode, test } from './support';
+import { expectText, fillField, pressButton, selectRadio } from './support/pageActions';
 import {
   createTournament,
   openLiveRound,
@@ -6,7 +7,6 @@ import {
   saveTableResult,
   saveWin,
 } from './support/rounds';
-import { expectText, fillField, pressButton, selectRadio } from './support/storeScreens';
 
 const TWO_TABLES = [
   [0, 1],
@@ -69,7 +69,8 @@ test('a 5-player Swiss event runs from check-in to XP', async ({ api, page, crea
   }
   await finalizeEvent(page);
 
-  await expectHistoryXp(await createDevice(), tournament.players[0], 100);
+  // With byes two players can end undefeated, so the random pairings decide who leads.
+  await expectHistoryXp(await createDevice(), await tournament.getLeader(), 100);
 });
 
 test('a 7-player pod event with a final table runs from check-in to XP', async ({

@@ -5,23 +5,25 @@ import { format } from 'date-fns/format';
 import { decodeQrCode, expect, openApp, test } from './support';
 import { signUp } from './support/accountSteps';
 import {
-  clickDialogButton,
   finalizeResults,
   getScanResult,
   previewPastedStandings,
   scanCode,
 } from './support/counter';
-import { openTab } from './support/player';
 import {
   expectText,
   fillField,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  selectRadio,
+} from './support/pageActions';
+import {
   fillNewEvent,
   fillStoreDetails,
   inviteStaff,
   joinStore,
   pickStart,
-  pressButton,
-  selectRadio,
 } from './support/storeScreens';
 
 // This zone has no daylight saving time, so a picked wall-clock time is never ambiguous.
@@ -124,13 +126,13 @@ test('a store runs its first week in the app', async ({ api, page: ownerPage, cr
     await pressButton(employeePage, 'Add walk-in');
     await fillField(employeePage, 'Guest’s name', 'Ada Lovelace');
     await pressButton(employeePage, 'Add guest');
-    await clickDialogButton(employeePage, 'Raise capacity');
+    await pressDialogButton(employeePage, 'Raise capacity');
     await expectText(employeePage, 'Ada Lovelace is checked in');
   });
 
   await test.step('the employee imports the standings and finalizes', async () => {
     await pressButton(employeePage, 'Start event');
-    await clickDialogButton(employeePage, 'Start event');
+    await pressDialogButton(employeePage, 'Start event');
     await pressButton(employeePage, 'Enter results');
     await pressButton(employeePage, 'Import');
     await previewPastedStandings(employeePage, STANDINGS_TEXT);
@@ -150,7 +152,7 @@ test('a store runs its first week in the app', async ({ api, page: ownerPage, cr
     await openTab(ownerPage, 'Finished');
     await pressButton(ownerPage, /Winter Catan Open.*3 players/);
     await pressButton(ownerPage, 'Reopen event');
-    await clickDialogButton(ownerPage, 'Reopen event');
+    await pressDialogButton(ownerPage, 'Reopen event');
     await pressButton(ownerPage, 'Enter results');
     await fillField(ownerPage, 'Placement of NovaFinch', '1');
     await fillField(ownerPage, 'Placement of Zoë Quill', '2');

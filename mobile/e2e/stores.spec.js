@@ -1,15 +1,11 @@
 import { callControl, expect, openApp, PLAYER_POSITION, test } from './support';
-import { openTab } from './support/player';
+import { expectText, fillField, openTab, pressButton, selectRadio } from './support/pageActions';
 import {
   createEmployee,
-  expectText,
-  fillField,
   fillNewEvent,
   fillStoreDetails,
   inviteStaff,
   joinStore,
-  pressButton,
-  selectRadio,
 } from './support/storeScreens';
 
 async function openStoreTab(page, organizer) {

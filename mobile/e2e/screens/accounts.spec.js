@@ -1,5 +1,6 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { fillField, getButton, openSettings } from '../support/accountSteps';
+import { openSettings } from '../support/accountSteps';
+import { fillField, getButton } from '../support/pageActions';
 
 const SETTINGS_SCREENS = [
   ['confirm-email', 'Confirm', 'Confirm email'],

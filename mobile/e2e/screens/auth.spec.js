@@ -1,5 +1,6 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { fillField, getButton, signIn } from '../support/accountSteps';
+import { signIn } from '../support/accountSteps';
+import { fillField, getButton } from '../support/pageActions';
 
 test('sign-in states', async ({ page, reviewScreen }) => {
   await openApp(page);

@@ -1,14 +1,13 @@
 import { callControl, expect, setAirplaneMode, test } from '../support';
 import {
-  clickButton,
   createOpenEvent,
   getScanResult,
-  getVisibleText,
   openEventManagement,
   openScanner,
   scanCode,
   scanPass,
 } from '../support/counter';
+import { getVisibleText, pressButton } from '../support/pageActions';
 
 test('scanner results online', async ({ api, page, reviewScreen }) => {
   const { organizer, registrations } = await createOpenEvent(api, ['NovaFinch', 'Quillon']);
@@ -38,7 +37,7 @@ test('scanner offline, and a scan rejected at sync', async ({ api, page, reviewS
 
   await api.completeEvent(organizer, event, [registrations[1]]);
   await setAirplaneMode(page, false);
-  await clickButton(page, 'Review');
+  await pressButton(page, 'Review');
   await expect(page.getByText('Unknown pass')).toBeVisible();
   await reviewScreen('scanner-rejected-scans');
 });
@@ -56,12 +55,12 @@ test('scanner loading and unavailable', async ({ api, page, reviewScreen }) => {
   await page.evaluate(() => {
     window.turnoutServices.permissions.requestPermission = () => new Promise(() => {});
   });
-  await clickButton(page, 'Scan QR');
+  await pressButton(page, 'Scan QR');
   await reviewScreen('scanner-loading');
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await page.route(`**/api/events/${event.id}`, route => route.fulfill({ status: 404 }));
-  await clickButton(page, 'Scan QR');
+  await pressButton(page, 'Scan QR');
   await expect(getVisibleText(page, 'Not available')).toBeVisible();
   await reviewScreen('scanner-error');
 });

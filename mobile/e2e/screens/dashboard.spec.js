@@ -1,6 +1,7 @@
 import { openApp, setAirplaneMode, test } from '../support';
-import { createOpenEvent, reviewLoadFailure } from '../support/counter';
-import { expectText } from '../support/storeScreens';
+import { createOpenEvent } from '../support/counter';
+import { expectText } from '../support/pageActions';
+import { reviewLoadFailure } from '../support/requestFaults';
 
 const UPCOMING_EVENTS = [
   { title: 'Sunday League', gameId: 'catan', capacity: 4, startsInHours: 50 },

@@ -1,11 +1,6 @@
 import { expect, openApp, test } from '../support';
-import {
-  expectText,
-  fillField,
-  fillNewEvent,
-  pressButton,
-  selectRadio,
-} from '../support/storeScreens';
+import { expectText, fillField, pressButton, selectRadio } from '../support/pageActions';
+import { fillNewEvent } from '../support/storeScreens';
 
 test('new event', async ({ api, page, reviewScreen }) => {
   await openApp(page, await api.createOrganizer({ currency: 'EUR' }));

@@ -1,12 +1,7 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import {
-  clickButton,
-  clickDialogButton,
-  createOpenEvent,
-  getVisibleText,
-  openEventManagement,
-  reviewLoadFailure,
-} from '../support/counter';
+import { createOpenEvent, openEventManagement } from '../support/counter';
+import { getVisibleText, pressButton, pressDialogButton } from '../support/pageActions';
+import { reviewLoadFailure } from '../support/requestFaults';
 
 const PLAYER_NAMES = [
   'Bramblejack',
@@ -39,16 +34,16 @@ test('event management with players, online and offline', async ({ api, page, re
   await expect(page.getByText('GoblinAunt')).toBeVisible();
   await reviewScreen('management');
 
-  await clickButton(page, 'Add walk-in');
+  await pressButton(page, 'Add walk-in');
   await reviewScreen('management-walk-in');
-  await clickDialogButton(page, 'Close');
+  await pressDialogButton(page, 'Close');
 
   await setAirplaneMode(page, true);
-  await clickButton(page, 'Check in Emberwick');
+  await pressButton(page, 'Check in Emberwick');
   await expect(getVisibleText(page, '1 check-in queued')).toBeVisible();
   await reviewScreen('management-offline');
 
-  await clickButton(page, /^Emberwick/);
+  await pressButton(page, /^Emberwick/);
   await expect(page.getByRole('button', { name: 'Undo check-in' })).toBeEnabled();
   await reviewScreen('management-player-menu');
 });
@@ -58,10 +53,10 @@ test('event menu, announcement and finalized event', async ({ api, page, reviewS
     title: LONG_TITLE,
   });
   await openEventManagement(page, organizer);
-  await clickButton(page, 'Event actions');
+  await pressButton(page, 'Event actions');
   await reviewScreen('management-menu');
 
-  await clickDialogButton(page, 'Send an announcement');
+  await pressDialogButton(page, 'Send an announcement');
   await expect(page.getByLabel('Message')).toBeVisible();
   await reviewScreen('announcement');
 
@@ -70,7 +65,7 @@ test('event menu, announcement and finalized event', async ({ api, page, reviewS
   await reviewScreen('announcement-offline');
 
   await setAirplaneMode(page, false);
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await api.completeEvent(organizer, event, registrations);
   await expect(page.getByText('+100 XP')).toBeVisible();
   await reviewScreen('management-finalized');
@@ -89,14 +84,14 @@ test('a future event with rounds, then cancelled', async ({ api, page, reviewScr
     topCutSize: 0,
   });
   await openApp(page, organizer);
-  await clickButton(page, /Modern Showdown/);
+  await pressButton(page, /Modern Showdown/);
   await expect(page.getByRole('button', { name: /^Rounds/ })).toBeVisible();
   await reviewScreen('management-future');
 
-  await clickButton(page, 'Event actions');
-  await clickDialogButton(page, 'Cancel event');
+  await pressButton(page, 'Event actions');
+  await pressDialogButton(page, 'Cancel event');
   await expect(page.getByText('Cancel this event?')).toBeVisible();
-  await clickDialogButton(page, 'Cancel event');
+  await pressDialogButton(page, 'Cancel event');
   await expect(page.getByText('This event was cancelled')).toBeVisible();
   await reviewScreen('management-cancelled');
 });

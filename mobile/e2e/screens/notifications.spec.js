@@ -1,5 +1,6 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { getButton, openNotifications } from '../support/accountSteps';
+import { openNotifications } from '../support/accountSteps';
+import { getButton } from '../support/pageActions';
 
 const LIST_URL = '**/api/me/notifications';
 

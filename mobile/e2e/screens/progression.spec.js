@@ -1,7 +1,8 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { getButton } from '../support/accountSteps';
 import { createOpenEvent } from '../support/counter';
-import { holdRequests, openTab, skipCelebrations } from '../support/player';
+import { getButton, openTab } from '../support/pageActions';
+import { skipCelebrations } from '../support/player';
+import { holdRequests } from '../support/requestFaults';
 
 const PLAYER_NAMES = [
   'Bramblejack',

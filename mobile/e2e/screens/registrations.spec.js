@@ -1,6 +1,7 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { getButton } from '../support/accountSteps';
-import { holdRequests, openEvent, openTab } from '../support/player';
+import { getButton, openTab } from '../support/pageActions';
+import { openEvent } from '../support/player';
+import { holdRequests } from '../support/requestFaults';
 
 const LONG_TITLE =
   'Midwest Regional Championship Qualifier and Winter Charity Open, 第二回 Weekend One';

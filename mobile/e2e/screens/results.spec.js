@@ -1,14 +1,12 @@
 import { expect, setAirplaneMode, test } from '../support';
 import {
-  clickButton,
-  clickDialogButton,
   createOpenEvent,
   createRunningEvent,
-  getVisibleText,
   openResultsEntry,
   previewPastedStandings,
-  reviewLoadFailure,
 } from '../support/counter';
+import { getVisibleText, pressButton, pressDialogButton } from '../support/pageActions';
+import { reviewLoadFailure } from '../support/requestFaults';
 
 test('results entry, blocked and confirmed', async ({ api, page, reviewScreen }) => {
   const placedNames = [
@@ -27,21 +25,21 @@ test('results entry, blocked and confirmed', async ({ api, page, reviewScreen })
   await api.startEvent(organizer, event, registrations.slice(1));
   await openResultsEntry(page, organizer);
   for (const displayName of placedNames) {
-    await clickButton(page, displayName);
+    await pressButton(page, displayName);
   }
   await page.getByLabel('Wins of Bramblejack').fill('3');
   await reviewScreen('results-entry');
 
-  await clickButton(page, 'Finalize');
+  await pressButton(page, 'Finalize');
   await expect(page.getByText('1 player still needs a placement')).toBeVisible();
   await reviewScreen('results-blocked');
 
-  await clickButton(page, /^Quillon/);
-  await clickButton(page, 'Finalize');
+  await pressButton(page, /^Quillon/);
+  await pressButton(page, 'Finalize');
   await expect(page.getByRole('dialog')).toContainText('Emberwick');
   await reviewScreen('results-confirmation');
 
-  await clickDialogButton(page, 'Not yet');
+  await pressDialogButton(page, 'Not yet');
   await setAirplaneMode(page, true);
   await expect(page.getByRole('button', { name: 'Finalize' })).toBeDisabled();
   await reviewScreen('results-offline');
@@ -59,12 +57,12 @@ test('results entry loading, failed and empty', async ({ api, page, reviewScreen
 test('unsaved results, overtaken by another device', async ({ api, page, reviewScreen }) => {
   const { organizer, event, registrations } = await createRunningEvent(api, ['Quillon', 'Sam']);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Sam');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Sam');
+  await pressButton(page, 'Back');
   await expect(page.getByText('Unsaved results on this phone')).toBeVisible();
   await reviewScreen('management-unsaved-results');
 
-  await clickButton(page, 'Enter results');
+  await pressButton(page, 'Enter results');
   await api.sendRequest(organizer, `PUT /events/${event.id}/results`, {
     results: registrations.map(({ id }, index) => ({ registrationId: id, placement: index + 1 })),
   });
@@ -79,7 +77,7 @@ test('unsaved results, overtaken by another device', async ({ api, page, reviewS
 test('standings import offline and unavailable', async ({ api, page, reviewScreen }) => {
   const { organizer, event } = await createRunningEvent(api, []);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await setAirplaneMode(page, true);
   await expect(page.getByRole('button', { name: /^Choose a file/ })).toBeDisabled();
   await reviewScreen('import-offline');
@@ -93,7 +91,7 @@ test('standings import offline and unavailable', async ({ api, page, reviewScree
 test('standings import', async ({ api, page, reviewScreen }) => {
   const { organizer } = await createRunningEvent(api, ['Zoë Quill', 'Sam', 'Sam', 'mothlight']);
   await openResultsEntry(page, organizer);
-  await clickButton(page, 'Import');
+  await pressButton(page, 'Import');
   await previewPastedStandings(page, 'Name,Wins\nZoë Quill,3');
   await expect(page.getByRole('alert')).toBeVisible();
   await reviewScreen('import-unreadable');
@@ -105,7 +103,7 @@ test('standings import', async ({ api, page, reviewScreen }) => {
   await expect(page.getByText('Matched to Zoë Quill')).toBeVisible();
   await reviewScreen('import-preview');
 
-  await clickButton(page, 'Use these standings');
+  await pressButton(page, 'Use these standings');
   await expect(page.getByText('Who is “Sam”?')).toBeVisible();
   await reviewScreen('import-match-picker');
 });

@@ -1,12 +1,12 @@
 import { expect, openApp, setAirplaneMode, test } from '../support';
-import { holdRequests, openTab } from '../support/player';
+import { expectText, fillField, openTab, pressButton } from '../support/pageActions';
+import { holdRequests, reviewLoadFailure } from '../support/requestFaults';
 import {
   createTournament,
   openLiveRound,
   openRoundManagement,
   selectRoundOption,
 } from '../support/rounds';
-import { expectText, fillField, pressButton } from '../support/storeScreens';
 
 const ROUNDS_URL = '**/api/events/*/rounds';
 const OVERTIME_MS = 200_000;
@@ -20,22 +20,6 @@ function expireTimer(page) {
     overview.rounds.at(-1).endsAt = endsAt;
     await route.fulfill({ response, json: overview });
   });
-}
-
-/** Reviews the skeleton and the error state of the screen that `openScreen` opens, then retries. */
-async function reviewFailedLoad({ page, reviewScreen }, name, url, openScreen) {
-  await page.route(url, route => route.fulfill({ status: 500 }));
-  const releaseRequests = await holdRequests(page, url);
-  await openScreen();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await reviewScreen(`${name}-loading`);
-
-  releaseRequests();
-  await expectText(page, 'Try again');
-  await reviewScreen(`${name}-error`);
-
-  await page.unroute(url);
-  await pressButton(page, 'Try again');
 }
 
 test('a round in overtime', async ({ api, page, createDevice, reviewScreen }) => {
@@ -59,15 +43,18 @@ test('a round in overtime', async ({ api, page, createDevice, reviewScreen }) =>
 test('live round and standings while loading and failed', async ({ api, page, reviewScreen }) => {
   const { players, pairRound } = await createTournament(api, 2);
   await pairRound();
-  await reviewFailedLoad({ page, reviewScreen }, 'live-round', ROUNDS_URL, async () => {
+  await reviewLoadFailure({ page, reviewScreen }, 'live-round', ROUNDS_URL, async () => {
     await openApp(page, players[0]);
     await openTab(page, 'My events');
     await pressButton(page, /^Notifications/);
     await pressButton(page, /pairings are up/);
   });
 
-  await reviewFailedLoad({ page, reviewScreen }, 'round-standings', `${ROUNDS_URL}/standings`, () =>
-    pressButton(page, /Standings so far/),
+  await reviewLoadFailure(
+    { page, reviewScreen },
+    'round-standings',
+    `${ROUNDS_URL}/standings`,
+    () => pressButton(page, /Standings so far/),
   );
   await expectText(page, 'How ties are broken');
 });
@@ -80,7 +67,7 @@ test('an earlier round while loading and failed', async ({ api, page, reviewScre
   await openRoundManagement(page, organizer);
   await selectRoundOption(page, 'Correct an earlier round');
 
-  await reviewFailedLoad({ page, reviewScreen }, 'round-earlier', /roundNumber=1/, () =>
+  await reviewLoadFailure({ page, reviewScreen }, 'round-earlier', /roundNumber=1/, () =>
     pressButton(page, 'Round 1 of 3'),
   );
   await expectText(page, /Tap a table to correct it/);
@@ -96,7 +83,7 @@ test('manual pairing from loading to a rematch', async ({ api, page, reviewScree
     await reportResult(organizer, matches[0], [2, 0]);
   }
   await openRoundManagement(page, organizer);
-  await reviewFailedLoad({ page, reviewScreen }, 'round-manual-pairing', /roundNumber=all/, () =>
+  await reviewLoadFailure({ page, reviewScreen }, 'round-manual-pairing', /roundNumber=all/, () =>
     selectRoundOption(page, 'Pair round 3 by hand'),
   );
 

@@ -1,6 +1,6 @@
 import { expect, setAirplaneMode, test } from '../support';
+import { expectText, fillField, pressButton, selectRadio } from '../support/pageActions';
 import { createTournament, openLiveRound, openRoundManagement } from '../support/rounds';
-import { expectText, fillField, pressButton, selectRadio } from '../support/storeScreens';
 
 /** Round 2 of 5, with pending, reported, confirmed and disputed tables and a bye. */
 async function createRunningTournament(api) {

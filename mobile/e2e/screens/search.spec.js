@@ -16,7 +16,7 @@ const STORES = [
   ['The Meeple Loft', 41.926, -87.646, 'catan', ['Sunday Settlers']],
 ];
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const pressFirstButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function openBusyMap(page, api) {
   for (const [name, lat, lng, gameId, titles] of STORES) {
@@ -33,16 +33,16 @@ test('map with results', async ({ page, api, reviewScreen }) => {
   await openBusyMap(page, api);
   await reviewScreen('map');
 
-  await pressButton(page, 'Sleeve & Shuffle, 4 events');
+  await pressFirstButton(page, 'Sleeve & Shuffle, 4 events');
   await expect(page.getByText('1 of 4 events')).toBeVisible();
   await reviewScreen('map-pin-selected');
 
-  await pressButton(page, 'Close');
-  await pressButton(page, /Nearest/);
+  await pressFirstButton(page, 'Close');
+  await pressFirstButton(page, /Nearest/);
   await expect(page.getByText('1 more at this store')).toBeInViewport();
   await reviewScreen('map-sheet-expanded');
 
-  await pressButton(page, /Nearest/);
+  await pressFirstButton(page, /Nearest/);
   await setAirplaneMode(page, true);
   await expect(page.getByText('Offline – showing saved data')).toBeVisible();
   await callControl(page, 'moveMap', { center: { lat: 41.9, lng: -87.7 } });
@@ -51,7 +51,7 @@ test('map with results', async ({ page, api, reviewScreen }) => {
 
 test('filters', async ({ page, api, reviewScreen }) => {
   await openBusyMap(page, api);
-  await pressButton(page, /^Dates/);
+  await pressFirstButton(page, /^Dates/);
   await expect(page.getByRole('radio', { name: 'Any date' })).toBeChecked();
   await reviewScreen('map-date-menu');
 
@@ -76,7 +76,7 @@ test('map without results', async ({ page, api, reviewScreen }) => {
   await reviewScreen('map-error');
 
   await page.unroute(searchUrl);
-  await pressButton(page, 'Try again');
+  await pressFirstButton(page, 'Try again');
   await expect(page.getByText('No events match – widen distance or dates.')).toBeVisible();
   await reviewScreen('map-empty');
 });
@@ -87,7 +87,7 @@ test('no position', async ({ page, api, reviewScreen }) => {
   await expect(page.getByText('Leinster, Ireland').first()).toBeVisible();
   await reviewScreen('choose-city');
 
-  await pressButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
   await expect(page.getByRole('button', { name: 'Choose a city' })).toBeInViewport();
   await reviewScreen('map-no-position');
 });

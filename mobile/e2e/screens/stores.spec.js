@@ -1,14 +1,7 @@
 import { openApp, setAirplaneMode, test } from '../support';
-import { reviewLoadFailure } from '../support/counter';
-import { openTab } from '../support/player';
-import {
-  createEmployee,
-  expectText,
-  fillField,
-  fillStoreDetails,
-  joinStore,
-  pressButton,
-} from '../support/storeScreens';
+import { expectText, fillField, openTab, pressButton } from '../support/pageActions';
+import { reviewLoadFailure } from '../support/requestFaults';
+import { createEmployee, fillStoreDetails, joinStore } from '../support/storeScreens';
 
 async function openFollowerProfile(page, api, storeId) {
   const player = await api.createPlayer();

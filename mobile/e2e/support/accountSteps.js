@@ -1,12 +1,5 @@
 import { TEST_PASSWORD } from './createTestApi';
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function fillField(page, name, value) {
-  return page.getByRole('textbox', { name, exact: true }).fill(value);
-}
+import { fillField, getButton } from './pageActions';
 
 export async function signIn(page, { email, password = TEST_PASSWORD }) {
   await fillField(page, 'Email', email);

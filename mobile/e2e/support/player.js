@@ -1,7 +1,5 @@
 import { openApp } from './device';
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
 /** Opens the app as `player` and goes from the Nearest list to `event`. */
 export async function openEvent(page, player, event) {
   await openApp(page, player);
@@ -19,11 +17,3 @@ export async function skipCelebrations(api, player) {
 /** Waits until the query cache on the device contains `text`. */
 export const waitUntilSaved = (page, text) =>
   page.waitForFunction(expected => localStorage.getItem('queryCache')?.includes(expected), text);
-
-/** Holds the requests that match `url`, and returns a function that lets them through. */
-export async function holdRequests(page, url) {
-  let releaseRequests;
-  const release = new Promise(resolve => (releaseRequests = resolve));
-  await page.route(url, route => release.then(() => route.fallback()));
-  return releaseRequests;
-}

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { openApp } from './device';
-import { pressButton, selectRadio } from './storeScreens';
+import { pressButton, selectRadio } from './pageActions';
 
 const PLAYER_NAMES = [
   'NovaFinch',
@@ -63,9 +63,23 @@ export async function createTournament(api, playerCount, settings) {
       .filter(table => table.length > 1);
   }
 
+  async function getLeader() {
+    const { items } = await sendRequest(`GET /events/${event.id}/rounds/standings`);
+    return players.find(player => player.registration.id === items[0].registrationId);
+  }
+
   const addGuest = displayName => sendRequest(`POST /events/${event.id}/guests`, { displayName });
 
-  return { organizer, event, players, addGuest, pairRound, reportResult, getCurrentTables };
+  return {
+    organizer,
+    event,
+    players,
+    addGuest,
+    pairRound,
+    reportResult,
+    getCurrentTables,
+    getLeader,
+  };
 }
 
 export async function openRoundManagement(page, organizer) {

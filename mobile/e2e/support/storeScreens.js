@@ -1,22 +1,4 @@
-import { expect } from '@playwright/test';
-
-import { fillField } from './accountSteps';
-
-export { fillField };
-
-/** Presses the topmost button named `name`; a dialog's buttons follow the screen's. */
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function selectRadio(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-/** Ignores the screens below the current one, which stay mounted. */
-export function expectText(page, text) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
+import { fillField, pressButton, selectRadio } from './pageActions';
 
 export async function fillStoreDetails(page) {
   await fillField(page, 'Store name', 'Pip & Pawn');

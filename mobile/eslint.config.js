@@ -62,7 +62,11 @@ module.exports = [
   {
     plugins: { import: importPlugin },
     languageOptions: declareGlobals(['TextEncoder']),
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      // Detection fails when the root scripts are linted from outside this directory.
+      react: { version: require('react').version },
+    },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       curly: 'error',

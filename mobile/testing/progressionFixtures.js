@@ -56,15 +56,3 @@ export function buildBadge(overrides) {
     ...overrides,
   };
 }
-
-export function buildGameRank(overrides) {
-  return {
-    gameId: 'catan',
-    gameName: 'Catan',
-    category: 'board',
-    xp: 520,
-    rank: 6,
-    playerCount: 88,
-    ...overrides,
-  };
-}

@@ -28,7 +28,7 @@ class HashingQueue:
         self.pending_iteration_count = 0
 
     async def check_capacity(self) -> None:
-        """Also a route's first dependency, so that a refusal counts against no rate limit."""
+        """Also a route's first dependency, so that a rejection counts against no rate limit."""
         if self.pending_iteration_count >= MAX_PENDING_ITERATION_COUNT:
             raise ServiceUnavailableError(
                 f"bcrypt queue is full at pending_iteration_count={self.pending_iteration_count}",

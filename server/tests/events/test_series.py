@@ -10,6 +10,7 @@ from tests.factories.registrations import create_registration, create_registrati
 from tests.factories.rounds import ROUND_SETTINGS
 from tests.factories.stores import create_store_owner
 from turnout.models.event import Event, EventState
+from turnout.schemas.common import MAX_INSTANT
 
 # Two days before New York's clocks go forward.
 FIRST_START = datetime.fromisoformat("2027-03-12T19:00:00-05:00")
@@ -88,6 +89,15 @@ async def test_series_that_ends_after_two_years_is_not_published(client, session
     assert await list_events(session) == [source]
 
 
+async def test_draft_series_past_the_last_supported_instant_is_rejected(client, session, owner):
+    starts_at = MAX_INSTANT - timedelta(days=1)
+    source = await create_event(session, owner, starts_at, state=EventState.DRAFT)
+
+    response = await post_occurrences(client, owner, source)
+
+    assert get_error(response) == (422, "invalid_end")
+
+
 async def test_repeated_request_creates_no_duplicates(client, session, owner):
     events = await create_series(client, session, owner)
 
@@ -143,6 +153,17 @@ async def test_new_end_keeps_the_start_of_a_moved_occurrence(client, session, ow
 
     moved = (await client.get(f"/events/{events[3].id}", headers=owner.headers)).json()
     assert (moved["startsAt"], moved["endsAt"]) == ("2027-03-26T21:00:00Z", "2027-03-26T23:00:00Z")
+
+
+async def test_new_end_keeps_its_wall_clock_time_across_a_clock_change(client, session, owner):
+    source = await create_event(session, owner, datetime.fromisoformat("2027-03-06T22:00-05:00"))
+    await post_occurrences(client, owner, source, occurrence_count=1)
+    new_end = {"endsAt": "2027-03-07T05:00:00-05:00"}
+
+    await client.patch(f"/events/{source.id}?scope=following", json=new_end, headers=owner.headers)
+
+    _, occurrence = await list_events(session)
+    assert occurrence.ends_at == datetime.fromisoformat("2027-03-14T05:00-04:00")
 
 
 async def test_edit_that_a_later_occurrence_rejects_changes_nothing(client, session, owner):

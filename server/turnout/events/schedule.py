@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from turnout.errors import InvalidInputError
 from turnout.models.event import MAX_EVENT_DURATION
+from turnout.schemas.common import MAX_INSTANT
 
 # Two years, including a leap day.
 MAX_PUBLICATION_LEAD_TIME = timedelta(days=731)
@@ -61,14 +62,24 @@ def count_days_between(earlier: datetime, later: datetime, time_zone: ZoneInfo) 
     return (later.astimezone(time_zone).date() - earlier.astimezone(time_zone).date()).days
 
 
-def shift_schedule(schedule: Schedule, day_count: int, time_zone: ZoneInfo) -> Schedule:
-    """Return the same wall-clock start and end, `day_count` calendar days later."""
-    # Adding a timedelta to a zoned datetime keeps its wall-clock time.
-    starts_at, ends_at = (
-        (instant.astimezone(time_zone) + timedelta(days=day_count)).astimezone(UTC)
-        for instant in schedule
-    )
+def move_schedule(schedule: Schedule, starts_at: datetime, time_zone: ZoneInfo) -> Schedule:
+    """Return a schedule from `starts_at` (in UTC) with the wall-clock duration of `schedule`."""
+    # Arithmetic on datetimes of one zone uses their wall-clock times.
+    local_start, local_end = (instant.astimezone(time_zone) for instant in schedule)
+    ends_at = (starts_at.astimezone(time_zone) + (local_end - local_start)).astimezone(UTC)
     if not starts_at < ends_at <= starts_at + MAX_EVENT_DURATION:
         # A clock change inside the event made it empty or too long; keep its duration instead.
         ends_at = starts_at + schedule.duration
+    if ends_at >= MAX_INSTANT:
+        raise InvalidEndError(
+            f"ends_at={ends_at} is not before {MAX_INSTANT}",
+            user_message="That date is too far ahead.",
+            ends_at=ends_at,
+        )
     return Schedule(starts_at, ends_at)
+
+
+def shift_schedule(schedule: Schedule, day_count: int, time_zone: ZoneInfo) -> Schedule:
+    """Return the same wall-clock start and duration, `day_count` calendar days later."""
+    starts_at = schedule.starts_at.astimezone(time_zone) + timedelta(days=day_count)
+    return move_schedule(schedule, starts_at.astimezone(UTC), time_zone)

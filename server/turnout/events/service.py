@@ -15,6 +15,7 @@ from turnout.events.schedule import (
     check_duration,
     check_publishable_start,
     count_days_between,
+    move_schedule,
     shift_schedule,
 )
 from turnout.games.service import check_games_exist
@@ -78,7 +79,7 @@ def build_occurrence_values(
     """Return the new values of each event, where `update` describes the first.
 
     A later occurrence takes the new wall-clock times and keeps its distance in days to the first.
-    If `update` has only an end, it keeps its own start and takes the new duration.
+    If `update` has only an end, it keeps its own start and takes the new wall-clock duration.
     """
     values = update.model_dump(exclude_unset=True, by_alias=False)
     if not (update.starts_at or update.ends_at):
@@ -91,7 +92,7 @@ def build_occurrence_values(
 
     def reschedule_event(event: Event) -> Schedule:
         if update.starts_at is None:
-            return Schedule(event.starts_at, event.starts_at + schedule.duration)
+            return move_schedule(schedule, event.starts_at, time_zone)
         day_count = count_days_between(first_event.starts_at, event.starts_at, time_zone)
         return shift_schedule(schedule, day_count, time_zone)
 

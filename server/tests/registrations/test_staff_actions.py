@@ -15,6 +15,7 @@ from tests.factories.registrations import create_guest, create_registration
 from tests.factories.stores import create_store_owner
 from turnout.models.event import MAX_CAPACITY, EventState
 from turnout.models.registration import RegistrationStatus
+from turnout.models.store import StoreStatus
 
 
 async def post_guest(client, owner, event, **fields):
@@ -106,6 +107,16 @@ async def test_personal_code_checks_in_its_owner(client, owner, player, event):
 
     assert walk_in["userId"] == str(player.id)
     assert (walk_in["status"], walk_in["isWalkIn"]) == ("checked_in", True)
+
+
+@pytest.mark.parametrize("status", [StoreStatus.PENDING, StoreStatus.SUSPENDED])
+async def test_unapproved_store_cannot_register_by_personal_code(client, session, player, status):
+    owner = await create_store_owner(session, status=status)
+    event = await create_event(session, owner)
+
+    response = await post_walk_in(client, owner, event, await get_personal_token(client, player))
+
+    assert get_error(response) == (403, "store_not_approved")
 
 
 async def test_personal_code_uses_an_existing_registration(client, session, owner, player, event):

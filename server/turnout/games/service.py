@@ -4,13 +4,13 @@ import unicodedata
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from turnout.errors import ConflictError, ForbiddenError, InvalidInputError
+from turnout.auth.store_approval import check_store_approved
+from turnout.errors import ConflictError, InvalidInputError
 from turnout.models.game import Game
-from turnout.models.store import IS_STORE_APPROVED, Store
 from turnout.rate_limits import RateLimit, consume_rate_limit
 from turnout.schemas.games import GameCreate, GamePage
 
@@ -27,11 +27,6 @@ class UnknownGameError(InvalidInputError):
 class GameExistsError(ConflictError):
     code = "game_exists"
     user_message = "That game is already in the list."
-
-
-class StoreNotApprovedError(ForbiddenError):
-    code = "store_not_approved"
-    user_message = "You can add games once your store is approved."
 
 
 async def list_games(session: AsyncSession) -> GamePage:
@@ -75,7 +70,6 @@ async def create_game(session: AsyncSession, fields: GameCreate) -> Game:
 async def create_store_game(
     session: AsyncSession, store_id: uuid.UUID, fields: GameCreate, now: datetime
 ) -> Game:
-    if not await session.scalar(select(exists().where(Store.id == store_id, IS_STORE_APPROVED))):
-        raise StoreNotApprovedError(f"store_id={store_id} is not approved")
+    await check_store_approved(session, store_id, "You can add games once your store is approved.")
     await consume_rate_limit(session, GAME_CREATION_LIMIT, store_id, now)
     return await create_game(session, fields)

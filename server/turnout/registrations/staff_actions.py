@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from turnout.auth.store_approval import check_store_approved
 from turnout.live_updates import publish_event_changes
 from turnout.locking import lock_store_event
 from turnout.models.event import ACTIVE_EVENT_STATES, MAX_CAPACITY, Event
@@ -128,6 +129,9 @@ async def add_walk_in(
         )
     )
     if registration is None:
+        await check_store_approved(
+            session, store_id, "Until your store is approved, add this player as a guest."
+        )
         allocate_seat(event, walk_in)
         registration = build_walk_in(event, now, user_id=user_id)
     else:

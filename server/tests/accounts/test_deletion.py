@@ -32,6 +32,11 @@ async def delete_account(client, user):
     assert response.status_code == 204
 
 
+async def run_cleanup(database, now):
+    async with database.create_write_session() as session:
+        await delete_expired_data(session, now)
+
+
 async def find_tables_referencing(session, user):
     return {
         column.table.name
@@ -58,34 +63,38 @@ async def test_fixture_fills_every_table_that_references_players(session, active
     assert await find_tables_referencing(session, active_player) == table_names
 
 
-async def test_only_registrations_reference_deleted_player(client, session, active_player):
+async def test_only_registrations_reference_deleted_player(
+    client, database, session, active_player
+):
     await delete_account(client, active_player)
-    await delete_expired_data(session, NOW)
+    await run_cleanup(database, NOW)
 
     assert await find_tables_referencing(session, active_player) == {"registrations"}
 
 
 @pytest.mark.parametrize("field_name", ["email", "display_name"])
-async def test_no_table_contains_email_or_name(client, session, active_player, field_name):
+async def test_no_table_contains_email_or_name(
+    client, database, session, active_player, field_name
+):
     text = getattr(active_player, field_name)
     await client.post("/me/export", headers=active_player.headers)
     assert await find_tables_containing(session, text) >= {"users", "reports", "outbox_mails"}
 
     await delete_account(client, active_player)
-    await delete_expired_data(session, NOW)
+    await run_cleanup(database, NOW)
 
     assert await find_tables_containing(session, text) == set()
 
 
 async def test_undelivered_standings_file_with_name_expires(
-    client, session, owner, player, won_event
+    client, database, session, owner, player, won_event
 ):
     body = {"content": "standings"}
     await client.post(f"/events/{won_event.id}/exports", json=body, headers=owner.headers)
     await delete_account(client, player)
     assert await find_tables_containing(session, player.display_name) == {"outbox_mails"}
 
-    await delete_expired_data(session, NOW + MAIL_LIFETIME)
+    await run_cleanup(database, NOW + MAIL_LIFETIME)
 
     assert await find_tables_containing(session, player.display_name) == set()
 
@@ -137,12 +146,12 @@ async def test_seat_goes_to_first_waitlisted_player(client, session, owner, play
 
 
 async def test_cleanup_cancels_registration_that_raced_with_deletion(
-    client, session, owner, player
+    client, database, session, owner, player
 ):
     await delete_account(client, player)
     registration = await create_registration(session, await create_event(session, owner), player)
 
-    await delete_expired_data(session, NOW + timedelta(minutes=10))
+    await run_cleanup(database, NOW + timedelta(minutes=10))
 
     await session.refresh(registration)
     assert registration.status == "cancelled"

@@ -2,8 +2,9 @@ import asyncio
 import random
 from collections import Counter
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
+from dev.processes import wait_until
 from tests.events.support import get_counters, list_statuses
 from tests.factories.accounts import create_players
 from tests.factories.events import create_event
@@ -11,12 +12,17 @@ from tests.factories.registrations import create_registration
 from tests.registrations.support import delete_registration, post_registration
 from tests.support import NOW, wait_for_blocked_statement
 from turnout.accounts.deletion import delete_account
+from turnout.auth.users import lock_user
+from turnout.locking import lock_event
 from turnout.models.registration import IS_REGISTRATION_ACTIVE, Registration
 from turnout.registrations import service
 
 EVENT_COUNT = 200
 PLAYER_COUNT = 6
 CAPACITY = 2
+SELECT_IS_BLOCKING = text(
+    "SELECT count(*) > 0 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 async def test_ten_requests_for_one_seat_register_one_player(client, session, owner, player):
@@ -64,6 +70,26 @@ async def test_account_deletion_cancels_registration_that_commits_during_it(
     assert (await request).status_code == 204
     assert await list_statuses(session, event) == ["cancelled"]
     assert await get_counters(session, event) == (0, 0)
+
+
+async def test_account_deletion_does_not_hold_the_user_lock_while_it_waits_for_an_event(
+    client, database, session, owner, player, event
+):
+    await create_registration(session, event, player)
+    late_event = await create_event(session, owner)
+
+    async with database.create_write_session() as late_session:
+        async with database.create_write_session() as blocking_session:
+            await lock_event(blocking_session, event.id)
+            request = asyncio.create_task(client.post("/me/deletion", headers=player.headers))
+            await wait_for_blocked_statement(session)
+            await create_registration(session, late_event, player)
+            await lock_event(late_session, late_event.id)
+        await wait_until(lambda: late_session.scalar(SELECT_IS_BLOCKING))
+        await lock_user(late_session, player.id)
+
+    assert (await request).status_code == 204
+    assert await list_statuses(session, late_event) == ["cancelled"]
 
 
 async def run_player_requests(client, player, event, is_cancelling):

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from tests.events.support import assert_notified_once, create_full_event, get_error, list_statuses
 from tests.factories.accounts import create_organizer
+from tests.factories.events import create_event
 from tests.factories.registrations import create_registration
 from tests.factories.stores import create_staff_member
 from tests.support import NOW
@@ -28,6 +29,17 @@ async def test_seats_of_a_removed_player_go_to_the_waitlists(database, session, 
     await commit_removal(database, full.players[0])
 
     assert await list_statuses(session, full.event) == ["cancelled", "registered", "registered"]
+    assert await list_statuses(session, event) == ["cancelled"]
+
+
+async def test_removal_frees_a_seat_in_an_ended_event_that_can_be_rescheduled(
+    database, session, owner, player
+):
+    event = await create_event(session, owner, NOW - timedelta(days=1))
+    await create_registration(session, event, player)
+
+    await commit_removal(database, player)
+
     assert await list_statuses(session, event) == ["cancelled"]
 
 
@@ -80,6 +92,19 @@ async def test_simultaneous_removal_of_all_organizers_closes_the_store(database,
 
 
 async def test_nobody_can_join_a_closed_store(client, database, session, owner):
+    invitation = await client.post(f"/stores/{owner.store_id}/invitations", headers=owner.headers)
+    organizer = await create_organizer(session)
+    await commit_removal(database, owner)
+
+    response = await client.post(
+        "/me/store-membership", json=invitation.json(), headers=organizer.headers
+    )
+
+    assert get_error(response) == (422, "invalid_invitation")
+
+
+async def test_removal_of_the_owner_revokes_their_invitations(client, database, session, owner):
+    await create_staff_member(session, owner)
     invitation = await client.post(f"/stores/{owner.store_id}/invitations", headers=owner.headers)
     organizer = await create_organizer(session)
     await commit_removal(database, owner)

@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -90,17 +90,30 @@ async def cancel_registration(
         raise EventStateError(await get_event(session, event_id))
 
 
+def select_open_registration_ids(user_id: uuid.UUID) -> Select[uuid.UUID]:
+    """Include events that have ended, because a published one can still be rescheduled."""
+    return (
+        select(Registration.id)
+        .join_from(Registration, Event)
+        .where(
+            Registration.user_id == user_id,
+            Registration.status.in_(CANCELLABLE_STATUSES),
+            IS_EVENT_ACTIVE,
+        )
+    )
+
+
+async def has_open_registrations(session: AsyncSession, user_id: uuid.UUID) -> bool:
+    return await session.scalar(select_open_registration_ids(user_id)) is not None
+
+
 async def cancel_user_registrations(
     session: AsyncSession, user_id: uuid.UUID, now: datetime
 ) -> None:
-    """Cancel the user's seats and waitlist positions in events that have not ended."""
-    open_registrations = select(Registration.id).where(
-        Registration.user_id == user_id, Registration.status.in_(CANCELLABLE_STATUSES)
-    )
+    """Cancel the user's seats and waitlist positions in published and running events."""
+    open_registrations = select_open_registration_ids(user_id)
     event_ids = open_registrations.with_only_columns(Registration.event_id)
-    events = await lock_rows(
-        session, Event, Event.id.in_(event_ids), IS_EVENT_ACTIVE, Event.ends_at > now
-    )
+    events = await lock_rows(session, Event, Event.id.in_(event_ids))
     registration_ids = await session.scalars(
         open_registrations.where(Registration.event_id.in_([event.id for event in events]))
     )

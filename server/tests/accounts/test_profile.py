@@ -41,6 +41,7 @@ async def test_display_name_is_trimmed_and_normalized(client, player, display_na
         "abc\ud800",
         "abc\u202e",
         "\u200b" * 3,
+        "\u3164" * 3,
         "",
         None,
         123,

@@ -34,6 +34,8 @@ INVALID_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udf
 TAB_OR_LINE_BREAK = re.compile(r"[\t\n\r\u2028\u2029]")
 # Embeddings, overrides and isolates, which also reorder the text that follows a name.
 BIDI_CONTROL = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
+# The Hangul fillers and the blank Braille pattern are letters and symbols that draw nothing.
+FILLER_CHARACTERS = set("\u115f\u1160\u2800\u3164\uffa0")
 
 
 class ApiModel(BaseModel):
@@ -76,8 +78,13 @@ def reject_bidi_controls(text: str) -> str:
     return text
 
 
+def is_invisible_character(character: str) -> bool:
+    is_format_character = unicodedata.category(character) == "Cf"
+    return character.isspace() or is_format_character or character in FILLER_CHARACTERS
+
+
 def reject_blank_text(text: str) -> str:
-    if all(character.isspace() or unicodedata.category(character) == "Cf" for character in text):
+    if all(map(is_invisible_character, text)):
         raise PydanticCustomError("blank_text", "text has no visible character")
     return text
 

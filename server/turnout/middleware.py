@@ -74,6 +74,9 @@ class BodyLimitMiddleware:
 
 
 def get_default_cache_control(path: str) -> str:
+    if path.startswith("/static/fonts/"):
+        # Revalidation would show the fallback font for a moment on every page.
+        return "max-age=86400"
     # A phone's HTTP cache would keep profiles, tokens and coordinates on disk after sign-out.
     return "no-cache" if path.startswith("/static/") else "no-store"
 

@@ -36,6 +36,12 @@ async def test_static_file_may_be_cached(client):
     assert response.headers["Cache-Control"] == "no-cache"
 
 
+async def test_font_is_cached_without_revalidation(client):
+    response = await client.get("/static/fonts/Outfit-Bold.ttf")
+
+    assert response.headers["Cache-Control"] == "max-age=86400"
+
+
 @pytest.mark.parametrize(
     ("method", "path", "expected_status", "expected_code"),
     [("GET", "/unknown", 404, "not_found"), ("PUT", "/health", 405, "method_not_allowed")],

@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     geoip_database_path: FilePath | None = None
     support_email: EmailStr | None = None
+    operator_identity: str | None = None
 
 
 class WorkerSettings(DatabaseSettings):

@@ -29,6 +29,23 @@ async def test_page_needs_no_session(client, path, expected_text):
     assert "default-src 'self'" in response.headers["Content-Security-Policy"]
 
 
+@pytest.mark.parametrize(
+    ("operator_identity", "expected_text"),
+    [
+        ("Example Games Ltd, 1 High Street", "run by Example Games Ltd, 1 High Street"),
+        (None, "run by the developer named on its page in your app store"),
+    ],
+)
+async def test_privacy_page_names_operator(
+    client, settings, monkeypatch, operator_identity, expected_text
+):
+    monkeypatch.setattr(settings, "operator_identity", operator_identity)
+
+    response = await client.get("/privacy")
+
+    assert expected_text in response.text
+
+
 async def test_mailed_code_deletes_account(client, player, deletion_code):
     response = await confirm_deletion(client, player, deletion_code)
 

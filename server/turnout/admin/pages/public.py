@@ -22,9 +22,10 @@ router = APIRouter(default_response_class=HTMLResponse)
 
 
 @router.get("/privacy")
-async def show_privacy_policy() -> Response:
+async def show_privacy_policy(settings: AppSettings) -> Response:
     return render_page(
         "public/privacy.html",
+        operator_identity=settings.operator_identity,
         session_days=SESSION_LIFETIME.days,
         notification_days=NOTIFICATION_RETENTION.days,
         mail_days=MAIL_LIFETIME.days,

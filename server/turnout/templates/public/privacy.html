@@ -7,6 +7,13 @@
   track you and doesn't sell your data.
 </p>
 
+<h2>Who we are</h2>
+<p>
+  Turnout is run by {{ operator_identity or "the developer named on its page in your app store" }}.
+  We are responsible for the data on this page. If you have a question about it,
+  <a href="/support">contact us</a>. You can also complain to your data protection authority.
+</p>
+
 <h2>What we store, and for how long</h2>
 <dl class="card rows facts">
   {% for name, description, retention in [
@@ -64,7 +71,6 @@
 <p>
   In Settings you can change your details, have your data emailed to you, or delete your account.
   You can also <a href="/delete-account">delete it without the app</a>. Deletion takes effect at
-  once, and copies in backups are gone within 30 days. For anything else,
-  <a href="/support">contact us</a>.
+  once, and copies in backups are gone within 30 days.
 </p>
 {% endblock %}

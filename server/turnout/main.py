@@ -1,11 +1,14 @@
 """The API's entry point: `uvicorn turnout.main:create_app --factory`."""
 
 import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
+from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from turnout.accounts.router import router as accounts_router
 from turnout.admin.router import router as admin_router
@@ -79,12 +82,21 @@ def create_api() -> FastAPI:
     return app
 
 
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        sys.stderr.write(f"{error}\n")
+        # With `--workers`, uvicorn respawns a process forever after any other exit code.
+        sys.exit(STARTUP_FAILURE)
+
+
 def create_app(
     settings: Settings | None = None,
     clock: Clock = get_system_time,
     ip_locator: IpLocator | None = None,
 ) -> FastAPI:
-    settings = settings or Settings()
+    settings = settings or load_settings()
     configure_logging(settings.log_level)
     app = create_api()
     app.state.settings = settings

@@ -50,6 +50,17 @@ def test_process_refuses_to_start_without_secret(database_url, tmp_path, secret_
     assert "secret_key" in log_path.read_text()
 
 
+def test_parent_process_does_not_respawn_workers_without_secret(database_url, tmp_path):
+    arguments = [*API_ARGUMENTS, "--port", "0", "--workers", "2"]
+    environment = {"DATABASE_URL": database_url, "SECRET_KEY": ""}
+    log_path = tmp_path / "api.log"
+
+    with run_module(arguments, environment, log_path) as process:
+        process.wait(TIMEOUT_SECONDS)
+
+    assert "secret_key" in log_path.read_text()
+
+
 async def test_request_is_logged_as_json_with_its_id_and_route_template(api):
     response = await api.client.get("/avatars/not-a-uuid?lat=1")
 

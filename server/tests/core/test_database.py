@@ -4,6 +4,7 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import select, text
 
+from dev.databases import replace_database_name
 from dev.processes import find_free_port
 from tests.auth.requests import sign_in
 from tests.factories.accounts import create_player, create_players
@@ -67,6 +68,18 @@ async def test_request_never_needs_two_connections(client, session, replace_pool
 
 async def test_unreachable_database_gives_503(client, replace_pool):
     replace_pool(f"postgresql://127.0.0.1:{find_free_port()}/turnout")
+
+    assert_unavailable(await client.get("/health/ready"))
+
+
+async def test_missing_database_fails_readiness_check(client, database_url, replace_pool):
+    replace_pool(replace_database_name(database_url, "turnout_test_missing"))
+
+    assert_unavailable(await client.get("/health/ready"))
+
+
+async def test_unmigrated_database_fails_readiness_check(client, database_url, replace_pool):
+    replace_pool(replace_database_name(database_url, "postgres"))
 
     assert_unavailable(await client.get("/health/ready"))
 

@@ -11,7 +11,7 @@ from turnout.models.round_format import PairingSystem
 from turnout.rounds.pairing import PairingPlayer, build_pairing_player, suggest_round_count
 from turnout.rounds.pods import calculate_pod_sizes, pair_pod_round
 from turnout.rounds.records import TableResult, build_records
-from turnout.rounds.swiss import NEIGHBOR_COUNT, pair_swiss_round
+from turnout.rounds.swiss import build_edges, find_matching, pair_swiss_round
 
 SEEDS = st.integers(min_value=0, max_value=2**32)
 DROP_PROBABILITY = 0.3
@@ -100,8 +100,21 @@ def test_swiss_cost_equals_the_brute_force_minimum(player_count, seed):
         assert calculate_cost(tables) == min(map(calculate_cost, enumerate_pairings(players)))
 
 
-def test_swiss_uses_the_full_graph_when_all_neighbors_are_past_opponents():
-    player_ids = [UUID(int=index) for index in range(NEIGHBOR_COUNT + 4)]
+@settings(max_examples=10)
+@given(player_count=st.integers(9, 64), seed=SEEDS)
+def test_swiss_cost_equals_that_of_the_full_graph(player_count, seed):
+    for players, tables in simulate_rounds(pair_swiss_round, player_count, 8, seed):
+        node_count = len(players) + len(players) % 2
+        pairs = find_matching(node_count, build_edges(players, neighbor_count=len(players)))
+        expected_tables = [
+            [players[index] for index in pair if index < len(players)] for pair in pairs
+        ]
+        assert calculate_cost(tables) == calculate_cost(expected_tables)
+
+
+@pytest.mark.parametrize("player_count", [20, 21])
+def test_swiss_pairs_the_leader_with_the_only_new_opponent_at_any_distance(player_count):
+    player_ids = [UUID(int=index) for index in range(player_count)]
     leader_id, *met_ids, last_id = player_ids
     players = [
         PairingPlayer(leader_id, 6, frozenset(met_ids)),

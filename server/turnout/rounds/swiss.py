@@ -17,8 +17,6 @@ from turnout.rounds.pairing import (
     sort_by_points,
 )
 
-NEIGHBOR_COUNT = 16
-
 
 class Edge(NamedTuple):
     first_index: int
@@ -38,13 +36,25 @@ def pair_swiss_round(players: Sequence[PairingPlayer], seed: int) -> list[list[U
     bye_index = len(players)
     node_count = len(players) + len(players) % 2
 
-    nearby_edges = build_edges(sorted_players, NEIGHBOR_COUNT)
+    nearby_edges = build_edges(sorted_players, calculate_neighbor_count(players))
     pairs = find_matching(node_count, [edge for edge in nearby_edges if not edge.is_repeat])
     if 2 * len(pairs) < node_count:
         pairs = find_matching(node_count, build_edges(sorted_players, len(players)))
 
     pairs.sort(key=lambda pair: (bye_index in pair, pair))
     return [[sorted_players[index].id for index in pair if index != bye_index] for pair in pairs]
+
+
+def calculate_neighbor_count(players: Sequence[PairingPlayer]) -> int:
+    """Return the index distance within which a best pairing without repeats has all its tables.
+
+    A player between two opponents can exchange opponents with one of them at no extra cost, unless
+    that makes a rematch. So only their past opponents' tables and the bye need to be between them,
+    at one player per past opponent.
+    """
+    max_opponent_count = max(len(player.opponent_ids) for player in players)
+    bye_count = len(players) % 2
+    return 2 * max_opponent_count + bye_count + 1
 
 
 def build_edges(players: Sequence[PairingPlayer], neighbor_count: int) -> list[Edge]:

@@ -47,6 +47,20 @@ def test_players_with_an_unfinished_match_rank_above_eliminated_players():
     assert get_seeds(order_by_top_cut(build_seeded_ids(4), [semifinals])) == [4, 2, 3, 1]
 
 
+def test_winner_who_drops_ranks_in_swiss_order_among_the_losers_of_the_next_round():
+    quarterfinals = [
+        build_table({1: 2}),
+        build_table({4: 2, 5: 0}),
+        build_table({2: 2}),
+        build_table({3: 2}),
+    ]
+    semifinals = [build_table({1: 2}), build_table({2: 2, 3: 0})]
+
+    ordered_ids = order_by_top_cut(build_seeded_ids(5), [quarterfinals, semifinals])
+
+    assert get_seeds(ordered_ids) == [1, 2, 3, 4, 5]
+
+
 def test_final_table_is_ordered_by_score_then_seed():
     final_table = [build_table({1: 7, 2: 9, 3: 7, 4: 10})]
 

@@ -64,5 +64,6 @@ def get_finish_key(player_id: UUID, result: TableResult | None, depth: int) -> t
     if result is None:
         return -depth, 0
     if result.winner_id == player_id:
-        return -(depth + 1), 0
+        # Equal to a loser of the next round, which is the finish of a winner who drops.
+        return -(depth + 1), 1
     return -depth, sum(score > result.scores[player_id] for score in result.scores.values())

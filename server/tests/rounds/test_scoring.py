@@ -77,6 +77,12 @@ def test_game_win_rate_is_game_points_over_possible_points():
     assert rank_results(results)[PLAYER_ID].record.game_win_rate == Fraction("0.70")
 
 
+def test_game_win_rate_has_its_floor_after_a_draw_without_games():
+    player = rank_results([build_result(PLAYER_ID, 0, 0)])[PLAYER_ID]
+
+    assert player.record.game_win_rate == Fraction("0.33")
+
+
 def test_drawn_game_scores_one_game_point():
     results = [build_result(PLAYER_ID, 2, 0, drawn_game_count=1)]
 

@@ -70,7 +70,7 @@ class PlayerRecord:
 
 def calculate_win_rate(points: int, played_count: int) -> Fraction:
     if played_count == 0:
-        return Fraction(0)
+        return MINIMUM_WIN_RATE
     return max(Fraction(points, WIN_POINTS * played_count), MINIMUM_WIN_RATE)
 
 

@@ -16,6 +16,7 @@ from tests.factories.rounds import (
     put_drop,
 )
 from turnout.models.notification import Notification
+from turnout.models.round import DroppedPlayer
 from turnout.rounds.seating import MAX_IN_PROCESS_PLAYER_COUNT
 
 
@@ -208,6 +209,34 @@ async def test_player_is_paired_again_after_a_drop_is_undone(client, session):
     await client.delete(f"/registrations/{registration_id}/drop", headers=attended.headers)
 
     assert registration_id in get_seated_ids(await pair_round(client, attended))
+
+
+async def test_undone_check_in_also_undoes_the_drop(client, session):
+    attended = await create_tournament(session)
+    registration_id = attended.registration_ids[0]
+    (await put_drop(client, attended.organizer, registration_id)).raise_for_status()
+
+    await client.delete(f"/registrations/{registration_id}/checkin", headers=attended.headers)
+
+    assert await session.scalar(select(DroppedPlayer)) is None
+
+
+async def test_player_who_deletes_their_account_is_not_paired_again(client, session):
+    attended = await create_tournament(session)
+    await play_round(client, attended)
+
+    await client.post("/me/deletion", headers=attended.players[0].headers)
+
+    assert get_seated_ids(await pair_round(client, attended)) == set(attended.registration_ids[1:])
+
+
+async def test_player_who_has_dropped_can_delete_their_account(client, session):
+    attended = await create_tournament(session)
+    (await put_drop(client, attended.players[0], attended.registration_ids[0])).raise_for_status()
+
+    response = await client.post("/me/deletion", headers=attended.players[0].headers)
+
+    assert response.status_code == 204
 
 
 async def test_guest_who_enters_late_is_paired_in_the_next_round(client, session):

@@ -12,6 +12,7 @@ from turnout.models.user import Avatar, User
 from turnout.progression.service import erase_progression
 from turnout.registrations.service import cancel_user_registrations
 from turnout.results.importing.service import erase_remembered_names
+from turnout.rounds.service import drop_deleted_user
 from turnout.stores.account_removal import remove_user
 
 ERASED_USER_COLUMNS: dict[str, object] = {
@@ -46,6 +47,7 @@ async def delete_account(session: AsyncSession, user_id: uuid.UUID, now: datetim
     )
     # A registration could commit until the update locked the user. Normally this finds none.
     await cancel_user_registrations(session, user_id, now)
+    await drop_deleted_user(session, user_id)
     await revoke_sessions(session, UserSession.user_id == user_id)
     await erase_progression(session, user_id)
     await erase_remembered_names(session, user_id)

@@ -17,7 +17,7 @@ from turnout.live_updates import publish_event_changes
 from turnout.models.event import ACTIVE_EVENT_STATES, CHECK_IN_LEAD_TIME, Event, EventState
 from turnout.models.registration import Registration, RegistrationStatus
 from turnout.models.result import Result
-from turnout.models.round import Match
+from turnout.models.round import DroppedPlayer, Match
 from turnout.registrations.errors import check_event_state
 from turnout.schemas.checkins import CheckInRequest
 
@@ -93,7 +93,7 @@ def validate_scan_time(event: Event, scanned_at: datetime) -> None:
 
 
 async def undo_check_in(session: AsyncSession, event: Event, registration: Registration) -> None:
-    """Return the player to `registered` and delete their saved result."""
+    """Return the player to `registered` and delete their drop and saved result."""
     check_event_state(event, *ACTIVE_EVENT_STATES)
     if registration.status is not RegistrationStatus.CHECKED_IN:
         return
@@ -105,6 +105,9 @@ async def undo_check_in(session: AsyncSession, event: Event, registration: Regis
     # `check_in_request_id` stays, so a late retry of the undone scan does not repeat it.
     registration.status = RegistrationStatus.REGISTERED
     registration.checked_in_at = None
+    await session.execute(
+        delete(DroppedPlayer).filter_by(event_id=event.id, registration_id=registration.id)
+    )
     deleted_placement = await session.scalar(
         delete(Result).where(Result.registration_id == registration.id).returning(Result.placement)
     )

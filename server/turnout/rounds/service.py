@@ -4,12 +4,15 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from turnout.live_updates import publish_event_changes
+from turnout.models.event import IS_EVENT_ACTIVE, Event
 from turnout.models.notification import NotificationType
-from turnout.models.round import DroppedPlayer, Match, Round
+from turnout.models.registration import Registration, RegistrationStatus
+from turnout.models.round import DroppedPlayer, Match, Round, RoundSettings
 from turnout.models.round_format import MatchStatus
 from turnout.notifications.creation import NewNotification, create_notifications
 from turnout.rounds.errors import (
@@ -99,11 +102,34 @@ async def drop_player(
     """Leave the player out of later rounds. Their current match still needs a result."""
     if registration_id not in tournament.participants_by_id:
         raise PlayerNotCheckedInError(f"registration_id={registration_id} is not checked in")
-    await session.merge(
-        DroppedPlayer(event_id=tournament.event.id, registration_id=registration_id)
+    await session.execute(
+        insert(DroppedPlayer)
+        .values(event_id=tournament.event.id, registration_id=registration_id)
+        .on_conflict_do_nothing()
     )
     tournament.dropped_ids.add(registration_id)
     await publish_event_changes(session, [tournament.event.id])
+
+
+async def drop_deleted_user(session: AsyncSession, user_id: uuid.UUID) -> None:
+    """Drop the user from every active event that uses rounds. This needs no event lock."""
+    registrations = (
+        select(Registration.event_id, Registration.id)
+        .join(Event)
+        .join(RoundSettings)
+        .where(
+            Registration.user_id == user_id,
+            Registration.status == RegistrationStatus.CHECKED_IN,
+            IS_EVENT_ACTIVE,
+        )
+    )
+    event_ids = await session.scalars(
+        insert(DroppedPlayer)
+        .from_select(["event_id", "registration_id"], registrations)
+        .on_conflict_do_nothing()
+        .returning(DroppedPlayer.event_id)
+    )
+    await publish_event_changes(session, list(event_ids))
 
 
 async def undo_drop(

@@ -28,13 +28,15 @@ export function findMatch(round, registrationId) {
   return round.matches.find(match => match.registrationIds.includes(registrationId));
 }
 
-/** Returns the `players` of the caller's `match` and their `names`, the caller first. */
+/**
+ * Returns the `players` of the caller's `match` and their `names`: the caller, then the opponents in
+ * seat order. Rank order could change while a result, whose scores align with them, is being entered.
+ */
 export function getOwnTable(overview, match) {
-  const opponents = overview.players.filter(
-    ({ registrationId }) =>
-      registrationId !== overview.myRegistrationId &&
-      match.registrationIds.includes(registrationId),
-  );
+  const playersById = indexPlayers(overview.players);
+  const opponents = match.registrationIds
+    .filter(id => id !== overview.myRegistrationId)
+    .map(id => playersById.get(id));
   return {
     players: [findOwnPlayer(overview), ...opponents],
     names: ['You', ...opponents.map(opponent => opponent.pairingName)],

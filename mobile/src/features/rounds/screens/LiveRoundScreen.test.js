@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { LiveRoundScreen } from './LiveRoundScreen';
@@ -71,6 +71,22 @@ test('reports the winner of a single-game pod', async () => {
   await selectOption('Cyd won');
 
   expect(await submitResult(api)).toEqual(buildResult({ Ben: 0, Ana: 0, Cyd: 1 }));
+});
+
+test('keeps the selected winner of a pod when the standings change', async () => {
+  const { api, queryClient } = await renderRound({
+    match: POD,
+    settings: { scoringPreset: 'single_game' },
+  });
+  await selectOption('Cyd won');
+  const overview = queryClient.getQueryData(queryKeys.event(event.id, 'rounds'));
+
+  api.setRoutes({
+    'GET /events/:id/rounds': { ...overview, players: [...overview.players].reverse() },
+  });
+  await act(() => queryClient.invalidateQueries());
+
+  expect((await submitResult(api)).scores).toContainEqual({ registrationId: 'Cyd', score: 1 });
 });
 
 test('requires the victory points of every player', async () => {

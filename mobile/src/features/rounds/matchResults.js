@@ -26,6 +26,16 @@ export function toResultBody({ scores, drawnGameCount }, players) {
   };
 }
 
+/** Groups a match's `reports` into arrays of those that agree. */
+export function groupReports(reports) {
+  const groups = new Map();
+  for (const report of reports) {
+    const key = JSON.stringify([report.scores, report.drawnGameCount]);
+    groups.set(key, [...(groups.get(key) ?? []), report]);
+  }
+  return [...groups.values()];
+}
+
 export function isResultValid({ scores, drawnGameCount }) {
   return (
     scores.every(score => score !== null && score <= MAX_SCORE) &&

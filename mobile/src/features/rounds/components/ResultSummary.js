@@ -1,6 +1,6 @@
 import { IconTile, ListGroup, ListRow } from '../../../components';
 import { joinDetails } from '../../../utils/text';
-import { formatResult, toResult } from '../matchResults';
+import { formatResult, groupReports, toResult } from '../matchResults';
 
 const STATUS_ICONS = {
   reported: { icon: 'check', tone: 'success' },
@@ -8,7 +8,12 @@ const STATUS_ICONS = {
   disputed: { icon: 'alert-outline', tone: 'danger' },
 };
 
-/** The result of a match that is not pending, or every conflicting report of a disputed one. */
+/** "Ana", "Ana and Ben" or "Ana, Ben and Cyd". */
+function joinNames(names) {
+  return [...names.slice(0, -2), names.slice(-2).join(' and ')].join(', ');
+}
+
+/** The result of a match that is not pending, or each reported result of a disputed one. */
 export function ResultSummary({ match, players, names, scoringPreset }) {
   function getReporterName(report) {
     return names[players.findIndex(player => player.registrationId === report.registrationId)];
@@ -27,13 +32,15 @@ export function ResultSummary({ match, players, names, scoringPreset }) {
     );
   }
 
-  const describeReports = reports => `${reports.map(getReporterName).join(' and ')} reported this`;
+  const describeReports = reports => `${joinNames(reports.map(getReporterName))} reported this`;
   const origin =
     match.status === 'confirmed' ? 'Confirmed by the store' : describeReports(match.reports);
   return (
     <ListGroup>
       {match.status === 'disputed'
-        ? match.reports.map(report => renderRow(report, describeReports([report])))
+        ? groupReports(match.reports).map(reports =>
+            renderRow(reports[0], describeReports(reports)),
+          )
         : renderRow(match, origin)}
     </ListGroup>
   );

@@ -113,6 +113,18 @@ test('confirming repeats the opponent’s report', async () => {
   expect(await submitResult(api, 'That’s right')).toEqual(buildResult({ Ben: 0, Ana: 2 }));
 });
 
+test('lists the agreeing reports of a disputed pod as one result', async () => {
+  const scores = { Ana: 10, Ben: 7, Cyd: 5, Dov: 3 };
+  const match = buildReportedMatch(
+    { Ana: scores, Ben: { ...scores, Ben: 8 }, Cyd: scores, Dov: scores },
+    { status: 'disputed', registrationIds: Object.keys(scores) },
+  );
+
+  await renderRound({ match, settings: { scoringPreset: 'victory_points' } });
+
+  expect(screen.getByText(/Ana, Cyd and Dov reported this/)).toBeOnTheScreen();
+});
+
 test('offers no change to a result that staff entered', async () => {
   await renderRound({
     match: buildMatch({ status: 'confirmed', ...buildResult({ Ana: 2, Ben: 0 }) }),

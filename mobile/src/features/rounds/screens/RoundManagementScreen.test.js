@@ -42,6 +42,10 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+// FlashList renders on animation frames, which would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test.each([pendingMatch, disputedMatch])('a $status table blocks the next round', async match => {
   await renderMatches([match]);
 

@@ -153,3 +153,21 @@ test('a pod with duplicate names and edited placements', async ({ api, page, rev
   await expectText(page, 'Replace the saved placements?');
   await reviewScreen('round-replace-placements');
 });
+
+test('finalizing edited placements with a disputed table', async ({ api, page, reviewScreen }) => {
+  const { organizer, players, pairRound, reportResult } = await createTournament(api, 2);
+  const { matches } = await pairRound();
+  await reportResult(players[0], matches[0], [2, 0]);
+  await reportResult(players[1], matches[0], [0, 2]);
+  await openApp(page, organizer);
+  await pressButton(page, 'Manage');
+  await pressButton(page, 'Enter results');
+  for (const { displayName } of players) {
+    await pressButton(page, displayName);
+  }
+
+  await pressButton(page, 'Finalize');
+
+  await expectText(page, '1 table has no agreed result');
+  await reviewScreen('round-finalize-open-table');
+});

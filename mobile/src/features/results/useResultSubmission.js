@@ -11,6 +11,8 @@ import { syncCheckInQueue } from '../checkins/checkInSync';
 import { getEventRegistrationsOptions } from '../checkins/queries';
 import { filterByStatus } from '../checkins/registrationList';
 import { useActionFeedback } from '../eventManagement/useActionFeedback';
+import { describeOpenTables } from '../rounds/overview';
+import { fetchRounds } from '../rounds/queries';
 
 function describeFinalization(registrations) {
   const playerCount = filterByStatus(registrations, 'checked_in').length;
@@ -21,6 +23,20 @@ function describeFinalization(registrations) {
   return absentNames.length === 0
     ? summary
     : `${summary}\n\nMarked as a no-show: ${absentNames.join(', ')}.`;
+}
+
+function getFinalizeConfirmation(registrations, roundsOverview) {
+  const warning = describeOpenTables(roundsOverview);
+  const message = describeFinalization(registrations);
+  return warning === null
+    ? { icon: 'trophy-outline', title: 'Finalize the results?', message, confirmLabel: 'Finalize' }
+    : {
+        icon: 'alert-outline',
+        title: warning,
+        message: `Finish the round first, or finalize these placements as they are.\n\n${message}`,
+        confirmLabel: 'Finalize anyway',
+        destructive: true,
+      };
 }
 
 /**
@@ -88,11 +104,9 @@ export function useResultSubmission(eventId, draft, { onIncomplete, onFinalized 
       onIncomplete();
       return;
     }
+    const roundsOverview = await fetchRounds(runtime.apiClient, eventId);
     const isConfirmed = await confirm({
-      icon: 'trophy-outline',
-      title: 'Finalize the results?',
-      message: describeFinalization(registrations),
-      confirmLabel: 'Finalize',
+      ...getFinalizeConfirmation(registrations, roundsOverview),
       cancelLabel: 'Not yet',
     });
     if (isConfirmed && (await saveDraft())) {

@@ -92,3 +92,11 @@ export function describeReportedTables(round) {
   const { tableCount, reportedCount } = countTables(round);
   return `${reportedCount} of ${formatCount(tableCount, 'table')} reported`;
 }
+
+/** "2 tables have no agreed result", or null when the current round has no such table. */
+export function describeOpenTables(overview) {
+  const { openCount } = countTables(getCurrentRound(overview));
+  return openCount > 0
+    ? `${formatCount(openCount, 'table has', 'tables have')} no agreed result`
+    : null;
+}

@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 
 /** @returns {Promise<import('../../api/schema').RoundsOverview>} */
-async function fetchRounds(client, eventId, params) {
+export async function fetchRounds(client, eventId, params) {
   const response = await client.get(`/events/${eventId}/rounds`, { params });
   return response.data;
 }

@@ -8,7 +8,9 @@ import { Button, Header, ProgressBar, SearchField, Text, useConfirm } from '../.
 import { useScaledWidth, useStyles } from '../../../theme';
 import { joinDetails, matchesSearchText } from '../../../utils/text';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
+import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
 import { filterByStatus } from '../../checkins/registrationList';
+import { OpenTablesBanner } from '../../rounds/components/OpenTablesBanner';
 import { describeErrors, findRowErrors, findUnplacedPlayers } from '../resultEntries';
 import { useResultDraft } from '../useResultDraft';
 import { useResultSubmission } from '../useResultSubmission';
@@ -133,6 +135,8 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
       <View style={styles.toolbar}>
         <ProgressBar value={placedCount / players.length} />
         <QueueBanner offlineMessage="Offline – save when you’re back online" />
+        <RejectedScansBanner />
+        <OpenTablesBanner eventId={event.id} />
         <View style={styles.tools}>
           <SearchField
             value={searchText}

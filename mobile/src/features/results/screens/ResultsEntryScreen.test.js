@@ -10,6 +10,7 @@ import {
   buildOrganizerRegistration,
   renderEventScreen,
 } from '../../../../testing/counterFixtures';
+import { buildMatch, buildRound, buildRoundsOverview } from '../../../../testing/roundFixtures';
 import { enqueueScan } from '../../checkins/checkInQueueSlice';
 import { ResultCell } from '../components/ResultCell';
 
@@ -34,12 +35,18 @@ async function renderResults({ results = [], routes, ...options } = {}) {
     routes: {
       'GET /events/:id/results': { results, revision: 4 },
       'PUT /events/:id/results': ({ body }) => ({ ...body, revision: body.revision + 1 }),
+      'GET /events/:id/rounds': buildRoundsOverview({ rounds: [] }),
       ...routes,
     },
     ...options,
   });
   await screen.findByRole('button', { name: 'Import' });
   return environment;
+}
+
+function buildRoundRoutes(matchOverrides) {
+  const round = buildRound({ matches: [buildMatch(matchOverrides)] });
+  return { 'GET /events/:id/rounds': buildRoundsOverview({ rounds: [round] }) };
 }
 
 async function pressButton(name) {
@@ -158,6 +165,21 @@ test('a conflict is overwritten only after confirmation', async () => {
   expect(requests.map(({ body }) => body.revision)).toEqual([4, 9]);
 });
 
+test('a queued check-in that the server rejects is offered for review', async () => {
+  await renderResults({
+    actions: [enqueueScan({ requestId: 'queued', eventId: event.id, token: 'unknown' })],
+    routes: { 'POST /checkins': buildErrorResponse(422, { code: 'invalid_token' }) },
+  });
+
+  expect(await screen.findByText('1 check-in didn’t go through')).toBeOnTheScreen();
+});
+
+test('a disputed table has a notice', async () => {
+  await renderResults({ routes: buildRoundRoutes({ status: 'disputed' }) });
+
+  expect(await screen.findByText('1 table has no agreed result')).toBeOnTheScreen();
+});
+
 describe('Finalize', () => {
   test('lists who will be marked as a no-show', async () => {
     const absentPlayer = buildOrganizerRegistration({ displayName: 'Emberwick' });
@@ -166,6 +188,17 @@ describe('Finalize', () => {
     await pressButton('Finalize');
 
     expect(await screen.findByText(/Marked as a no-show: Emberwick\./)).toBeOnTheScreen();
+  });
+
+  test.each(['pending', 'disputed'])('warns of a table that has become %s', async status => {
+    const { api } = await renderResults({ results: completeResults });
+    api.setRoutes(buildRoundRoutes({ status }));
+
+    await pressButton('Finalize');
+
+    expect(
+      await screen.findByRole('heading', { name: '1 table has no agreed result' }),
+    ).toBeOnTheScreen();
   });
 
   test('marks a player whom another device has just checked in', async () => {

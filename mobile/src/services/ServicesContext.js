@@ -43,7 +43,7 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} MapViewProps
  * @property {MapCamera} initialCamera
- * @property {React.Ref<{ moveCamera(camera: Partial<MapCamera>, durationMs?: number): void }>} [ref]
+ * @property {React.Ref<{ moveCamera(camera: MapCamera, durationMs?: number): void }>} [ref]
  * @property {(camera: MapCamera) => void} [onCameraIdle] Called when a movement ends.
  * @property {(position: Position) => void} [onPress] Called for a tap outside every marker.
  * @property {number} [attributionOffset] Height of whatever covers the map's bottom edge.

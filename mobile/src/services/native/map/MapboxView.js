@@ -1,14 +1,17 @@
 import { Camera, MapView } from '@rnmapbox/maps';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { Children, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { toCoordinates, toPosition } from './coordinates';
+import { toPosition } from './coordinates';
 import { createMapStyle } from './createMapStyle';
+import { useMapboxCamera } from './useMapboxCamera';
 import { useTheme } from '../../../theme';
 
-// The library's `onMapIdle` also waits for tiles, which can take seconds on a slow network.
-const CAMERA_IDLE_DELAY_MS = 120;
 const LOGO_WIDTH = 88;
+
+// iOS removes and re-adds a reordered marker, which then stays hidden until the camera moves.
+const sortByKey = children =>
+  Children.toArray(children).sort((first, second) => (first.key < second.key ? -1 : 1));
 
 /**
  * @param {import('../../ServicesContext').MapViewProps & { isReady: boolean }} props
@@ -26,37 +29,8 @@ export function MapboxView({
 }) {
   const theme = useTheme();
   const styleJson = useMemo(() => JSON.stringify(createMapStyle(theme)), [theme]);
-  const [defaultCamera, setDefaultCamera] = useState(initialCamera);
-  const cameraRef = useRef(null);
-  const idleTimeoutRef = useRef(null);
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveCamera(camera, durationMs = 0) {
-        if (cameraRef.current === null) {
-          setDefaultCamera(current => ({ ...current, ...camera }));
-          return;
-        }
-        cameraRef.current.setCamera({
-          centerCoordinate: camera.center && toCoordinates(camera.center),
-          zoomLevel: camera.zoom,
-          animationDuration: durationMs,
-          animationMode: durationMs > 0 ? 'easeTo' : 'none',
-        });
-      },
-    }),
-    [],
-  );
-  useEffect(() => () => clearTimeout(idleTimeoutRef.current), []);
-
-  function handleCameraChanged({ properties }) {
-    clearTimeout(idleTimeoutRef.current);
-    idleTimeoutRef.current = setTimeout(
-      () => onCameraIdle?.({ center: toPosition(properties.center), zoom: properties.zoom }),
-      CAMERA_IDLE_DELAY_MS,
-    );
-  }
+  const { moveCamera, mapProps, cameraProps } = useMapboxCamera({ initialCamera, onCameraIdle });
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   if (!isReady) {
     return null;
@@ -65,6 +39,7 @@ export function MapboxView({
   const logoPosition = { bottom: attributionOffset + theme.spacing[2], left: theme.spacing[4] };
   return (
     <MapView
+      {...mapProps}
       style={StyleSheet.absoluteFill}
       styleJSON={styleJson}
       projection="mercator"
@@ -73,23 +48,15 @@ export function MapboxView({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
-      // A texture view can be clipped and animated with its screen on Android.
+      // Android's surface view cannot be clipped, and hides the markers in an edge-to-edge window.
       surfaceView={false}
       requestDisallowInterceptTouchEvent={isInteractive}
       logoPosition={logoPosition}
       attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
-      tintColor={theme.color.map.label}
-      onCameraChanged={handleCameraChanged}
       onPress={feature => onPress?.(toPosition(feature.geometry.coordinates))}
     >
-      <Camera
-        ref={cameraRef}
-        defaultSettings={{
-          centerCoordinate: toCoordinates(defaultCamera.center),
-          zoomLevel: defaultCamera.zoom,
-        }}
-      />
-      {children}
+      <Camera {...cameraProps} />
+      {sortByKey(children)}
     </MapView>
   );
 }

@@ -10,8 +10,11 @@ const ANCHORS = { top: { x: 0.5, y: 0 }, center: { x: 0.5, y: 0.5 }, bottom: { x
 const CIRCLE_POINT_COUNT = 72;
 
 export function Marker({ position, anchor = 'center', isSelected = false, children }) {
+  const { scheme } = useTheme();
   return (
     <MarkerView
+      // On iOS a marker that outlives a style change stays hidden until the camera moves.
+      key={scheme}
       coordinate={toCoordinates(position)}
       anchor={ANCHORS[anchor]}
       isSelected={isSelected}

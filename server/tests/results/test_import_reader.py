@@ -23,6 +23,7 @@ DELIMITERS_BY_SAMPLE = {
     "spreadsheet-semicolons.csv": ";",
 }
 SAMPLES = [REPORT_SAMPLE, *DELIMITERS_BY_SAMPLE]
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252"]
 EXPECTED_ROWS = [
     (1, "Zoë Quill", 3, 0, 0),
     (2, "Player 2", 1, 1, 1),
@@ -86,7 +87,7 @@ def test_sample_is_read(sample):
 
 
 @pytest.mark.parametrize("sample", SAMPLES)
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+@pytest.mark.parametrize("encoding", ENCODINGS)
 @pytest.mark.parametrize(
     "transform",
     [
@@ -219,6 +220,13 @@ def test_utf8_name_in_any_script_is_read_unchanged(name):
     [row] = read_standings(f"Rank,Name\n1,{name}".encode())
 
     assert row.names == (name,)
+
+
+@pytest.mark.parametrize("encoding", ENCODINGS)
+def test_name_with_symbols_is_decoded_unchanged(encoding):
+    [row] = read_standings("#,Name\n1,xX™Xx".encode(encoding))
+
+    assert row.names == ("xX™Xx",)
 
 
 @pytest.mark.parametrize(

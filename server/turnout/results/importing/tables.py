@@ -46,9 +46,10 @@ def read_table(content: bytes) -> Table:
     check_file_size(len(content), MAX_STANDINGS_FILE_BYTES)
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook_table(content)
-    decodings = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    # Not `.best()`: it scores text as prose, and reads some valid UTF-8 names as Windows-1252.
-    decoded = min(decodings, key=lambda item: ENCODINGS.index(item.encoding), default=None)
+    # The last three options turn off scoring as prose, which misreads UTF-8 names like "xX™Xx".
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, threshold=math.inf
+    ).best()
     if decoded is None:
         raise create_file_type_error()
     return read_text_table(str(decoded))

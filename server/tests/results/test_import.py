@@ -48,6 +48,24 @@ async def test_import_previews_a_file_and_saves_nothing(client, session):
     assert await get_saved_results(client, attended) == {"results": [], "revision": 0}
 
 
+async def test_name_with_an_unquoted_comma_matches_a_checked_in_player(client, session):
+    player = await create_player(session, display_name="Zoë Quill")
+    attended = await create_running_event(session, players=[player])
+
+    response = await post_file(client, attended, b"Rank,Name,Notes\n1,Quill,Zoe")
+
+    assert response.json()["items"][0]["registrationId"] == attended.registration_ids[0]
+
+
+async def test_name_with_an_unquoted_comma_matches_a_remembered_choice(client, session):
+    attended = await create_running_event(session)
+    await put_name_match(client, attended, "Zoë Quill", attended.registration_ids[1])
+
+    response = await post_file(client, attended, b"Rank,Name,Notes\n1,Quill,Zoe")
+
+    assert response.json()["items"][0]["registrationId"] == attended.registration_ids[1]
+
+
 async def test_player_who_is_not_checked_in_is_not_matched(client, session):
     attended = await create_running_event(session)
     absent_player = await create_player(session)

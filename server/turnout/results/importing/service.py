@@ -2,7 +2,7 @@
 
 import asyncio
 import uuid
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -15,27 +15,29 @@ from turnout.models.result import RememberedName
 from turnout.results.errors import InvalidResultsError
 from turnout.results.importing.matching import match_names, normalize_name
 from turnout.results.importing.rows import StandingsRow, parse_standings
+from turnout.results.importing.split_names import join_split_names
 from turnout.results.importing.tables import read_table, read_text_table
 from turnout.results.queries import list_participants
 from turnout.schemas.results import ImportedResult, NameMatchChoice
 
 
-def read_standings(source: bytes | str) -> list[StandingsRow]:
-    """Read a file's content or pasted text."""
+def read_standings(source: bytes | str, known_names: Iterable[str] = ()) -> list[StandingsRow]:
+    """Read a file's content or pasted text. `known_names` decide where a name ends."""
     table = read_table(source) if isinstance(source, bytes) else read_text_table(source)
-    return parse_standings(table)
+    return parse_standings(join_split_names(table, set(map(normalize_name, known_names))))
 
 
 async def preview_import(
     session: AsyncSession, event: Event, source: bytes | str
 ) -> list[ImportedResult]:
-    rows = await asyncio.to_thread(read_standings, source)
-    participants = await list_participants(session, event.id)
-    matches = match_names(
-        [row.names for row in rows],
-        {participant.registration_id: participant.display_name for participant in participants},
-        await load_remembered_ids(session, event),
-    )
+    display_names = {
+        participant.registration_id: participant.display_name
+        for participant in await list_participants(session, event.id)
+    }
+    remembered_ids = await load_remembered_ids(session, event)
+    known_names = [*display_names.values(), *remembered_ids]
+    rows = await asyncio.to_thread(read_standings, source, known_names)
+    matches = match_names([row.names for row in rows], display_names, remembered_ids)
     return [
         ImportedResult(
             name=row.names[0],

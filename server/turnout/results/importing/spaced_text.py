@@ -8,7 +8,6 @@ from turnout.results.importing.columns import (
     MAX_COLUMN_COUNT,
     NAME_COLUMNS,
     PLACEMENT_COLUMNS,
-    Column,
     identify_column,
     is_header_row,
 )
@@ -113,23 +112,6 @@ class SpacedLayout:
             and parse_leading_placement(line) is None
             and not all(map(NUMERIC_CELL.fullmatch, split_words(line)[-trailing_count:]))
         )
-
-    def require_whole_names(self, lines_by_row_number: dict[int, str]) -> None:
-        """Unaligned text in a numeric column after the name is the rest of a double-spaced name."""
-        index = self.name_index + 1
-        values = {
-            row_number: cells[index]
-            for row_number, line in lines_by_row_number.items()
-            if any((cells := self.split_line(line, row_number))[index : index + 1])
-        }
-        text_row_numbers = [
-            key for key, value in values.items() if not NUMERIC_CELL.fullmatch(value)
-        ]
-        is_mostly_numeric = len(text_row_numbers) <= len(values) / 2
-        for row_number in text_row_numbers:
-            is_aligned = self.split_by_alignment(lines_by_row_number[row_number]) is not None
-            if not is_aligned and (is_mostly_numeric or self.columns[index] is Column.POINTS):
-                raise create_cell_count_error(row_number)
 
 
 def create_cell_count_error(row_number: int) -> UnreadableStandingsError:

@@ -6,8 +6,8 @@ import itertools
 import math
 import re
 import zipfile
-from collections.abc import Iterable
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
 
 import charset_normalizer
 import openpyxl
@@ -22,7 +22,6 @@ from turnout.results.importing.columns import (
     identify_column,
     is_header_row,
 )
-from turnout.results.importing.quoted_names import require_quoted_names
 from turnout.results.importing.spaced_text import SpacedLayout, find_header_index
 
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_STANDINGS_FILE_BYTES
@@ -40,6 +39,8 @@ class Table:
     headers: list[str]
     # Row numbers count from the top of the file, as the organizer's spreadsheet shows them.
     cells_by_row_number: dict[int, list[str]]
+    # The source text. A workbook has none.
+    lines: Sequence[str] = ()
 
 
 def read_table(content: bytes) -> Table:
@@ -133,9 +134,7 @@ def find_delimited_table(text: str, delimiter: str) -> Table | None:
         continuations = (cell.partition("\n")[2] for cell in cells)
         if any(lines.count(delimiter) >= len(table.headers) // 2 for lines in continuations):
             raise create_quotation_error(row_number)
-    if delimiter == ",":
-        require_quoted_names(text, table.headers, table.cells_by_row_number)
-    return table
+    return replace(table, lines=text.splitlines())
 
 
 def find_spaced_table(lines: list[str]) -> Table | None:
@@ -150,9 +149,7 @@ def find_spaced_table(lines: list[str]) -> Table | None:
         for row_number, line in numbered_lines[header_index:]
         if line.split() != header_line.split()
     )
-    table = build_table(layout.headers, rows)
-    layout.require_whole_names({number: lines[number - 1] for number in table.cells_by_row_number})
-    return table
+    return replace(build_table(layout.headers, rows), lines=lines)
 
 
 def build_table(headers: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> Table:

@@ -100,6 +100,7 @@ def test_sample_is_read(sample):
         ),
         pytest.param(lambda text: text.replace("\n", "\n\n"), id="empty rows"),
         pytest.param(lambda text: f"{text}\nPrinted at Pip & Pawn", id="footer"),
+        pytest.param(lambda text: f"sep=;\n{text}", id="separator line"),
     ],
 )
 def test_sample_is_read_after_saving_again(sample, encoding, transform):
@@ -124,6 +125,13 @@ def test_sample_is_read_from_a_workbook(sample):
     assert read_matched_rows(build_workbook(read_sample_cells(sample))) == EXPECTED_ROWS
 
 
+@pytest.mark.parametrize("sample", SAMPLES)
+def test_sample_is_read_from_a_workbook_with_each_line_in_one_cell(sample):
+    workbook = build_workbook([[line] for line in read_sample_text(sample).splitlines()])
+
+    assert read_matched_rows(workbook) == get_expected_rows(sample)
+
+
 @pytest.mark.parametrize("separator", [" ", "  ", "\t", "\N{NO-BREAK SPACE}"])
 def test_report_is_read_without_its_alignment(separator):
     text = re.sub(" {2,}", separator, read_sample_text(REPORT_SAMPLE))
@@ -145,6 +153,19 @@ def test_report_is_read_across_a_printed_page_break():
     text = "\n".join([*first_page, *page_break, last_line, "Page 2 of 2"])
 
     assert read_matched_rows(text) == get_expected_rows(REPORT_SAMPLE)
+
+
+@pytest.mark.parametrize("footer", ["1", "1 of 1 1/9/27, 10:41 PM"])
+def test_page_number_below_a_report_is_ignored(footer):
+    text = read_sample_text(REPORT_SAMPLE) + footer
+
+    assert read_matched_rows(text) == get_expected_rows(REPORT_SAMPLE)
+
+
+def test_unused_rows_of_a_numbered_template_are_ignored():
+    text = read_sample_text("spreadsheet.csv") + "5,,,,\n6,,0,0,0\n"
+
+    assert read_matched_rows(text) == EXPECTED_ROWS
 
 
 def test_row_numbers_are_placements_when_the_other_columns_agree():
@@ -174,6 +195,9 @@ def test_row_numbers_are_placements_when_the_other_columns_agree():
         "Rank  Name  Deck\n2  Player 2  Red",
         "Rank,Name,Points\n2,Player 2,4,",
         "Rank, Name, Deck\n2, Player 2, Red",
+        "```Rank,Name\n2,Player 2```",
+        "Rank Name\n🥈 Player 2",
+        "Rank\tName\n\N{LEFT-TO-RIGHT MARK}2\tPlay\N{SOFT HYPHEN}er 2",
         "#,Name,Rank\n1,Player 2,2",
         "#,Username\n#2,Player 2",
         "Pos.,Last name,First name,Win %\n2.,2,Player,50",
@@ -191,6 +215,7 @@ def test_layout_without_a_record_is_read(text):
         "Finish,Participant,Won,Lost,Tied\n2,Player 2,3,1,0",
         "Place Player W/L\n2 Player 2 3–1",
         "Rank,Name,Win/Loss/Draw\n2,Player 2,3/1/0",
+        "Standing\tName\tMatch Record\n2\tPlayer 2\t3/1/0 (9)",
         "Rank,Name,Record (W-D-L)\n2,Player 2,3-0-1",
     ],
 )
@@ -252,6 +277,12 @@ def test_name_with_symbols_is_decoded_unchanged(encoding):
         ("Place Name\n1. Ada Lee\n2) Bo", "Row 3 doesn't have one value under each heading"),
         ("Rank  Name  Deck\n1     Ada   Red\nT2 Bo Kim Blue", "Row 3 doesn't have one value"),
         ("Rank Name Points OMW%\n1 Ada 9 50\nBo Kim 6 50", "Row 3 doesn't have one value"),
+        ("Rank  Name  Deck\n1  Ada  Red\n2-3 Bo Kim Blue", "Row 3 doesn't have one value"),
+        ("Rank  Name  Deck\n🥇 Ada Lee Red\n2  Bo  Blue", "Row 2 doesn't have one value"),
+        ("Rank\tName\t\tW\tL\n1\tAda Lovelace\t3\t0", "Row 2 doesn't have one value"),
+        ("Player Standings\n1. Ada 9\n2. Bo 4", "No row of headings"),
+        ("Rank\nName\n1\nAda", "Put the headings on one line"),
+        ("Rank,Name,,Player,Paid\n1,Ada,,Bo,yes", 'Both "Name" and "Player"'),
         ("#,Name,Points\n1,Ada,3\n2,Bo,9", '"#" and "Points" give different orders'),
         ("Nr;Name;Platz\n1;Ada;2.\n2;Bo;1.", '"Nr" and "Platz" give different orders'),
         ("Rank Name Pod Points\n1 Zoë Quill 9", "Row 2 doesn't have one value under each heading"),

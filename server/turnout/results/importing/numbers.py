@@ -4,8 +4,10 @@ import re
 
 NUMBER = re.compile(r"\d{1,4}(?:[.,]\d{1,2})?(?:e\+0?\d)?", re.IGNORECASE)
 ORDINAL_AFFIX = re.compile(r"^# ?| ?(?:st|nd|rd|th|[.)º°])$", re.IGNORECASE)
-# Matches the start of "3) Ada" and "T3;Ada", but not of a date or a time.
-LEADING_PLACEMENT = re.compile(r"\s*[#=t]?(\d{1,4})(?![-/.:]?\d)", re.IGNORECASE)
+# Matches the start of "3) Ada", "T3;Ada" and "3-4 Ada", but not of a date, a time or "1 of 2".
+LEADING_PLACEMENT = re.compile(r"[\s#=t*-]*(\d{1,4})(?:-\d+)?(?![-/.:]?\d| of \d)", re.IGNORECASE)
+# The space keeps "🥇1" from becoming 11.
+MEDALS = str.maketrans({"🥇": "1 ", "🥈": "2 ", "🥉": "3 "})
 
 
 def parse_integer(text: str) -> int | None:
@@ -17,9 +19,9 @@ def parse_integer(text: str) -> int | None:
 
 
 def parse_placement(text: str) -> int | None:
-    return parse_integer(ORDINAL_AFFIX.sub("", text))
+    return parse_integer(ORDINAL_AFFIX.sub("", text.translate(MEDALS).strip()))
 
 
 def parse_leading_placement(text: str) -> int | None:
-    match = LEADING_PLACEMENT.match(text)
+    match = LEADING_PLACEMENT.match(text.translate(MEDALS))
     return int(match[1]) if match else None

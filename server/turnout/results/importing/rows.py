@@ -1,5 +1,6 @@
 """Reads names, placements and records from the cells of a standings table."""
 
+import math
 import re
 from collections import defaultdict
 from collections.abc import Set
@@ -18,7 +19,8 @@ from turnout.results.importing.tables import Table
 from turnout.schemas.results import MAX_IMPORTED_NAME_LENGTH, MAX_RECORD_COUNT
 
 # No leading zeros and no four-digit part: those are records that a spreadsheet turned into dates.
-RECORD = re.compile(r"([1-9]?\d)[-/]([1-9]?\d)(?:[-/]([1-9]?\d))?")
+# Match points can follow, as in "3/0/0 (9)".
+RECORD = re.compile(r"([1-9]?\d)[-/]([1-9]?\d)(?:[-/]([1-9]?\d))?(?:\(\d+\))?")
 WORD = re.compile(r"\w+")
 DASHES = str.maketrans("\N{EN DASH}\N{EM DASH}\N{MINUS SIGN}", "---")
 EMPTY_VALUES = ("", "-", "n/a", "N/A")
@@ -64,12 +66,13 @@ class TableRow:
 def parse_standings(table: Table) -> list[StandingsRow]:
     """Return the table's players in placement order."""
     indexes_by_column = index_columns(table.headers)
-    rows = [TableRow(*item, indexes_by_column) for item in table.cells_by_row_number.items()]
+    rows = remove_unused_rows(
+        [TableRow(*item, indexes_by_column) for item in table.cells_by_row_number.items()]
+    )
     standings: dict[int, StandingsRow] = {}
     cells_by_placement = {}
     for row in rows:
-        if any(row.cells[len(table.headers) :]) and not row.has_only_numbers_after_name():
-            raise row.create_error("has more values than there are headings.")
+        require_aligned_cells(row, table.headers)
         if standing := parse_row(row):
             if standing.placement in standings:
                 raise row.create_error(
@@ -82,6 +85,28 @@ def parse_standings(table: Table) -> list[StandingsRow]:
         raise UnreadableStandingsError("There are no players below the headings.", row_count=0)
     validate_row_numbering(table.headers, cells_by_placement)
     return [standings[placement] for placement in sorted(standings)]
+
+
+def remove_unused_rows(rows: list[TableRow]) -> list[TableRow]:
+    """Remove bare placements below the last name: a template's spare rows, or a page number."""
+    last_number = max((row.number for row in rows if parse_names(row)), default=math.inf)
+    return [row for row in rows if row.number <= last_number or not has_only_placement(row)]
+
+
+def has_only_placement(row: TableRow) -> bool:
+    values = [cell for cell in row.cells if cell not in (*EMPTY_VALUES, "0")]
+    return len(values) == 1 and bool(parse_placement(row.get_value(Column.PLACEMENT)))
+
+
+def require_aligned_cells(row: TableRow, headers: list[str]) -> None:
+    if row.has_only_numbers_after_name():
+        return
+    if any(row.cells[len(headers) :]):
+        raise row.create_error("has more values than there are headings.")
+    # Columns lined up with repeated tabs leave empty headers that a longer name's row skips.
+    unheaded_cells = (cell for header, cell in zip(headers, row.cells, strict=False) if not header)
+    if len(row.cells) < len(headers) and any(unheaded_cells) and parse_names(row):
+        raise create_cell_count_error(row.number)
 
 
 def require_no_skipped_player(rows: list[TableRow], placements: Set[int]) -> None:
@@ -100,7 +125,9 @@ def index_columns(headers: list[str]) -> dict[Column, list[int]]:
     row_number_indexes = indexes_by_column.pop(Column.ROW_NUMBER, [])
     indexes_by_column.setdefault(Column.PLACEMENT, row_number_indexes)
     for column, indexes in indexes_by_column.items():
-        if len(indexes) > 1 and column not in REPEATABLE_COLUMNS:
+        # Beyond an empty header, a second name column belongs to another table on the same sheet.
+        is_repeatable = column in REPEATABLE_COLUMNS and all(headers[indexes[0] : indexes[-1]])
+        if len(indexes) > 1 and not is_repeatable:
             first, second = (headers[index] for index in indexes[:2])
             raise UnreadableStandingsError(
                 f'Both "{first}" and "{second}" could be the {column} column. Remove one.',

@@ -21,9 +21,9 @@ UNALIGNED_HEADER_CELL = re.compile(
     r"(?: %| \d+\b)?",
     re.IGNORECASE,
 )
-NUMERIC_CELL = re.compile(r"[-\N{EN DASH}+#\d.,%/]+(?:st|nd|rd|th)?", re.IGNORECASE)
+NUMERIC_CELL = re.compile(r"[-\N{EN DASH}+#\d.,%/🥇🥈🥉]+(?:st|nd|rd|th)?", re.IGNORECASE)
 # Tells a title such as "Players by rank" or "Event # 12, 8 players" from a header line.
-TITLE_PHRASE = re.compile(r"\bby\b|[#:] ?\d|\d players", re.IGNORECASE)
+TITLE_PHRASE = re.compile(r"\bby\b|[#:] ?\d|\d players|players? standings", re.IGNORECASE)
 # French and German write "55,6 %".
 SPACE_BEFORE_PERCENT = re.compile(r"\s(?=%)")
 

@@ -32,6 +32,8 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = "\t,;|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 LETTER_OR_DIGIT = re.compile(r"[^\W_]")
+# Code fences, and the invisible characters that come with text copied from a chat or a web page.
+PASTE_ARTIFACTS = re.compile(r"```|[\xad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
 
 
 @dataclass(frozen=True)
@@ -59,12 +61,13 @@ def read_table(content: bytes) -> Table:
 def read_text_table(text: str) -> Table:
     if "\0" in text:
         raise create_file_type_error()
+    text = PASTE_ARTIFACTS.sub("", text).replace("\N{NO-BREAK SPACE}", " ")
     if not LETTER_OR_DIGIT.search(text):
         raise UnreadableStandingsError("These standings are empty.", row_count=0)
     for delimiter in DELIMITERS:
         if table := find_delimited_table(text, delimiter):
             return table
-    if table := find_spaced_table(text.replace("\N{NO-BREAK SPACE}", " ").splitlines()):
+    if table := find_spaced_table(text.splitlines()):
         return table
     raise create_missing_column_error(text)
 
@@ -78,8 +81,9 @@ def read_workbook_table(content: bytes) -> Table:
             sheet_titles=list(tables),
         )
     if not tables:
-        cells = (cell for rows in sheets.values() for row in rows for cell in row)
-        raise create_missing_column_error(" ".join(cells))
+        # A report pasted into a sheet, or a CSV file of another locale, has each line in one cell.
+        lines = ("\t".join(row).rstrip() for rows in sheets.values() for row in rows)
+        return read_text_table("\n".join(lines))
     return tables.popitem()[1]
 
 
@@ -191,7 +195,13 @@ def create_missing_column_error(text: str) -> UnreadableStandingsError:
         header
         for header, accepted_columns in (("Rank", PLACEMENT_COLUMNS), ("Name", NAME_COLUMNS))
         if not columns & accepted_columns
-    ] or ["Rank", "Name"]
+    ]
+    if not missing_headers:
+        return UnreadableStandingsError(
+            "No row of headings with Rank and Name was found. "
+            "Put the headings on one line, and each player on a line below them.",
+            missing_columns=["Rank", "Name"],
+        )
     return UnreadableStandingsError(
         f"No {' or '.join(missing_headers)} column was found. "
         "Include the row of headings above the players.",

@@ -77,6 +77,7 @@ def test_split_name_of_an_unknown_player_is_rejected(text):
         ("Rank,Name,Notes\n1,Ada Lovelace,Dropped\n2,Bo,", "Ada Lovelace"),
         ("Rank,Name,Notes\n1,Ada,dropped\n2,Bo,", "Ada"),
         ('Rank,Name,Notes\n1,"Ada",Dropped\n2,Bo,', "Ada"),
+        ("Rank,Name,Notes,Points\n1,Ada,Dropped,3\n2,Bo,,0", "Ada"),
         ("Rank;Name;Notes\n1;Ada;Dropped\n2;Bo;", "Ada"),
         ("Rank,Name,Notes\n1,Ada,Paid\n2,Zoë Quill,Paid\n3,Bo,\n4,Kim,", "Ada"),
         ("Rank,Name,Deck\n1,Ada,Red\n2,Bo,Blue", "Ada"),

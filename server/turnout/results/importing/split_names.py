@@ -17,6 +17,10 @@ class NamedRow:
     name: str
     next_cell: str = ""
 
+    @property
+    def last_value_index(self) -> int:
+        return max(index for index, cell in enumerate(self.cells) if cell)
+
     def has_text_after_name(self) -> bool:
         return self.next_cell[:1].isalpha()
 
@@ -45,7 +49,7 @@ def join_split_names(table: Table, known_names: Set[str]) -> Table:
         if (pair := cells[index : index + 2]) and pair[0]
     ]
     names_without_row = known_names - {normalize_name(row.name) for row in rows}
-    joined_cells, text_rows = {}, []
+    joined_cells = {}
     for row in rows:
         if full_name := find_full_name(row, names_without_row):
             # Without a surplus cell, joining leaves the row one value short, in an unknown column.
@@ -53,15 +57,11 @@ def join_split_names(table: Table, known_names: Set[str]) -> Table:
             if is_shift_ambiguous or normalize_name(row.name) in known_names:
                 raise row.create_error()
             joined_cells[row.number] = [*row.cells[:index], full_name, *row.cells[index + 2 :]]
-        elif row.has_text_after_name():
-            if has_unquoted_comma(row, len(columns)):
-                raise row.create_error()
-            text_rows.append(row)
-    # Text in every row, or beside a whole name, shows that the next column has values of its own.
-    is_column_full = len(text_rows) == len(rows) > 1
-    ambiguous_rows = [row for row in text_rows if can_be_split_name(row, known_names)]
-    if ambiguous_rows and ambiguous_rows == text_rows and not is_column_full:
-        raise ambiguous_rows[0].create_error()
+        elif row.has_text_after_name() and has_unquoted_comma(row, len(columns)):
+            raise row.create_error()
+    is_column_full = len(rows) > 1 and all(row.has_text_after_name() for row in rows)
+    if joined_cells or not is_column_full:
+        require_whole_names([row for row in rows if row.number not in joined_cells], known_names)
     return replace(table, cells_by_row_number=table.cells_by_row_number | joined_cells)
 
 
@@ -81,10 +81,22 @@ def has_unquoted_comma(row: NamedRow, header_count: int) -> bool:
     return row.is_separated_by(", ") and row.line.count(", ") == 1
 
 
-def can_be_split_name(row: NamedRow, known_names: Set[str]) -> bool:
-    """True for "Lovelace,Ada" and "Ada  Lovelace", not for "Ada Lovelace,Paid" or "Ada,dropped"."""
-    return (
-        known_names.isdisjoint(map(normalize_name, (row.name, row.next_cell)))
-        and row.name.islower() == row.next_cell.islower()
-        and (row.is_separated_by("  ") or (row.is_separated_by(",", ", ") and " " not in row.name))
+def require_whole_names(rows: list[NamedRow], known_names: Set[str]) -> None:
+    """Reject the table when all text in the column after the name can be the rest of a name."""
+    text_rows = [row for row in rows if row.has_text_after_name()]
+    last_value_index = max(
+        (row.last_value_index for row in rows if not row.has_text_after_name()), default=0
     )
+    if text_rows and all(can_be_split(row, known_names, last_value_index) for row in text_rows):
+        raise text_rows[0].create_error()
+
+
+def can_be_split(row: NamedRow, known_names: Set[str], last_value_index: int) -> bool:
+    """True for "Ada  Lovelace" and "Lovelace,Ada", not for "Ada,dropped" or "Ada Lovelace,Paid"."""
+    is_known = any(normalize_name(cell) in known_names for cell in (row.name, row.next_cell))
+    if is_known or row.name.islower() != row.next_cell.islower():
+        return False
+    if row.is_separated_by(",", ", "):
+        # A comma in the name would move the row's last value past that of the other rows.
+        return " " not in row.name and row.last_value_index > last_value_index
+    return row.is_separated_by("  ")

@@ -10,7 +10,6 @@ from turnout.models.notification import Notification
 from turnout.models.report import Report
 from turnout.models.user import Avatar, User
 from turnout.progression.service import erase_progression
-from turnout.registrations.service import cancel_user_registrations
 from turnout.results.importing.service import erase_remembered_names
 from turnout.rounds.service import drop_deleted_user
 from turnout.stores.account_removal import remove_user
@@ -45,8 +44,6 @@ async def delete_account(session: AsyncSession, user_id: uuid.UUID, now: datetim
             **ERASED_USER_COLUMNS,
         )
     )
-    # A registration could commit until the update locked the user. Normally this finds none.
-    await cancel_user_registrations(session, user_id, now)
     await drop_deleted_user(session, user_id)
     await revoke_sessions(session, UserSession.user_id == user_id)
     await erase_progression(session, user_id)

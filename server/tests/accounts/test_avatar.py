@@ -37,6 +37,19 @@ async def test_upload_is_stored_as_512_px_jpeg(client, player, image_format, mod
     assert (avatar.format, avatar.size) == ("JPEG", (512, 512))
 
 
+@pytest.mark.parametrize(
+    "grey_image",
+    [Image.new("I;16", (1024, 1024), 0x8000), Image.new("L", (1024, 1024), 0x80).convert("1")],
+    ids=["16-bit", "1-bit"],
+)
+async def test_png_of_any_bit_depth_keeps_its_brightness(client, player, grey_image):
+    content = encode_image(grey_image, "PNG")
+
+    avatar = await download_avatar(client, await upload_avatar(client, player, content))
+
+    assert avatar.convert("L").getpixel((256, 256)) == pytest.approx(0x80, abs=8)
+
+
 async def test_upload_is_rotated_upright(client, player):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 3

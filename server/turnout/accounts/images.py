@@ -23,6 +23,13 @@ class ImageTooLargeError(PayloadTooLargeError):
     user_message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
 
 
+def normalize_color_mode(image: Image.Image) -> Image.Image:
+    """Pillow clips 16-bit grey to white, and resizes 1-bit and palette images without a filter."""
+    if image.mode == "I;16":
+        return image.point(lambda value: value / 256).convert("L")
+    return image.convert("RGBA") if image.mode in ("1", "P") else image
+
+
 def decode_square(content: bytes) -> Image.Image:
     """Return the upright centre of the image, in AVATAR_SIZE."""
     try:
@@ -36,7 +43,8 @@ def decode_square(content: bytes) -> Image.Image:
         # Pillow rotates the pixels, then rewrites the EXIF block, which fails on a malformed tag.
         with contextlib.suppress(Exception):
             ImageOps.exif_transpose(image, in_place=True)
-        return ImageOps.fit(image, AVATAR_SIZE, Image.Resampling.LANCZOS).convert("RGBA")
+        square = ImageOps.fit(normalize_color_mode(image), AVATAR_SIZE, Image.Resampling.LANCZOS)
+        return square.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(str(error), max_megapixels=MAX_MEGAPIXELS) from error
     except Exception as error:

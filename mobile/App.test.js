@@ -189,3 +189,13 @@ test('closes an open confirmation when a notification opens another event', asyn
 
   expect(screen.queryByText('Give up your seat?')).not.toBeOnTheScreen();
 });
+
+test('closes a screen’s own sheet when a notification opens an event', async () => {
+  const { services } = await renderApp({ routes: ROUTES });
+  await userEvent.press(await screen.findByRole('button', { name: 'Distance: 25 km' }));
+  const option = screen.getByRole('radio', { name: '50 km' });
+
+  await act(async () => services.controls.pressNotification({ eventId: EVENT.id }));
+
+  expect(option).not.toBeOnTheScreen();
+});

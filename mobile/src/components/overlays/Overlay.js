@@ -1,4 +1,5 @@
-import { useLayoutEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,6 +11,7 @@ import { useStyles } from '../../theme';
 /** A modal layer with a scrim. The scrim, Android back and VoiceOver's escape call `onClose`. */
 export function Overlay({ label, onClose, contentStyle, children }) {
   const styles = useStyles(createStyles);
+  const navigation = useContext(NavigationContext);
   const progress = useEntryProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -21,6 +23,9 @@ export function Overlay({ label, onClose, contentStyle, children }) {
       Keyboard.dismiss();
     }
   }, []);
+
+  // A screen's overlay would otherwise cover the screen that a notification or a link opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   const content = (
     <Animated.View onAccessibilityEscape={onClose} style={[styles.scrim, fadeStyle]}>

@@ -49,6 +49,20 @@ test('map with results', async ({ page, api, reviewScreen }) => {
   await reviewScreen('map-offline');
 });
 
+test('two stores at the same position', async ({ page, api, reviewScreen }) => {
+  for (const name of ['Sleeve & Shuffle', 'Hex & Harbour']) {
+    await api.createEvent(await api.createOrganizer({ name }));
+  }
+  await openApp(page, await api.createPlayer());
+  await pressFirstButton(page, '2 events at 2 stores');
+  await expect(page.getByText('2 stores here')).toBeVisible();
+  await reviewScreen('map-store-menu');
+
+  await pressFirstButton(page.getByRole('dialog'), 'Hex & Harbour');
+  await expect(page.getByTestId('store-events')).toContainText('Hex & Harbour');
+  await reviewScreen('map-colocated-store-selected');
+});
+
 test('filters', async ({ page, api, reviewScreen }) => {
   await openBusyMap(page, api);
   await pressFirstButton(page, /^Dates/);

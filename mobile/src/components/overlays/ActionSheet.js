@@ -7,9 +7,9 @@ export function ActionSheet({ title, message, actions, onClose }) {
   return (
     <Sheet visible title={title} message={message} onClose={onClose}>
       <View>
-        {actions.map(action => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             icon={action.icon}
             title={action.label}
             subtitle={action.subtitle}

@@ -14,10 +14,11 @@ const STORE_NAME_MAX_WIDTH = 220;
 
 function ClusterButton({ cluster, onPress }) {
   const styles = useStyles(createStyles);
-  const { eventCount, storeCount } = cluster;
+  const { eventCount, storeCount, colocatedStores } = cluster;
+  const summary = `${formatCount(eventCount, 'event')} at ${storeCount} stores`;
   return (
     <Touchable
-      aria-label={`Zoom in on ${formatCount(eventCount, 'event')} at ${storeCount} stores`}
+      aria-label={colocatedStores ? summary : `Zoom in on ${summary}`}
       onPress={() => onPress(cluster)}
       style={styles.cluster}
     >

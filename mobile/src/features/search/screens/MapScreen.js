@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Chip, Screen } from '../../../components';
+import { Chip, Screen, useActionSheet } from '../../../components';
 import { useStyles } from '../../../theme';
+import { formatCount } from '../../../utils/numbers';
 import { EventMap } from '../components/EventMap';
 import { NearestList } from '../components/NearestList';
 import { NearestSheet } from '../components/NearestSheet';
@@ -21,6 +22,7 @@ const MIN_SELECTION_ZOOM = 12;
 
 export function MapScreen({ navigation }) {
   const styles = useStyles(createStyles);
+  const showActionSheet = useActionSheet();
   const { location, isLocationUnknown, refreshLocation } = usePlayerLocation();
   const search = useMapSearch(location?.position ?? null);
   const origin = location?.position ?? search.area;
@@ -96,6 +98,26 @@ export function MapScreen({ navigation }) {
     sheet.moveSheet(SHEET_INDEX.expanded);
   }
 
+  function showStoreMenu(stores) {
+    showActionSheet({
+      title: `${stores.length} stores here`,
+      actions: stores.map(store => ({
+        label: store.name,
+        subtitle: formatCount(store.eventCount, 'event'),
+        icon: 'storefront-outline',
+        onPress: () => selection.selectStore(store),
+      })),
+    });
+  }
+
+  function handleClusterPress({ colocatedStores, position, expansionZoom }) {
+    if (colocatedStores) {
+      showStoreMenu(colocatedStores);
+    } else {
+      moveCamera(focusPosition(position, expansionZoom, visibleViewport));
+    }
+  }
+
   function handleMapPress() {
     clearSelection();
     Keyboard.dismiss();
@@ -118,9 +140,7 @@ export function MapScreen({ navigation }) {
           onCameraIdle={map.onCameraIdle}
           onPress={handleMapPress}
           onStorePress={selection.selectStore}
-          onClusterPress={({ position, expansionZoom }) =>
-            moveCamera(focusPosition(position, expansionZoom, visibleViewport))
-          }
+          onClusterPress={handleClusterPress}
         />
         <SearchControls
           value={search.typedText}

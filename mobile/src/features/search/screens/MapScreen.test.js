@@ -213,6 +213,36 @@ describe('results', () => {
   });
 });
 
+describe('two stores at the same position', () => {
+  const MARKER_NAME = '2 events at 2 stores';
+
+  function renderColocatedStores() {
+    const store = buildStore({ name: 'Hex & Harbour' });
+    return renderMap({ events: [buildEvent(), buildEvent({ store, title: 'Harbour Cup' })] });
+  }
+
+  test('share one marker at the maximum zoom', async () => {
+    const { services } = await renderColocatedStores();
+    await screen.findByText('2 events within 25 km');
+    const { lat, lng } = buildStore();
+
+    act(() => services.controls.moveMap({ center: { lat, lng }, zoom: 22 }));
+
+    expect(screen.getByRole('button', { name: MARKER_NAME })).toBeOnTheScreen();
+  });
+
+  test('are listed by their marker, and the chosen one shows its cards', async () => {
+    await renderColocatedStores();
+    await pressButton(MARKER_NAME);
+
+    await pressButton(/^Hex & Harbour/);
+
+    expect(
+      within(await screen.findByTestId('store-events')).getByText('Harbour Cup'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('filters', () => {
   test('a saved custom range that has passed no longer applies', async () => {
     const customDays = { firstDay: '2020-01-01', lastDay: '2020-01-02' };

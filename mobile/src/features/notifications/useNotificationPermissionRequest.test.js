@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { useNotificationPermissionRequest } from './useNotificationPermissionRequest';
 import { renderAppHook } from '../../../testing';
 
-test('prompts after the first registration only', async () => {
+test('prompts on the first call only', async () => {
   const { result, services } = await renderAppHook(useNotificationPermissionRequest);
 
   await act(result.current);

@@ -3,7 +3,6 @@ import { getServerNow } from '../../api';
 import { useConfirm, useErrorToast, useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { isRegistrationOpen } from '../../utils/eventWindows';
-import { useNotificationPermissionRequest } from '../notifications/useNotificationPermissionRequest';
 
 function getCancellationTexts(event, registration) {
   const closedMessage = isRegistrationOpen(event, getServerNow())
@@ -32,7 +31,6 @@ export function useRegistrationActions(event) {
   const { haptics } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
-  const requestNotificationPermission = useNotificationPermissionRequest();
   const creation = useCreateRegistrationMutation(event);
   const cancellation = useCancelRegistrationMutation();
   const showError = useErrorToast();
@@ -45,7 +43,6 @@ export function useRegistrationActions(event) {
         showToast(
           status === 'waitlisted' ? 'We’ll tell you if you get a seat.' : 'Your seat is saved.',
         );
-        requestNotificationPermission();
       },
     });
   }

@@ -7,6 +7,7 @@ import { useMyRegistrationsQuery } from '../../registrations/queries';
 import { useReminderPreferencesQuery } from '../queries';
 import { reconcileReminders } from '../reconcileReminders';
 import { useLiveConnection } from '../useLiveConnection';
+import { useNotificationPermissionRequest } from '../useNotificationPermissionRequest';
 import { usePushMessages } from '../usePushMessages';
 
 function ReminderSync() {
@@ -14,6 +15,15 @@ function ReminderSync() {
   const isForeground = useIsForeground();
   const { data: registrations } = useMyRegistrationsQuery();
   const { data: preferences } = useReminderPreferencesQuery();
+  const requestNotificationPermission = useNotificationPermissionRequest();
+  const hasRegistrations = registrations?.length > 0;
+
+  // On a new phone, the first registration is one that was made on another device.
+  useEffect(() => {
+    if (hasRegistrations && isForeground) {
+      requestNotificationPermission();
+    }
+  }, [hasRegistrations, isForeground, requestNotificationPermission]);
 
   useEffect(() => {
     reconcileReminders(runtime);

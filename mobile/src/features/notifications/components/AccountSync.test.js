@@ -61,6 +61,15 @@ test('schedules reminders after a promotion message', async () => {
   await waitFor(() => expect(controls.getScheduledNotifications()).toHaveLength(2));
 });
 
+test('requests the notification permission for a registration made on another device', async () => {
+  const { controls } = await renderAccountSync({
+    routes: { 'GET /me/registrations': buildPage([buildRegistration()]) },
+    serviceOptions: { permissions: { notifications: 'denied' } },
+  });
+
+  await waitFor(() => expect(controls.getPermission('notifications')).toBe('granted'));
+});
+
 test('closes the socket in the background', async () => {
   const { socket } = await renderAccountSync();
 

@@ -19,10 +19,17 @@ export function useEventQuery(eventId) {
   });
 }
 
-/** `useEventQuery` that falls back to the event's copy in a saved list, while loading or offline. */
+/** `useEventQuery` that prefers a newer copy of the event in a saved list, while loading or offline. */
 export function useEventWithFallbackQuery(eventId) {
   const queryClient = useQueryClient();
   const { data, dataUpdatedAt, error, isError, refetch } = useEventQuery(eventId);
-  const fallback = useMemo(() => findSavedEvent(queryClient, eventId), [queryClient, eventId]);
-  return { error, isError, refetch, ...(data ? { data, dataUpdatedAt } : fallback) };
+  const listCopy = useMemo(() => findSavedEvent(queryClient, eventId), [queryClient, eventId]);
+  const newestCopy = useMemo(
+    () =>
+      listCopy?.dataUpdatedAt > dataUpdatedAt
+        ? { ...listCopy, data: { ...data, ...listCopy.data } }
+        : { data, dataUpdatedAt },
+    [data, dataUpdatedAt, listCopy],
+  );
+  return { error, isError, refetch, ...newestCopy };
 }

@@ -34,8 +34,7 @@ export function createTimeFormatter({ timeZone, uses24HourClock }) {
   /** "13:00–18:00", "1:00–6:00 PM" or, across days, "13:00 – Sun 18:00". */
   function formatTimeRange(start, end) {
     if (getDayOffset(end, timeZone, start) > 0) {
-      const endWeekday = formatDate(end, 'weekday', timeZone);
-      return `${formatClock(start)} – ${endWeekday} ${formatTime(end)}`;
+      return `${formatClock(start)} – ${formatShortDateTime(end, start)}`;
     }
     const [startDigits, startPeriod] = formatClock(start).split(' ');
     const [, endPeriod] = formatClock(end).split(' ');

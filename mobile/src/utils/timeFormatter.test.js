@@ -49,6 +49,12 @@ describe('formatTimeRange', () => {
   test('names the weekday of an end on a later day', () => {
     expect(formatter24.formatTimeRange(start, createLocalDate(17, 18))).toBe('13:00 – Sun 18:00');
   });
+
+  test('names the date of an end on the same weekday of the next week', () => {
+    expect(formatter24.formatTimeRange(start, createLocalDate(23, 13))).toBe(
+      '13:00 – 23 Jan 13:00',
+    );
+  });
 });
 
 describe('formatShortDateTime', () => {

@@ -27,7 +27,7 @@ function requestConfirmation(confirm, title) {
   return result;
 }
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 test.each([
   ['Delete', true],
@@ -75,7 +75,6 @@ test('choosing an action runs it and closes the sheet', async () => {
 });
 
 test('a toast hides by itself', () => {
-  jest.useFakeTimers();
   const showToast = renderOverlayHook(useToast);
   act(() => showToast('Saved.'));
   const toast = screen.getByText('Saved.');

@@ -24,6 +24,8 @@ async function renderChips(props, response = catalogue) {
   return { api, onChange };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('adds a pressed game to the selection', async () => {
   const { onChange } = await renderChips({ selectedIds: ['card-0'] });
 

@@ -15,6 +15,8 @@ async function searchGames(searchText, props, routes) {
   return { ...view, onChange };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('finds a game without its accent', async () => {
   const { onChange } = await searchGames('pokemon');
 

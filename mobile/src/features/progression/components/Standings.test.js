@@ -19,6 +19,8 @@ function renderStandings(standings, options) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a standing is announced with its record and XP', async () => {
   await renderStandings([buildStanding({ wins: 4, losses: 1, draws: 0, xpAwarded: 290 })]);
 

@@ -14,6 +14,8 @@ function renderMyEvents({ registrations = [], history = [] } = {}) {
   });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('Show QR opens the pass of the registration', async () => {
   const registration = buildRegistration();
   const { navigation } = await renderMyEvents({ registrations: [registration] });

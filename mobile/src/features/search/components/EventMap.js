@@ -63,6 +63,8 @@ export function EventMap({
   const isSelected = store => store.storeId === selectedStore?.storeId;
   const isSelectionHidden = selectedStore && !markers.stores.some(isSelected);
   const pinnedStores = isSelectionHidden ? [...markers.stores, selectedStore] : markers.stores;
+  // That pin replaces the marker of the stores that share its position.
+  const clusters = markers.clusters.filter(cluster => !cluster.colocatedStores?.some(isSelected));
 
   return (
     <MapView initialCamera={camera} style={StyleSheet.absoluteFill} {...mapProps}>
@@ -72,7 +74,7 @@ export function EventMap({
           <PlayerDot />
         </Marker>
       )}
-      {markers.clusters.map(cluster => (
+      {clusters.map(cluster => (
         <Marker key={cluster.id} position={cluster.position}>
           <ClusterButton cluster={cluster} onPress={onClusterPress} />
         </Marker>

@@ -241,6 +241,15 @@ describe('two stores at the same position', () => {
       within(await screen.findByTestId('store-events')).getByText('Harbour Cup'),
     ).toBeOnTheScreen();
   });
+
+  test('have no shared marker under the chosen one’s pin', async () => {
+    await renderColocatedStores();
+    await pressButton(MARKER_NAME);
+
+    await pressButton(/^Hex & Harbour/);
+
+    expect(screen.queryByRole('button', { name: MARKER_NAME })).not.toBeOnTheScreen();
+  });
 });
 
 describe('filters', () => {

@@ -6,6 +6,7 @@ import { enqueueScan, selectQueuedScanCount } from './src/features/checkins/chec
 import {
   buildErrorResponse,
   buildEvent,
+  buildGame,
   buildOrganizer,
   buildPage,
   buildPlayer,
@@ -86,6 +87,16 @@ test('shows the saved QR code after a cold start with no network', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /Show QR/ }));
 
   expect(await screen.findByLabelText('Check-in QR code')).toBeOnTheScreen();
+});
+
+test('offers the game filter offline although Filters was never opened', async () => {
+  const game = buildGame();
+  const { setOnline } = await renderApp({ routes: { 'GET /games': buildPage([game]) } });
+  await setOnline(false);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Filters' }));
+
+  expect(await screen.findByRole('checkbox', { name: game.name })).toBeOnTheScreen();
 });
 
 test('leaves nothing of an account on the device after sign-out', async () => {

@@ -2,6 +2,7 @@ import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes, playerAccountRoutes } from '../features/accounts/routes';
 import { eventRoutes } from '../features/events/routes';
+import { useGamesPrefetch } from '../features/games/queries';
 import { notificationRoutes } from '../features/notifications/routes';
 import { progressionRoutes } from '../features/progression/routes';
 import { ProfileScreen } from '../features/progression/screens/ProfileScreen';
@@ -56,5 +57,6 @@ const STACK_ROUTES = [
 
 export function PlayerNavigator() {
   useProfilePrefetch();
+  useGamesPrefetch();
   return <StackNavigator routes={STACK_ROUTES} />;
 }

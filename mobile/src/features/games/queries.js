@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { queryKeys, useApiClient, useExclusiveMutation } from '../../api';
 import { HOUR_MS } from '../../utils/durations';
@@ -18,14 +18,22 @@ async function createGame(client, game) {
   return response.data;
 }
 
-/** The whole catalogue, by name. */
-export function useGamesQuery() {
-  const client = useApiClient();
-  return useQuery({
+function getGamesOptions(client) {
+  return queryOptions({
     queryKey: queryKeys.games(),
     queryFn: () => fetchGames(client),
     staleTime: HOUR_MS,
   });
+}
+
+/** The whole catalogue, by name. */
+export function useGamesQuery() {
+  return useQuery(getGamesOptions(useApiClient()));
+}
+
+/** Saves the catalogue unless it is saved already, so that the game filter works offline. */
+export function useGamesPrefetch() {
+  usePrefetchQuery(getGamesOptions(useApiClient()));
 }
 
 export function useCreateGameMutation({ onCreated }) {

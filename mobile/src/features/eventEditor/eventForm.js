@@ -1,8 +1,7 @@
-import { addYears } from 'date-fns/addYears';
 import { number, object, ref, string } from 'yup';
 
 import { formatFeeInput, parseFeeCents } from './fee';
-import { getSchedule } from './schedule';
+import { getLatestPublishableStart, getSchedule } from './schedule';
 import { DAY_MS } from '../../utils/durations';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { createTextSchema } from '../../utils/textSchema';
@@ -13,7 +12,6 @@ export const MAX_CAPACITY = 512;
 const DEFAULT_CAPACITY = 16;
 const MAX_FEE = 500;
 const MAX_DURATION_DAYS = 7;
-const MAX_YEARS_AHEAD = 2;
 const CAPACITY_MESSAGE = `Choose ${MIN_CAPACITY} to ${MAX_CAPACITY} players.`;
 const NOTIFYING_FIELDS = ['startsAt', 'endsAt', 'capacity'];
 
@@ -108,9 +106,7 @@ export function getStartError({ event, values, shouldPublish, now }) {
   if (values.startsAt <= now) {
     return 'Choose a start in the future.';
   }
-  return values.startsAt > addYears(now, MAX_YEARS_AHEAD)
-    ? `Choose a start within ${MAX_YEARS_AHEAD} years.`
-    : null;
+  return values.startsAt > getLatestPublishableStart(now) ? 'Choose a start within 2 years.' : null;
 }
 
 /** Counts the players who get a notification about `event`. Guests have no account. */

@@ -4,15 +4,21 @@ import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { set } from 'date-fns/set';
 
 import { toZonedDate } from '../../utils/dates';
-import { HOUR_MS } from '../../utils/durations';
+import { DAY_MS, HOUR_MS } from '../../utils/durations';
 
 // A schedule is `{ startsAt, endsAt }` in epoch milliseconds.
 
 const DEFAULT_START_TIME = { hours: 19, minutes: 0, seconds: 0, milliseconds: 0 };
 const DEFAULT_DURATION_MS = 3 * HOUR_MS;
+// Two years, including a leap day.
+const MAX_PUBLICATION_LEAD_TIME_MS = 731 * DAY_MS;
 
 export function getSchedule(event) {
   return { startsAt: Date.parse(event.startsAt), endsAt: Date.parse(event.endsAt) };
+}
+
+export function getLatestPublishableStart(now) {
+  return now + MAX_PUBLICATION_LEAD_TIME_MS;
 }
 
 /** Moves `schedule` to `startsAt` and keeps its duration. */

@@ -24,16 +24,17 @@ import {
 } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
+import { useNow } from '../../../utils/useNow';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { useEventQuery } from '../../events/queries';
 import { usePublishSeriesMutation, useRepeatEventMutation } from '../queries';
+import { describeOccurrenceLimit, getOccurrenceLimit } from '../repetition';
 import { getOccurrenceStarts } from '../schedule';
 
 const INTERVAL_OPTIONS = [1, 2, 3, 4].map(value => ({ value, label: formatCount(value, 'week') }));
 const DEFAULT_OCCURRENCE_COUNT = 8;
-const MAX_OCCURRENCE_COUNT = 26;
 
 function describePublication(isDraft, shouldPublish) {
   if (shouldPublish) {
@@ -73,10 +74,15 @@ function RepeatForm({ event, shouldPublish, onRepeated }) {
   const repeatEvent = useRepeatEventMutation(event.id);
   const publishSeries = usePublishSeriesMutation(event.id);
   const [intervalWeeks, setIntervalWeeks] = useState(1);
-  const [occurrenceCount, setOccurrenceCount] = useState(DEFAULT_OCCURRENCE_COUNT);
+  const limit = getOccurrenceLimit(event, intervalWeeks, useNow());
+  const [occurrenceCount, setOccurrenceCount] = useState(
+    Math.min(DEFAULT_OCCURRENCE_COUNT, limit.maxCount),
+  );
 
   const repetition = { intervalWeeks, occurrenceCount };
-  const isValid = occurrenceCount >= 1 && occurrenceCount <= MAX_OCCURRENCE_COUNT;
+  const isValid = occurrenceCount >= 1 && occurrenceCount <= limit.maxCount;
+  // A failed attempt may have saved its dates as drafts, and a retry publishes those.
+  const isLocked = !publishSeries.isIdle;
   const isDraft = event.state === 'draft';
   const countText = formatCount(occurrenceCount, isDraft ? 'draft' : 'event');
   const submission = shouldPublish
@@ -107,7 +113,10 @@ function RepeatForm({ event, shouldPublish, onRepeated }) {
             subtitle={formatSchedule(event)}
           />
         </ListGroup>
-        {event.laterOccurrenceCount > 0 && (
+        {publishSeries.isError && (
+          <Banner message="Publishing was interrupted. Try again to finish with these dates." />
+        )}
+        {event.laterOccurrenceCount > 0 && !isLocked && (
           <Banner
             message={`This event already has ${formatCount(event.laterOccurrenceCount, 'later date')}. To extend the series, repeat its last event.`}
           />
@@ -116,6 +125,7 @@ function RepeatForm({ event, shouldPublish, onRepeated }) {
           <SegmentedControl
             label="Repeat every"
             options={INTERVAL_OPTIONS}
+            disabled={isLocked}
             value={intervalWeeks}
             onChange={setIntervalWeeks}
           />
@@ -123,9 +133,10 @@ function RepeatForm({ event, shouldPublish, onRepeated }) {
         <Stepper
           label="Number of repeats"
           min={1}
-          max={MAX_OCCURRENCE_COUNT}
-          hint={`Up to ${MAX_OCCURRENCE_COUNT}`}
-          error={isValid ? undefined : `Choose 1 to ${MAX_OCCURRENCE_COUNT} repeats.`}
+          max={limit.maxCount}
+          hint={describeOccurrenceLimit(limit)}
+          error={isValid ? undefined : describeOccurrenceLimit(limit)}
+          disabled={isLocked}
           value={occurrenceCount}
           onChange={setOccurrenceCount}
         />

@@ -1,11 +1,14 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { createRepeatFilter } from './createRepeatFilter';
+import { describeScanResult } from './describeScanResult';
 import { toScanResult } from './scanResults';
 import { submitScan } from './submitScan';
 import { getErrorMessage } from '../../api';
+import { useToast } from '../../components';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { parseQrPayload } from '../../utils/qrPayload';
+import { useTimeFormatter } from '../../utils/useTimeFormatter';
 import { useIsServerReachable } from '../connectivity/reachability';
 import { useAddWalkInMutation } from '../eventManagement/queries';
 import { useSeatRequest } from '../eventManagement/useSeatRequest';
@@ -19,12 +22,30 @@ const WALK_IN_OFFLINE = {
 export function useScanner(event, registrations) {
   const runtime = useRuntime();
   const isServerReachable = useIsServerReachable();
+  const timeFormatter = useTimeFormatter(event.store.timeZone);
+  const showToast = useToast();
   const addWalkIn = useSeatRequest(useAddWalkInMutation(event.id));
   const [isNewCode] = useState(createRepeatFilter);
   const [result, setResult] = useState(null);
   const scanCountRef = useRef(0);
   // Scanning a personal code again during its request would repeat the capacity question.
   const [pendingWalkInTokens] = useState(() => new Set());
+
+  // Closing the scanner supersedes a pending scan, as the next code does.
+  useEffect(
+    () => () => {
+      scanCountRef.current += 1;
+    },
+    [],
+  );
+
+  function reportSupersededResult(supersededResult) {
+    const { tone, title, message } = describeScanResult(supersededResult, event, timeFormatter);
+    if (tone === 'danger') {
+      runtime.services.haptics.triggerFeedback('error');
+      showToast(`Earlier scan: ${title}. ${message}`, { tone });
+    }
+  }
 
   async function checkInWalkIn(personalToken) {
     pendingWalkInTokens.add(personalToken);
@@ -50,6 +71,8 @@ export function useScanner(event, registrations) {
       // A slow response must not replace the result of the next player.
       if (scanNumber === scanCountRef.current) {
         setResult(nextResult && { ...nextResult, scanNumber });
+      } else if (nextResult) {
+        reportSupersededResult(nextResult);
       }
     }
 

@@ -39,9 +39,9 @@ export function useRegistrationActions(event) {
   const removalMutation = useRemovePlayerMutation(event.id);
   const [pendingIds, setPendingIds] = useState([]);
 
-  async function trackRequest(registrationId, request, successMessage) {
+  async function trackRequest({ id: registrationId, displayName }, request, successMessage) {
     setPendingIds(ids => [...ids, registrationId]);
-    await reportOutcome(request, successMessage);
+    await reportOutcome(request, successMessage, displayName);
     setPendingIds(ids => ids.filter(id => id !== registrationId));
   }
 
@@ -73,7 +73,8 @@ export function useRegistrationActions(event) {
     }
   }
 
-  async function removePlayer({ id, displayName, userId }) {
+  async function removePlayer(registration) {
+    const { id, displayName, userId } = registration;
     const isConfirmed = await confirm({
       icon: 'account-remove-outline',
       title: `Remove ${displayName}?`,
@@ -83,7 +84,7 @@ export function useRegistrationActions(event) {
       destructive: true,
     });
     if (isConfirmed) {
-      trackRequest(id, removalMutation.mutateAsync(id), `${displayName} was removed`);
+      trackRequest(registration, removalMutation.mutateAsync(id), `${displayName} was removed`);
     }
   }
 
@@ -99,7 +100,7 @@ export function useRegistrationActions(event) {
           label: `Mark ${formatFee(event)} fee as ${feePaid ? 'unpaid' : 'paid'}`,
           onPress: () =>
             trackRequest(
-              registrationId,
+              registration,
               feeMutation.mutateAsync({ registrationId, feePaid: !feePaid }),
             ),
         },
@@ -109,7 +110,7 @@ export function useRegistrationActions(event) {
             label: 'Undo check-in',
             worksOffline: queuedScan?.wasSent === false,
             onPress: () =>
-              trackRequest(registrationId, undoCheckIn(registrationId), 'Check-in undone'),
+              trackRequest(registration, undoCheckIn(registrationId), 'Check-in undone'),
           },
         isActive &&
           status !== 'checked_in' && {
@@ -125,7 +126,7 @@ export function useRegistrationActions(event) {
   return {
     pendingIds,
     onCheckIn: checkInPlayer,
-    onAdmit: registration => trackRequest(registration.id, admitPlayer(registration)),
+    onAdmit: registration => trackRequest(registration, admitPlayer(registration)),
     onOpenMenu: openPlayerMenu,
   };
 }

@@ -15,12 +15,16 @@ function describeFee(event, isPaid) {
 }
 
 /** The entry fee on the success panel, where the organizer can record the payment. */
-export function FeeReminder({ event, registrationId, isPaid }) {
+export function FeeReminder({ event, registrationId, displayName, isPaid }) {
   const { color } = useTheme();
   const styles = useStyles(createStyles);
   const isServerReachable = useIsServerReachable();
   const reportOutcome = useActionFeedback();
   const feeMutation = useSetFeePaidMutation(event.id);
+
+  function markFeePaid() {
+    reportOutcome(feeMutation.mutateAsync({ registrationId, feePaid: true }), null, displayName);
+  }
 
   return (
     <View style={styles.row}>
@@ -33,7 +37,7 @@ export function FeeReminder({ event, registrationId, isPaid }) {
           variant="black"
           label="Mark as paid"
           loading={feeMutation.isPending}
-          onPress={() => reportOutcome(feeMutation.mutateAsync({ registrationId, feePaid: true }))}
+          onPress={markFeePaid}
         />
       )}
     </View>

@@ -47,6 +47,7 @@ export function Viewfinder({ event, registrations, onCheckInByName, ...cameraPro
                 <FeeReminder
                   event={event}
                   registrationId={result.registrationId}
+                  displayName={result.displayName}
                   isPaid={registration?.feePaid}
                 />
               )}

@@ -134,6 +134,50 @@ describe('online', () => {
   });
 });
 
+describe('when a request fails slowly', () => {
+  const FAILURE_DELAY_MS = 5000;
+  const failSlowly = () =>
+    new Promise(resolve => setTimeout(resolve, FAILURE_DELAY_MS, buildErrorResponse(500)));
+  const waitForFailure = () => act(() => jest.advanceTimersByTimeAsync(FAILURE_DELAY_MS));
+
+  test('a personal code is reported after the next scan', async () => {
+    const { scanCode } = await renderScanner({
+      routes: { 'POST /events/:id/walk-ins': failSlowly },
+    });
+    await scanCode('player:token');
+    await scanCode(playerCode);
+
+    await waitForFailure();
+
+    expect(screen.getByText(/^Earlier scan: Not checked in/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Checked in at/)).toBeOnTheScreen();
+  });
+
+  test('a personal code is reported after the scanner has closed', async () => {
+    const { scanCode, navigation } = await renderScanner({
+      routes: { 'POST /events/:id/walk-ins': failSlowly },
+    });
+    await scanCode('player:token');
+    await act(async () => navigation.goBack());
+
+    await waitForFailure();
+
+    expect(screen.getByText(/^Earlier scan: Not checked in/)).toBeOnTheScreen();
+  });
+
+  test('a fee error names its player', async () => {
+    const { scanCode } = await renderScanner({
+      routes: { 'PATCH /registrations/:id': failSlowly },
+    });
+    await scanCode(playerCode);
+    await userEvent.press(await screen.findByRole('button', { name: 'Mark as paid' }));
+
+    await waitForFailure();
+
+    expect(screen.getByText(/^Couldn’t update NovaFinch\./)).toBeOnTheScreen();
+  });
+});
+
 describe('offline', () => {
   test('a valid scan is confirmed and queued with no mode switch', async () => {
     const { scanCode, api } = await renderScanner();

@@ -1,6 +1,15 @@
 import { View } from 'react-native';
 
-import { Header, IconButton, QueryView, Screen, Skeleton, SkeletonList } from '../../../components';
+import {
+  Button,
+  Footer,
+  Header,
+  IconButton,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonList,
+} from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
@@ -21,7 +30,7 @@ const VIEWS_BY_STATE = {
   cancelled: InactiveEventView,
 };
 
-export function EventManagementScreen({ route }) {
+export function EventManagementScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const { event, registrations, query } = useManagedEvent(route.params.eventId);
   const { formatSchedule } = useTimeFormatter(event?.store.timeZone);
@@ -40,6 +49,16 @@ export function EventManagementScreen({ route }) {
       <QueryView query={query} skeleton={<EventManagementSkeleton />}>
         {() => <EventView event={event} registrations={registrations} onRefresh={query.refetch} />}
       </QueryView>
+      {event && isEventActive(event) && !registrations && query.isError && (
+        <Footer note="You can still scan passes. They’re checked when they sync.">
+          <Button
+            variant="secondary"
+            icon="qrcode-scan"
+            label="Scan QR"
+            onPress={() => navigation.navigate('Scanner', { eventId: event.id })}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

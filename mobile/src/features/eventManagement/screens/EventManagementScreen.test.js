@@ -153,6 +153,21 @@ test('Admit is disabled while its request is in progress', async () => {
   expect(screen.getByText('Saving…')).toBeOnTheScreen();
 });
 
+test('a failed action names its player', async () => {
+  await renderManagement({ routes: { 'PATCH /registrations/:id': buildErrorResponse(500) } });
+  await userEvent.press(await screen.findByText('Zoë Quill'));
+
+  await userEvent.press(screen.getByRole('button', { name: /fee as paid$/ }));
+
+  expect(await screen.findByText(/^Couldn’t update Zoë Quill\./)).toBeOnTheScreen();
+});
+
+test('the scanner stays available when the list fails to load', async () => {
+  await renderManagement({ routes: { 'GET /events/:id/registrations': buildErrorResponse(500) } });
+
+  expect(await screen.findByRole('button', { name: 'Scan QR' })).toBeEnabled();
+});
+
 describe('offline', () => {
   test('a check-in by name is queued', async () => {
     await renderOfflineManagement();

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 
 import { prepareRegistrations } from './registrationList';
 import { queryKeys, useApiClient } from '../../api';
@@ -31,4 +31,10 @@ export function getEventRegistrationsOptions(client, eventId) {
 /** The organizer's list. It carries the tokens, so its saved copy verifies scans offline. */
 export function useEventRegistrationsQuery(eventId) {
   return useQuery(getEventRegistrationsOptions(useApiClient(), eventId));
+}
+
+/** Keeps the lists of `events` saved, so that check-in works if the network drops first. */
+export function useSavedRegistrations(events) {
+  const client = useApiClient();
+  useQueries({ queries: events.map(({ id }) => getEventRegistrationsOptions(client, id)) });
 }

@@ -19,7 +19,6 @@ export function TodayCard({ event, now }) {
   const navigation = useNavigation();
   const eventId = event.id;
   const { formatSchedule } = useTimeFormatter(event.store.timeZone);
-  // Also saves the tokens, so that scanning works if the network drops before the scanner opens.
   const { registrations } = useManagedEvent(eventId);
   const { checkedInCount } = registrations ? countAttendance(registrations) : event;
   const needsResults = event.state === 'in_progress' && hasEventEnded(event, now);

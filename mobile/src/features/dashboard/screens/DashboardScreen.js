@@ -12,9 +12,11 @@ import {
   Tabs,
 } from '../../../components';
 import { useStyles } from '../../../theme';
+import { DAY_MS } from '../../../utils/durations';
 import { useNow } from '../../../utils/useNow';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
+import { useSavedRegistrations } from '../../checkins/queries';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { useLiveEvents } from '../../notifications/useLiveEvents';
 import { PendingApprovalCard } from '../../stores/components/PendingApprovalCard';
@@ -41,7 +43,9 @@ export function DashboardScreen({ navigation }) {
   const counts = useEventCounts();
   const refreshStore = useOwnStoreRefresh();
   const now = useNow();
-  useLiveEvents(publishedEvents.slice(0, LIVE_EVENT_COUNT).map(event => event.id));
+  const liveEvents = publishedEvents.slice(0, LIVE_EVENT_COUNT);
+  useLiveEvents(liveEvents.map(event => event.id));
+  useSavedRegistrations(liveEvents.filter(event => Date.parse(event.startsAt) < now + DAY_MS));
   useStoreAccessMonitor();
 
   const store = storeQuery.data;

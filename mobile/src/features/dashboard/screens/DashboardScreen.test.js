@@ -41,14 +41,16 @@ test.each(['pending', 'suspended'])(
   },
 );
 
-test('saves the registration list of today’s event before the scanner opens', async () => {
+test('saves the registration lists of the events that start within 24 hours', async () => {
   const { api } = await renderDashboard({
-    events: [buildEvent({ startsAt: buildInstant(HOUR_MS), checkedInCount: 0 })],
+    events: [1, 23, 25].map(hourCount =>
+      buildEvent({ startsAt: buildInstant(hourCount * HOUR_MS), checkedInCount: 0 }),
+    ),
   });
 
   await screen.findByRole('button', { name: 'Scan QR' });
 
-  await waitFor(() => expect(api.getRequests('GET /events/:id/registrations')).toHaveLength(1));
+  await waitFor(() => expect(api.getRequests('GET /events/:id/registrations')).toHaveLength(2));
 });
 
 test('leads to the results of a running event once its check-in has closed', async () => {

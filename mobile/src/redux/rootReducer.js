@@ -8,9 +8,9 @@ import {
   sessionStarted,
   storeLeft,
 } from '../features/auth/sessionSlice';
-import { checkInQueueReducer, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
+import { checkInQueueReducer } from '../features/checkins/checkInQueueSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
-import { resultDraftsReducer } from '../features/results/resultDraftsSlice';
+import { resultDraftsReducer, selectHasResultDrafts } from '../features/results/resultDraftsSlice';
 import { searchReducer } from '../features/search/searchSlice';
 
 const combinedReducer = combineReducers({
@@ -26,7 +26,7 @@ const combinedReducer = combineReducers({
 
 function retainUnsentSlices(state, userId) {
   const { checkInQueue, resultDrafts } = state;
-  return selectQueuedScanCount(state) > 0 || Object.keys(resultDrafts).length > 0
+  return checkInQueue.scans.length > 0 || selectHasResultDrafts(state)
     ? { ...state.retainedSlices, [userId]: { checkInQueue, resultDrafts } }
     : state.retainedSlices;
 }

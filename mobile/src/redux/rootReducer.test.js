@@ -6,7 +6,12 @@ import {
   sessionRestored,
   sessionStarted,
 } from '../features/auth/sessionSlice';
-import { enqueueScan, selectQueuedScanCount } from '../features/checkins/checkInQueueSlice';
+import {
+  enqueueScan,
+  rejectScan,
+  selectQueuedScanCount,
+  selectRejectedScans,
+} from '../features/checkins/checkInQueueSlice';
 import { selectResultDraft, setResultDraft } from '../features/results/resultDraftsSlice';
 import { selectLocation, setLocation } from '../features/search/searchSlice';
 
@@ -27,6 +32,20 @@ test('returns the check-in queue of an expired session to the same account', () 
   const state = reduceActions(signIn('a'), ENQUEUE_SCAN, expireSession('a'), signIn('a'));
 
   expect(selectQueuedScanCount(state)).toBe(1);
+});
+
+test('returns the rejected scans of an expired session to the same account', () => {
+  const rejection = rejectScan({ requestId: 'request-1', error: { code: 'invalid_token' } });
+
+  const state = reduceActions(
+    signIn('a'),
+    ENQUEUE_SCAN,
+    rejection,
+    expireSession('a'),
+    signIn('a'),
+  );
+
+  expect(selectRejectedScans(state)).toHaveLength(1);
 });
 
 test('returns the queue of a session that was restored from the keychain alone', () => {

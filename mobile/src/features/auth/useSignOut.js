@@ -3,14 +3,22 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatCount, selectPlural } from '../../utils/numbers';
 import { selectQueuedScanCount } from '../checkins/checkInQueueSlice';
 import { useIsServerReachable } from '../connectivity/reachability';
+import { selectHasResultDrafts } from '../results/resultDraftsSlice';
 
 /** Returns the question to ask when signing out would lose something, otherwise `null`. */
-function getSignOutWarning(queuedScanCount, isServerReachable) {
+function getSignOutWarning(state, isServerReachable) {
+  const queuedScanCount = selectQueuedScanCount(state);
   if (queuedScanCount > 0) {
     const verb = selectPlural(queuedScanCount, 'hasn’t', 'haven’t');
     return {
       title: `${formatCount(queuedScanCount, 'check-in')} ${verb} synced`,
       message: 'Unsynced check-ins are only on this phone. Signing out now deletes them.',
+    };
+  }
+  if (selectHasResultDrafts(state)) {
+    return {
+      title: 'You have unsaved results',
+      message: 'Unsaved results are only on this phone. Signing out now deletes them.',
     };
   }
   if (!isServerReachable) {
@@ -30,7 +38,7 @@ export function useSignOut() {
   const confirm = useConfirm();
 
   return async function signOut() {
-    const warning = getSignOutWarning(selectQueuedScanCount(store.getState()), isServerReachable);
+    const warning = getSignOutWarning(store.getState(), isServerReachable);
     const isConfirmed =
       warning === null ||
       (await confirm({

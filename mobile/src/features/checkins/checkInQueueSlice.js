@@ -75,3 +75,11 @@ export const selectQueuedEventScans = createSelector(
 export function selectQueuedScanCount(state) {
   return selectScans(state).filter(scan => !scan.error || isLateScan(scan)).length;
 }
+
+/** Counts the queued check-ins of expired sessions, which wait for their accounts to sign in. */
+export function selectRetainedScanCount(state) {
+  return Object.values(state.retainedSlices).reduce(
+    (count, slices) => count + selectQueuedScanCount(slices),
+    0,
+  );
+}

@@ -29,3 +29,7 @@ export const { setResultDraft, removeResultDraft } = resultDraftsSlice.actions;
 export function selectResultDraft(state, eventId) {
   return state.resultDrafts[eventId];
 }
+
+export function selectHasResultDrafts(state) {
+  return Object.keys(state.resultDrafts).length > 0;
+}

@@ -11,6 +11,7 @@ import {
 } from '../../../../testing';
 import { selectIsSignedIn } from '../../auth/sessionSlice';
 import { enqueueScan, selectQueuedScanCount } from '../../checkins/checkInQueueSlice';
+import { setResultDraft } from '../../results/resultDraftsSlice';
 
 const NOTIFICATIONS_OFF_MESSAGE = /Notifications are off/;
 const BLOCKED_NOTIFICATIONS = { serviceOptions: { permissions: { notifications: 'blocked' } } };
@@ -123,6 +124,17 @@ test('asks before a sign-out that would delete queued scans', async () => {
 
   expect(screen.getByText('1 check-in hasn’t synced')).toBeOnTheScreen();
   expect(selectQueuedScanCount(store.getState())).toBe(1);
+});
+
+test('asks before a sign-out that would delete unsaved results', async () => {
+  await renderSettings({
+    user: buildOrganizer(),
+    actions: [setResultDraft({ eventId: 'event-1', draft: {} })],
+  });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('You have unsaved results')).toBeOnTheScreen();
 });
 
 test('tells a store’s last organizer that deletion closes the store', async () => {

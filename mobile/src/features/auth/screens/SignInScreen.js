@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { Banner, Button, FormScrollView, Screen, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { formatCount } from '../../../utils/numbers';
+import { selectRetainedScanCount } from '../../checkins/checkInQueueSlice';
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { EmailField, PasswordField } from '../components/fields';
 import { RequestStatusBanner } from '../components/RequestStatusBanner';
@@ -12,9 +14,16 @@ import { signInSchema } from '../schemas';
 import { selectIsSessionExpired } from '../sessionSlice';
 import { useMutationForm } from '../useMutationForm';
 
+function describeExpiredSession(scanCount) {
+  return scanCount > 0
+    ? `You’ve been signed out. Sign in to the same account to sync ${formatCount(scanCount, 'check-in')}.`
+    : 'You’ve been signed out. Sign in to carry on.';
+}
+
 export function SignInScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const isSessionExpired = useSelector(selectIsSessionExpired);
+  const retainedScanCount = useSelector(selectRetainedScanCount);
   const isServerReachable = useIsServerReachable();
   const mutation = useSignInMutation();
   const { control, getValues, setFocus, submitForm } = useMutationForm({
@@ -28,10 +37,7 @@ export function SignInScreen({ navigation }) {
       <FormScrollView contentContainerStyle={styles.content}>
         <SignInHero />
         {isSessionExpired && mutation.isIdle && (
-          <Banner
-            icon="clock-alert-outline"
-            message="You’ve been signed out. Sign in to carry on."
-          />
+          <Banner icon="clock-alert-outline" message={describeExpiredSession(retainedScanCount)} />
         )}
         <EmailField
           control={control}

@@ -2,6 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SignInScreen } from './SignInScreen';
 import { buildErrorResponse, buildPlayer, renderScreen } from '../../../../testing';
+import { enqueueScan } from '../../checkins/checkInQueueSlice';
+import { sessionExpired } from '../sessionSlice';
 
 async function submitCredentials() {
   await userEvent.paste(screen.getByLabelText('Email'), 'nova@example.com');
@@ -46,4 +48,12 @@ test('disables sign-in while offline and says why', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   expect(screen.getByText('Offline – connect to continue')).toBeOnTheScreen();
+});
+
+test('counts the check-ins that wait for an expired session’s account', async () => {
+  const actions = [enqueueScan({ requestId: 'request-1' }), sessionExpired({ userId: 'user-1' })];
+
+  await renderScreen(SignInScreen, { user: null, actions });
+
+  expect(screen.getByText(/same account to sync 1 check-in\.$/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { ImportRow } from './ImportRow';
 import { PlayerMatchPicker } from './PlayerMatchPicker';
@@ -17,7 +18,17 @@ import {
   resolveRow,
   resolveUnknownRowsAsGuests,
 } from '../importRows';
+import { selectResultDraft } from '../resultDraftsSlice';
 import { useApplyImportMutation } from '../useApplyImportMutation';
+
+const REPLACE_CONFIRMATION = {
+  icon: 'file-import-outline',
+  title: 'Replace your unsaved results?',
+  message: 'These standings replace every placement and record that you entered.',
+  confirmLabel: 'Replace results',
+  cancelLabel: 'Keep mine',
+  destructive: true,
+};
 
 function describeOutcome(rows, registrations) {
   const matchedIds = new Set(rows.map(row => row.registrationId));
@@ -34,6 +45,7 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
   const styles = useStyles(createStyles);
   const confirm = useConfirm();
   const isServerReachable = useIsServerReachable();
+  const hasResultDraft = useSelector(state => Boolean(selectResultDraft(state, event.id)));
   const applyMutation = useApplyImportMutation(event.id, onRowsChange);
   const [selectedRow, setSelectedRow] = useState(null);
 
@@ -43,6 +55,9 @@ export function ImportPreview({ event, registrations, rows, onRowsChange, onAppl
   const unknownCount = rows.filter(isUnknownRow).length;
 
   async function applyImport() {
+    if (hasResultDraft && !(await confirm(REPLACE_CONFIRMATION))) {
+      return;
+    }
     const playersToAdmit = findPlayersToAdmit(rows, registrations);
     const seatCount =
       event.registeredCount +

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { StandingsImportScreen } from './StandingsImportScreen';
 import { buildErrorResponse, buildPage } from '../../../../testing';
@@ -7,7 +7,9 @@ import {
   buildOrganizerRegistration,
   renderEventScreen,
 } from '../../../../testing/counterFixtures';
+import { setResultDraft } from '../resultDraftsSlice';
 
+const event = buildOpenEvent({ state: 'in_progress' });
 const STANDINGS_TEXT = 'Rank,Name\n1,Ada\n2,Bo';
 const unmatchedRows = ['Ada', 'Bo'].map((name, index) => ({
   name,
@@ -18,7 +20,7 @@ const unmatchedRows = ['Ada', 'Bo'].map((name, index) => ({
 
 function renderImport(routes) {
   return renderEventScreen(StandingsImportScreen, {
-    event: buildOpenEvent({ state: 'in_progress' }),
+    event,
     registrations: [],
     routeNames: ['ResultsEntry'],
     routes: { 'POST /events/:id/results/import': buildPage(unmatchedRows), ...routes },
@@ -65,6 +67,18 @@ test('applying with an undecided row asks about that row', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Use these standings' }));
 
   expect(screen.getByText('Who is “Ada”?')).toBeOnTheScreen();
+});
+
+test('applying asks before it replaces unsaved results', async () => {
+  const { store, api } = await previewStandings();
+  const draft = { entries: { ada: { placement: '1' } }, sortEntries: {}, revision: 0 };
+  act(() => store.dispatch(setResultDraft({ eventId: event.id, draft })));
+  await userEvent.press(await screen.findByRole('button', { name: 'Add 2 guests' }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Use these standings' }));
+
+  expect(screen.getByText('Replace your unsaved results?')).toBeOnTheScreen();
+  expect(api.getRequests('POST /events/:id/guests')).toEqual([]);
 });
 
 test('a retry after a partial failure does not add a guest twice', async () => {

@@ -1,6 +1,6 @@
 import { notificationDelivered, selectNeedsDelivery } from './notificationsSlice';
 import { NOTIFICATIONS_KEY } from './queries';
-import { serializeCalls } from './serializeCalls';
+import { serializeCalls } from '../../utils/serializeCalls';
 import { selectIsSignedIn } from '../auth/sessionSlice';
 
 /** @returns {import('../../services/ServicesContext').PushMessage} */

@@ -1,7 +1,7 @@
 import { buildReminders, MAX_REMINDER_COUNT } from './buildReminders';
 import { REMINDER_PREFERENCES_KEY } from './queries';
-import { serializeCalls } from './serializeCalls';
 import { queryKeys } from '../../api';
+import { serializeCalls } from '../../utils/serializeCalls';
 import { selectIsSignedIn } from '../auth/sessionSlice';
 
 /**

@@ -9,6 +9,8 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
+import { serializeCalls } from '../../utils/serializeCalls';
+
 const { ANDROID, IOS } = PERMISSIONS;
 
 const SYSTEM_PERMISSIONS = Platform.select({
@@ -48,12 +50,13 @@ export const permissions = {
         : toStatus(Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name])));
     return recordStatus(name, status === 'denied' && blockedNames.has(name) ? 'blocked' : status);
   },
-  async requestPermission(name) {
+  // Android cancels a request while another prompt is open, and the library reports it as blocked.
+  requestPermission: serializeCalls(async name => {
     const status =
       name === 'notifications'
         ? toStatus([(await requestNotifications(['alert', 'sound'])).status])
         : toStatus(Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name])));
     return recordStatus(name, status);
-  },
+  }),
   openSettings: () => openSettings('application'),
 };

@@ -41,6 +41,21 @@ test('a notification request returns the user’s answer', async () => {
   expect(await permissions.requestPermission('notifications')).toBe('blocked');
 });
 
+test('a request waits until the open prompt has closed', async () => {
+  let isPromptOpen = true;
+  requestMultiple.mockImplementationOnce(async ([permission]) => {
+    await new Promise(setImmediate);
+    isPromptOpen = false;
+    return { [permission]: 'granted' };
+  });
+  requestNotifications.mockImplementationOnce(async () => ({
+    status: isPromptOpen ? 'blocked' : 'granted',
+  }));
+  permissions.requestPermission('location');
+
+  expect(await permissions.requestPermission('notifications')).toBe('granted');
+});
+
 test('after a blocked request, Android’s `denied` check still means blocked', async () => {
   requestMultiple.mockImplementationOnce(async ([permission]) => ({ [permission]: 'blocked' }));
   checkMultiple.mockImplementationOnce(async ([permission]) => ({ [permission]: 'denied' }));

@@ -210,3 +210,43 @@ test('closes a screen’s own sheet when a notification opens an event', async (
 
   expect(option).not.toBeOnTheScreen();
 });
+
+describe('the location permission', () => {
+  // Android reports `denied` after the first denial, and would prompt again.
+  const serviceOptions = {
+    permissions: { location: 'denied' },
+    permissionResponses: { location: 'denied' },
+  };
+  const getRequests = services => services.controls.getCalls('permissions.requestPermission');
+
+  test('is requested when a returning player signs in', async () => {
+    const { api, services } = await renderApp({ user: null, serviceOptions });
+
+    await signIn(api, buildPlayer());
+
+    await screen.findByText(/^We couldn’t find your location/);
+    expect(getRequests(services)).toEqual([['location']]);
+  });
+
+  test('is not requested again after onboarding', async () => {
+    const user = buildPlayer({ displayName: null });
+    const routes = { 'PATCH /me': { ...user, displayName: 'NovaFinch' } };
+    const { services } = await renderApp({ user, routes, serviceOptions });
+    await userEvent.paste(await screen.findByLabelText('Display name'), 'NovaFinch');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Find events' }));
+
+    await screen.findByText(/^We couldn’t find your location/);
+    expect(getRequests(services)).toEqual([['location']]);
+  });
+
+  test('is not requested again at the next launch', async () => {
+    const { closeApp } = await renderApp({ serviceOptions });
+    await screen.findByText(/^We couldn’t find your location/);
+
+    const { services } = await renderApp(await closeApp());
+
+    await screen.findByText(/^We couldn’t find your location/);
+    expect(getRequests(services)).toEqual([]);
+  });
+});

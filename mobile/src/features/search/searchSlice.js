@@ -14,6 +14,7 @@ const initialState = {
   filters: DEFAULT_FILTERS,
   /** Where the player is: `{ position, source: 'device' | 'ip' | 'city', cityName? }`. */
   location: null,
+  hasRequestedLocation: false,
 };
 
 export const searchSlice = createSlice({
@@ -26,13 +27,17 @@ export const searchSlice = createSlice({
     setLocation(state, action) {
       state.location = action.payload;
     },
+    locationRequested(state) {
+      state.hasRequestedLocation = true;
+    },
   },
   selectors: {
     selectFilters: state => state.filters,
+    selectHasRequestedLocation: state => state.hasRequestedLocation,
     selectLocation: state => state.location,
   },
 });
 
-export const { updateFilters, setLocation } = searchSlice.actions;
-export const { selectFilters, selectLocation } = searchSlice.selectors;
+export const { updateFilters, setLocation, locationRequested } = searchSlice.actions;
+export const { selectFilters, selectHasRequestedLocation, selectLocation } = searchSlice.selectors;
 export const searchReducer = searchSlice.reducer;

@@ -2,7 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
-import { selectLocation, setLocation } from './searchSlice';
+import {
+  locationRequested,
+  selectHasRequestedLocation,
+  selectLocation,
+  setLocation,
+} from './searchSlice';
 import { useLocationLookup } from './useLocationLookup';
 import { useServices } from '../../services/ServicesContext';
 import { useForegroundListener } from '../../services/useForegroundListener';
@@ -52,8 +57,11 @@ export function usePlayerLocation() {
   );
 
   useEffect(() => {
-    refreshLocation();
-  }, [refreshLocation]);
+    // A returning player skips onboarding, which otherwise requests the permission.
+    const shouldPrompt = !selectHasRequestedLocation(store.getState());
+    store.dispatch(locationRequested());
+    refreshLocation({ shouldPrompt });
+  }, [refreshLocation, store]);
   useForegroundListener(refreshLocation);
 
   return { location, isLocationUnknown: hasLookedUp && location === null, refreshLocation };

@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { SectionHeader, useConfirm } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -8,6 +8,7 @@ import { FormScreen } from '../../auth/components/FormScreen';
 import { useMutationForm } from '../../auth/useMutationForm';
 import { useSignOut } from '../../auth/useSignOut';
 import { GameChips } from '../../games/components/GameChips';
+import { locationRequested, selectHasRequestedLocation } from '../../search/searchSlice';
 import { DisplayNameField } from '../components/DisplayNameField';
 import { LocationPermissionCard } from '../components/LocationPermissionCard';
 import { useUpdateProfileMutation } from '../queries';
@@ -17,10 +18,11 @@ import { usePermissionSetting } from '../usePermissionSetting';
 /** `AppNavigator` replaces this screen with the map once the player has a display name. */
 export function OnboardingScreen() {
   const styles = useStyles(createStyles);
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const signOut = useSignOut();
   const location = usePermissionSetting('location');
-  const hasRequestedLocationRef = useRef(false);
+  const hasRequestedLocation = useSelector(selectHasRequestedLocation);
   const mutation = useUpdateProfileMutation();
   const { control, submitForm } = useMutationForm({
     schema: displayNameSchema,
@@ -31,13 +33,13 @@ export function OnboardingScreen() {
   const { field: gamesField } = useController({ control, name: 'favouriteGames' });
 
   function requestLocation() {
-    hasRequestedLocationRef.current = true;
+    dispatch(locationRequested());
     return location.changePermission();
   }
 
   // The location card is out of view on a small screen and behind the keyboard.
   async function requestLocationOnce() {
-    if (location.status === 'denied' && !hasRequestedLocationRef.current) {
+    if (location.status === 'denied' && !hasRequestedLocation) {
       await requestLocation();
     }
   }

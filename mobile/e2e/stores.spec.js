@@ -132,6 +132,23 @@ test('a player follows a store and is notified of its next event', async ({ api,
     .toMatchObject([{ data: { eventId: event.id } }]);
 });
 
+test('the seats on a store page update live', async ({ api, page }) => {
+  // Within the search radius, the map's list would subscribe to the event too.
+  const organizer = await api.createOrganizer({ distanceKm: 40 });
+  const event = await api.createEvent(organizer, { capacity: 8 });
+  const player = await api.createPlayer();
+  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
+  await openApp(page, player);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Followed stores');
+  await pressButton(page, /Sleeve & Shuffle/);
+  await expectText(page, '8 left');
+
+  await api.createRegisteredPlayers(event, ['Quillon']);
+
+  await expectText(page, '7 left');
+});
+
 test('a player unfollows a store from the followed stores', async ({ api, page }) => {
   const organizer = await api.createOrganizer();
   const player = await api.createPlayer();

@@ -18,15 +18,20 @@ import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner
 import { useIsServerReachable } from '../../connectivity/reachability';
 import { EventRow } from '../../events/components/EventRow';
 import { useOpenDirections } from '../../events/directions';
+import { useLiveEvents } from '../../notifications/useLiveEvents';
 import { StoreBanner } from '../components/StoreBanner';
 import { StoreSkeleton } from '../components/StoreSkeleton';
 import { useFollowMutation, useStoreQuery, useUpcomingEventsQuery } from '../queries';
+
+// Each change to a live event refetches the list, so only the soonest events are live.
+const LIVE_EVENT_COUNT = 20;
 
 export function StoreDetailScreen({ navigation, route }) {
   const { storeId } = route.params;
   const styles = useStyles(createStyles);
   const storeQuery = useStoreQuery(storeId);
   const eventsQuery = useUpcomingEventsQuery(storeId);
+  useLiveEvents(eventsQuery.data?.slice(0, LIVE_EVENT_COUNT).map(event => event.id) ?? []);
   const openEvent = useCallback(
     event => navigation.push('EventDetail', { eventId: event.id }),
     [navigation],

@@ -11,6 +11,8 @@ import {
   SkeletonList,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
+import { isCheckInOpen } from '../../../utils/eventWindows';
+import { useNow } from '../../../utils/useNow';
 import { useTimeFormatter } from '../../../utils/useTimeFormatter';
 import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
@@ -50,16 +52,21 @@ export function EventManagementScreen({ navigation, route }) {
         {() => <EventView event={event} registrations={registrations} onRefresh={query.refetch} />}
       </QueryView>
       {event && isEventActive(event) && !registrations && query.isError && (
-        <Footer note="You can still scan passes. They’re checked when they sync.">
-          <Button
-            variant="secondary"
-            icon="qrcode-scan"
-            label="Scan QR"
-            onPress={() => navigation.navigate('Scanner', { eventId: event.id })}
-          />
-        </Footer>
+        <UnverifiedScanFooter
+          event={event}
+          onScan={() => navigation.navigate('Scanner', { eventId: event.id })}
+        />
       )}
     </Screen>
+  );
+}
+
+function UnverifiedScanFooter({ event, onScan }) {
+  const isOpen = isCheckInOpen(event, useNow());
+  return (
+    <Footer note={isOpen ? 'You can still scan passes. They’re checked when they sync.' : null}>
+      <Button variant="secondary" icon="qrcode-scan" label="Scan QR" onPress={onScan} />
+    </Footer>
   );
 }
 

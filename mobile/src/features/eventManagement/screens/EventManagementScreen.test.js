@@ -168,6 +168,27 @@ test('the scanner stays available when the list fails to load', async () => {
   expect(await screen.findByRole('button', { name: 'Scan QR' })).toBeEnabled();
 });
 
+test.each([
+  ['while check-in is open', true, {}],
+  [
+    'before check-in opens',
+    false,
+    { startsAt: buildInstant(DAY_MS), endsAt: buildInstant(2 * DAY_MS) },
+  ],
+])(
+  'without the list and %s, the scan note’s presence is %s',
+  async (description, isNoteExpected, schedule) => {
+    await renderManagement({
+      event: buildOpenEvent(schedule),
+      routes: { 'GET /events/:id/registrations': buildErrorResponse(500) },
+    });
+
+    await screen.findByRole('button', { name: 'Scan QR' });
+
+    expect(screen.queryByText(/^You can still scan/) !== null).toBe(isNoteExpected);
+  },
+);
+
 describe('offline', () => {
   test('a check-in by name is queued', async () => {
     await renderOfflineManagement();

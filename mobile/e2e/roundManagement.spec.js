@@ -161,3 +161,20 @@ test('the television address shows the pairings', async ({ api, page }) => {
   const [[url]] = await callControl(page, 'getCalls', 'links.openUrl');
   expect(await (await page.request.get(url)).text()).toContain('TopdeckTadhg');
 });
+
+test('the television keeps the number of a truncated duplicate name', async ({
+  api,
+  apiServer,
+  page,
+}) => {
+  const { organizer, event, addGuest, pairRound } = await createTournament(api, 11);
+  await addGuest('W'.repeat(24));
+  await addGuest('W'.repeat(24));
+  await pairRound();
+  const { displayPath } = await api.sendRequest(organizer, `GET /events/${event.id}/rounds`);
+  await page.setViewportSize({ width: 1920, height: 1080 });
+
+  await page.goto(apiServer.url + displayPath);
+
+  await expect(page.getByText('#2', { exact: true })).toBeInViewport({ ratio: 1 });
+});

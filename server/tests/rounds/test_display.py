@@ -37,7 +37,8 @@ async def test_display_numbers_duplicate_names_in_pairings_and_standings(client,
 
     html = await get_display_html(client, attended)
 
-    assert sorted(re.findall(r'class="name">(.*?)<', html)) == ["Sam #1"] * 2 + ["Sam #2"] * 2
+    names = re.findall(r'class="name">(.*?)</bdi>\s*<bdi class="name-suffix">(.*?)<', html)
+    assert sorted(names) == [("Sam", " #1")] * 2 + [("Sam", " #2")] * 2
 
 
 async def test_display_has_the_remaining_time_by_the_server_clock(client, session, clock):

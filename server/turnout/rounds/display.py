@@ -14,14 +14,15 @@ from turnout.results.importing.matching import fold_name
 from turnout.results.queries import list_final_standings
 from turnout.rounds.timer import get_remaining_seconds
 from turnout.rounds.tournament import Tournament, load_tournament
-from turnout.rounds.views import build_pairing_names, build_standings, get_round_title
+from turnout.rounds.views import build_standings, get_round_title
+from turnout.schemas.rounds import RoundStanding
 from turnout.templating import render_page
 
 
 @dataclass(frozen=True)
 class Seat:
-    name: str
-    opponent_names: list[str]
+    player: RoundStanding
+    opponents: list[RoundStanding]
     match: Match
 
 
@@ -52,7 +53,7 @@ async def render_display_page(session: AsyncSession, token: str, now: datetime) 
         "tv/page.html",
         event=event,
         store_name=store_name,
-        round=build_current_round(tournament, now),
+        round=build_current_round(tournament, standings, now),
         standings=standings,
         # Before the first result, the standings are only a bye and the seeded draw.
         has_played_match=any(player.losses or player.draws for player in standings),
@@ -60,13 +61,19 @@ async def render_display_page(session: AsyncSession, token: str, now: datetime) 
     )
 
 
-def build_current_round(tournament: Tournament, now: datetime) -> CurrentRound | None:
+def build_current_round(
+    tournament: Tournament, standings: list[RoundStanding], now: datetime
+) -> CurrentRound | None:
     if not tournament.rounds or tournament.event.state is not EventState.IN_PROGRESS:
         return None
     round_ = tournament.get_current_round()
-    names = build_pairing_names(tournament)
+    players = {player.registration_id: player for player in standings}
     seats = [
-        Seat(names[id_], [names[other] for other in match.registration_ids if other != id_], match)
+        Seat(
+            players[id_],
+            [players[other] for other in match.registration_ids if other != id_],
+            match,
+        )
         for match in round_.matches
         for id_ in match.registration_ids
     ]
@@ -76,5 +83,5 @@ def build_current_round(tournament: Tournament, now: datetime) -> CurrentRound |
         is_paused=round_.is_paused,
         table_count=sum(not match.is_bye for match in round_.matches),
         undecided_table_count=len(tournament.undecided_matches),
-        seats=sorted(seats, key=lambda seat: fold_name(seat.name)),
+        seats=sorted(seats, key=lambda seat: fold_name(seat.player.pairing_name)),
     )

@@ -190,13 +190,16 @@ li {
   min-width: 0;
 }
 
-.name {
-  flex: 1;
+.name,
+.name-suffix {
   font-weight: 600;
-  text-align: left;
 }
 
-.names .name {
+.name-suffix {
+  white-space: pre;
+}
+
+.pairings .name {
   flex: none;
   max-width: 70%;
 }

@@ -24,9 +24,15 @@
 </section>
 {% endmacro %}
 
-{% macro render_ranked_name(rank, name, player) %}
+{# The "#2" that `listed_name` can add has its own element, so a truncated name keeps it. #}
+{% macro render_name(listed_name, player) %}
+<bdi class="name">{{ player.display_name }}</bdi>
+<bdi class="name-suffix">{{ listed_name.removeprefix(player.display_name) }}</bdi>
+{% endmacro %}
+
+{% macro render_ranked_name(rank, listed_name, player) %}
 <span class="number rank-{{ rank }}">{{ rank }}</span>
-<bdi class="name">{{ name }}</bdi>
+<span class="names">{{ render_name(listed_name, player) }}</span>
 {% if player.wins is not none %}
 <span class="record">{{ player.wins }}–{{ player.losses or 0 }}–{{ player.draws or 0 }}</span>
 {% endif %}

@@ -1,5 +1,5 @@
 {% extends "tv/layout.html" %}
-{% from "tv/macros.html" import render_notice, render_panel, render_ranked_name %}
+{% from "tv/macros.html" import render_name, render_notice, render_panel, render_ranked_name %}
 {% block title %}{{ event.title }}{% endblock %}
 {% block head %}
 {{ super() }}
@@ -34,10 +34,10 @@
   <li class="{{ 'decided' if seat.match.is_decided else '' }}">
     <span class="number">{{ "–" if seat.match.is_bye else seat.match.table_number }}</span>
     <span class="names">
-      <bdi class="name">{{ seat.name }}</bdi>
+      {{ render_name(seat.player.pairing_name, seat.player) }}
       <span class="opponents">
         {% if seat.match.is_bye %}has a bye{% else %}vs {% endif %}
-        {% for name in seat.opponent_names %}<bdi>{{ name }}</bdi>{{ "" if loop.last else ", " }}{% endfor %}
+        {% for opponent in seat.opponents %}<bdi>{{ opponent.pairing_name }}</bdi>{{ "" if loop.last else ", " }}{% endfor %}
       </span>
     </span>
     {% if seat.match.is_decided %}<span class="check" role="img" aria-label="Reported"></span>{% endif %}

@@ -15,7 +15,7 @@ export const MatchRow = memo(({ match, playersById, onPress }) => {
     return (
       <View accessible style={styles.row}>
         <NumberTile label="Table" value="–" />
-        <Text numberOfLines={1} style={styles.name}>
+        <Text numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
           {players[0].pairingName}
         </Text>
         <Tag icon="coffee-outline" label="Bye" />

@@ -31,6 +31,7 @@ export const StandingRow = memo(({ player, tiebreakers, isCurrentUser, onPress }
             variant="bodyStrong"
             tone={player.isDropped ? 'muted' : 'default'}
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.name}
           >
             {player.pairingName}

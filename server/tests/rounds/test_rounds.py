@@ -17,7 +17,8 @@ from tests.factories.rounds import (
 )
 from turnout.models.notification import Notification
 from turnout.models.round import DroppedPlayer
-from turnout.rounds.seating import MAX_IN_PROCESS_PLAYER_COUNT
+from turnout.models.round_format import PairingSystem
+from turnout.rounds.seating import MAX_IN_PROCESS_PLAYER_COUNTS
 
 
 def get_seated_ids(matches):
@@ -166,8 +167,18 @@ async def test_pairing_after_the_last_round_is_rejected(client, session):
 
 
 async def test_large_field_is_paired_outside_the_api_process(client, session, monkeypatch):
-    attended = await create_tournament(session, MAX_IN_PROCESS_PLAYER_COUNT + 1)
+    player_count = MAX_IN_PROCESS_PLAYER_COUNTS[PairingSystem.SWISS] + 1
+    attended = await create_tournament(session, player_count)
     monkeypatch.delattr("rustworkx.max_weight_matching")
+
+    matches = await pair_round(client, attended)
+
+    assert get_seated_ids(matches) == set(attended.registration_ids)
+
+
+async def test_pods_of_24_players_are_paired_outside_the_api_process(client, session, monkeypatch):
+    attended = await create_tournament(session, 24, pairing_system=PairingSystem.PODS)
+    monkeypatch.delattr("turnout.rounds.pods.search_pods")
 
     matches = await pair_round(client, attended)
 

@@ -16,8 +16,8 @@ from turnout.rounds.tournament import Tournament, get_winner_id, list_table_resu
 
 MIN_PLAYER_COUNT = 2
 SWISS_TABLE_SIZE = 2
-# A field of this size is paired in milliseconds, less than a worker process takes to start.
-MAX_IN_PROCESS_PLAYER_COUNT = 64
+# Any round of such a field is paired within 30 ms, less than a worker process takes to start.
+MAX_IN_PROCESS_PLAYER_COUNTS = {PairingSystem.SWISS: 64, PairingSystem.PODS: 16}
 PAIRING_FUNCTIONS = {PairingSystem.SWISS: pair_swiss_round, PairingSystem.PODS: pair_pod_round}
 
 
@@ -44,11 +44,12 @@ async def pair_regular_round(tournament: Tournament) -> list[list[uuid.UUID]]:
         if player_id not in tournament.dropped_ids
     ]
     require_enough_players(len(players))
-    pair_round = PAIRING_FUNCTIONS[tournament.settings.pairing_system]
+    pairing_system = tournament.settings.pairing_system
+    pair_round = PAIRING_FUNCTIONS[pairing_system]
     seed = tournament.settings.seed + len(tournament.rounds)
-    if len(players) <= MAX_IN_PROCESS_PLAYER_COUNT:
+    if len(players) <= MAX_IN_PROCESS_PLAYER_COUNTS[pairing_system]:
         return pair_round(players, seed)
-    # A thread would not help: rustworkx holds the GIL until the matching is complete.
+    # A thread would not help: rustworkx and the pod search both need the GIL.
     return await anyio.to_process.run_sync(pair_round, players, seed)
 
 

@@ -168,6 +168,30 @@ def test_unused_rows_of_a_numbered_template_are_ignored():
     assert read_matched_rows(text) == EXPECTED_ROWS
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Rank,Name,Matches,,\n,,W,L,D\n1,Ada,3,1,0",
+        "Rank,Name,Matches\n,,Won,Drawn,Lost\n1,Ada,3,0,1",
+        "Rank,Name,Record,,,Points\n,,W,L,D,\n1,Ada,3,1,0,9",
+        "Rank,Name,Games,,Matches,,\n,,W,L,W,L,D\n1,Ada,7,2,3,1,0",
+        "Rank,Name,Swiss\n,,W-L-D,OMW%\n1,Ada,3-1-0,55",
+    ],
+)
+def test_record_is_read_under_a_two_row_header(text):
+    [row] = read_standings(text)
+
+    assert (row.wins, row.losses, row.draws) == (3, 1, 0)
+
+
+def test_record_is_read_under_a_two_row_header_of_a_workbook():
+    rows = [["Rank", "Name", "Matches"], [None, None, "W", "L", "D"], [1, "Ada", 3, 1, 0]]
+
+    [row] = read_standings(build_workbook(rows))
+
+    assert (row.wins, row.losses, row.draws) == (3, 1, 0)
+
+
 def test_row_numbers_are_placements_when_the_other_columns_agree():
     rows = read_standings("#,Name,Points,W,Table\n2,Bo,3,1,1\n1,Ada,9,3,1")
 

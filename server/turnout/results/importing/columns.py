@@ -24,6 +24,9 @@ class Column(enum.StrEnum):
 MAX_COLUMN_COUNT = 200
 PLACEMENT_COLUMNS = frozenset({Column.PLACEMENT, Column.ROW_NUMBER})
 NAME_COLUMNS = frozenset({Column.NAME, Column.FIRST_NAME, Column.LAST_NAME, Column.USERNAME})
+RECORD_COLUMNS = frozenset(
+    {Column.RECORD, Column.WIN_DRAW_LOSS_RECORD, Column.WINS, Column.LOSSES, Column.DRAWS}
+)
 
 HEADER_PATTERNS = {
     Column.PLACEMENT: (

@@ -16,6 +16,7 @@ from turnout.results.errors import InvalidResultsError
 from turnout.results.importing.matching import match_names, normalize_name
 from turnout.results.importing.rows import StandingsRow, parse_standings
 from turnout.results.importing.split_names import join_split_names
+from turnout.results.importing.subheaders import merge_subheaders
 from turnout.results.importing.tables import read_table, read_text_table
 from turnout.results.queries import list_participants
 from turnout.schemas.results import ImportedResult, NameMatchChoice
@@ -24,6 +25,7 @@ from turnout.schemas.results import ImportedResult, NameMatchChoice
 def read_standings(source: bytes | str, known_names: Iterable[str] = ()) -> list[StandingsRow]:
     """Read a file's content or pasted text. `known_names` decide where a name ends."""
     table = read_table(source) if isinstance(source, bytes) else read_text_table(source)
+    table = merge_subheaders(table)
     return parse_standings(join_split_names(table, set(map(normalize_name, known_names))))
 
 

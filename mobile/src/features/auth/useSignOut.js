@@ -3,10 +3,11 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatCount, selectPlural } from '../../utils/numbers';
 import { selectQueuedScanCount } from '../checkins/checkInQueueSlice';
 import { useIsServerReachable } from '../connectivity/reachability';
-import { selectHasResultDrafts } from '../results/resultDraftsSlice';
+import { fetchClosedEventIds } from '../results/queries';
+import { selectResultDraftEventIds } from '../results/resultDraftsSlice';
 
 /** Returns the question to ask when signing out would lose something, otherwise `null`. */
-function getSignOutWarning(state, isServerReachable) {
+function getSignOutWarning(state, { isServerReachable, closedEventIds }) {
   const queuedScanCount = selectQueuedScanCount(state);
   if (queuedScanCount > 0) {
     const verb = selectPlural(queuedScanCount, 'hasn’t', 'haven’t');
@@ -15,7 +16,7 @@ function getSignOutWarning(state, isServerReachable) {
       message: 'Unsynced check-ins are only on this phone. Signing out now deletes them.',
     };
   }
-  if (selectHasResultDrafts(state)) {
+  if (selectResultDraftEventIds(state).some(eventId => !closedEventIds.includes(eventId))) {
     return {
       title: 'You have unsaved results',
       message: 'Unsaved results are only on this phone. Signing out now deletes them.',
@@ -33,12 +34,15 @@ function getSignOutWarning(state, isServerReachable) {
 
 /** Returns a function that signs out, and resolves to `false` if the user decides not to. */
 export function useSignOut() {
-  const { sessionManager, store } = useRuntime();
+  const { apiClient, sessionManager, store } = useRuntime();
   const isServerReachable = useIsServerReachable();
   const confirm = useConfirm();
 
   return async function signOut() {
-    const warning = getSignOutWarning(store.getState(), isServerReachable);
+    const closedEventIds = isServerReachable
+      ? await fetchClosedEventIds(apiClient, selectResultDraftEventIds(store.getState()))
+      : [];
+    const warning = getSignOutWarning(store.getState(), { isServerReachable, closedEventIds });
     const isConfirmed =
       warning === null ||
       (await confirm({

@@ -5,8 +5,8 @@ import { findSavedEvent } from './savedEvents';
 import { queryKeys, useApiClient } from '../../api';
 
 /** @returns {Promise<import('../../api/schema').EventDetail>} */
-async function fetchEvent(client, eventId) {
-  const response = await client.get(`/events/${eventId}`);
+export async function fetchEvent(client, eventId, requestConfig) {
+  const response = await client.get(`/events/${eventId}`, requestConfig);
   return response.data;
 }
 

@@ -30,6 +30,10 @@ export function selectResultDraft(state, eventId) {
   return state.resultDrafts[eventId];
 }
 
+export function selectResultDraftEventIds(state) {
+  return Object.keys(state.resultDrafts);
+}
+
 export function selectHasResultDrafts(state) {
-  return Object.keys(state.resultDrafts).length > 0;
+  return selectResultDraftEventIds(state).length > 0;
 }

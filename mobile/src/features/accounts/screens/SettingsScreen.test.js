@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { SettingsScreen } from './SettingsScreen';
 import {
   buildErrorResponse,
+  buildEvent,
   buildOrganizer,
   buildPlayer,
   renderScreen,
@@ -126,15 +127,52 @@ test('asks before a sign-out that would delete queued scans', async () => {
   expect(selectQueuedScanCount(store.getState())).toBe(1);
 });
 
-test('asks before a sign-out that would delete unsaved results', async () => {
-  await renderSettings({
-    user: buildOrganizer(),
-    actions: [setResultDraft({ eventId: 'event-1', draft: {} })],
+describe('a sign-out with unsaved results', () => {
+  function renderWithDrafts(eventStates) {
+    const events = eventStates.map(state => buildEvent({ state }));
+    return renderSettings({
+      user: buildOrganizer(),
+      actions: events.map(({ id }) => setResultDraft({ eventId: id, draft: {} })),
+      routes: Object.fromEntries(events.map(event => [`GET /events/${event.id}`, event])),
+    });
+  }
+
+  test.each(['finalized', 'cancelled'])('does not ask when the event is %s', async state => {
+    const { store } = await renderWithDrafts([state]);
+
+    await pressButton('Sign out');
+
+    expect(selectIsSignedIn(store.getState())).toBe(false);
   });
 
-  await pressButton('Sign out');
+  test('asks when one of the events is in progress', async () => {
+    await renderWithDrafts(['finalized', 'in_progress']);
 
-  expect(screen.getByText('You have unsaved results')).toBeOnTheScreen();
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have unsaved results')).toBeOnTheScreen();
+  });
+
+  test('asks when the event request fails', async () => {
+    await renderSettings({
+      user: buildOrganizer(),
+      actions: [setResultDraft({ eventId: 'event-1', draft: {} })],
+      routes: { 'GET /events/:id': buildErrorResponse(500) },
+    });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have unsaved results')).toBeOnTheScreen();
+  });
+
+  test('asks offline', async () => {
+    const { setOnline } = await renderWithDrafts(['finalized']);
+    await setOnline(false);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have unsaved results')).toBeOnTheScreen();
+  });
 });
 
 test('tells a store’s last organizer that deletion closes the store', async () => {

@@ -1,4 +1,5 @@
 import { callControl, expect, setAirplaneMode, test } from './support';
+import { openSettings } from './support/accountSteps';
 import {
   createOpenEvent,
   createRunningEvent,
@@ -8,9 +9,29 @@ import {
   openResultsEntry,
   previewPastedStandings,
 } from './support/counter';
-import { getVisibleText, pressButton, pressDialogButton } from './support/pageActions';
+import { getButton, getVisibleText, pressButton, pressDialogButton } from './support/pageActions';
 
 const FINISHING_ORDER = ['Quillon', 'Bramblejack', 'mothlight', 'NovaFinch'];
+const GUEST_NAMES = Array.from({ length: 31 }, (_, index) => `Guest ${index + 1}`);
+
+/** Creates a running event whose saved results have `GUEST_NAMES` in order. */
+async function createEventWithPlacedGuests(api, unplacedNames = []) {
+  const { organizer, event } = await createRunningEvent(api, unplacedNames);
+  const results = [];
+  for (const displayName of GUEST_NAMES) {
+    const guest = await api.sendRequest(organizer, `POST /events/${event.id}/guests`, {
+      displayName,
+    });
+    results.push({ registrationId: guest.id, placement: results.length + 1 });
+  }
+  await api.sendRequest(organizer, `PUT /events/${event.id}/results`, { results });
+  return { organizer, event, results };
+}
+
+async function fetchStandingNames(api, { organizer, event }) {
+  const standings = await api.sendRequest(organizer, `GET /events/${event.id}/standings`);
+  return standings.items.map(item => item.displayName);
+}
 
 async function placePlayers(page, displayNames) {
   for (const displayName of displayNames) {
@@ -48,15 +69,7 @@ test('a missing placement blocks Finalize and scrolls to its highlighted row', a
   api,
   page,
 }) => {
-  const { organizer, event } = await createRunningEvent(api, ['NovaFinch']);
-  const results = [];
-  for (let placement = 1; placement <= 30; placement += 1) {
-    const guest = await api.sendRequest(organizer, `POST /events/${event.id}/guests`, {
-      displayName: `Guest ${placement}`,
-    });
-    results.push({ registrationId: guest.id, placement });
-  }
-  await api.sendRequest(organizer, `PUT /events/${event.id}/results`, { results });
+  const { organizer, event } = await createEventWithPlacedGuests(api, ['NovaFinch']);
   await openResultsEntry(page, organizer);
 
   await pressButton(page, 'Finalize');
@@ -64,6 +77,89 @@ test('a missing placement blocks Finalize and scrolls to its highlighted row', a
   await expect(page.getByRole('button', { name: 'NovaFinch Needs a placement' })).toBeInViewport();
   expect(await api.sendRequest(organizer, `GET /events/${event.id}`)).toMatchObject({
     state: 'in_progress',
+  });
+});
+
+test('a late player is inserted in 5th of 32 with one tap', async ({ api, page }) => {
+  const scenario = await createEventWithPlacedGuests(api, ['NovaFinch']);
+  await openResultsEntry(page, scenario.organizer);
+  await page.getByLabel('Find a player').fill('Nova');
+  await page.getByLabel('Placement of NovaFinch').fill('5');
+
+  await pressButton(page, 'Keep 5th, move the others');
+  await finalizeResults(page);
+
+  expect(await fetchStandingNames(api, scenario)).toEqual(GUEST_NAMES.toSpliced(4, 0, 'NovaFinch'));
+});
+
+test('the Keep button of the last row appears above the footer', async ({ api, page }) => {
+  const { organizer } = await createEventWithPlacedGuests(api, ['NovaFinch']);
+  await openResultsEntry(page, organizer);
+  await getButton(page, 'Guest 1').hover();
+  const placementInput = page.getByLabel('Placement of NovaFinch');
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(placementInput).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await placementInput.fill('12');
+
+  await expect(getButton(page, 'Keep 12th, move the others')).toBeInViewport({ ratio: 1 });
+});
+
+test('a player is moved from 12th to 3rd with one tap', async ({ api, page }) => {
+  const scenario = await createEventWithPlacedGuests(api);
+  await openResultsEntry(page, scenario.organizer);
+  await page.getByLabel('Placement of Guest 12').fill('3');
+
+  await pressButton(page, 'Keep 3rd, move the others');
+  await finalizeResults(page);
+
+  expect(await fetchStandingNames(api, scenario)).toEqual(
+    GUEST_NAMES.toSpliced(11, 1).toSpliced(2, 0, 'Guest 12'),
+  );
+});
+
+test('the gap of an undone check-in is closed with one tap', async ({ api, page }) => {
+  const scenario = await createEventWithPlacedGuests(api);
+  const { organizer, results } = scenario;
+  await openResultsEntry(page, organizer);
+  await api.sendRequest(organizer, `DELETE /registrations/${results[4].registrationId}/checkin`);
+
+  await pressButton(page, 'Close gap');
+  await finalizeResults(page);
+
+  expect(await fetchStandingNames(api, scenario)).toEqual(GUEST_NAMES.toSpliced(4, 1));
+});
+
+test.describe('unsaved results of an event that another device has finalized', () => {
+  test.beforeEach(async ({ api, page }) => {
+    const { organizer, event, registrations } = await createRunningEvent(api, ['Quillon', 'Sam']);
+    await openResultsEntry(page, organizer);
+    await pressButton(page, 'Sam');
+    await api.sendRequest(organizer, `PUT /events/${event.id}/results`, {
+      results: registrations.map(({ id }, index) => ({ registrationId: id, placement: index + 1 })),
+    });
+    await api.sendRequest(organizer, `POST /events/${event.id}/finalize`);
+    await pressButton(page, 'View event');
+  });
+
+  test('need no confirmation at sign-out', async ({ page }) => {
+    await pressButton(page, 'Back');
+    await openSettings(page, 'Store');
+
+    await pressButton(page, 'Sign out');
+
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+  });
+
+  test('are available after the event is reopened', async ({ page }) => {
+    await pressButton(page, 'Reopen event');
+    await pressDialogButton(page, 'Reopen event');
+
+    await pressButton(page, 'Enter results');
+
+    await expect(page.getByLabel('Placement of Sam')).toHaveValue('1');
   });
 });
 
@@ -136,8 +232,10 @@ test('an unknown name in pasted standings becomes a guest in the final standings
   await pressButton(page, 'Use these standings');
   await finalizeResults(page);
 
-  const standings = await api.sendRequest(organizer, `GET /events/${event.id}/standings`);
-  expect(standings.items.map(item => item.displayName)).toEqual(['Ada Lovelace', 'NovaFinch']);
+  expect(await fetchStandingNames(api, { organizer, event })).toEqual([
+    'Ada Lovelace',
+    'NovaFinch',
+  ]);
 });
 
 test('an imported player who missed the check-in is admitted and earns XP', async ({

@@ -45,6 +45,28 @@ test('results entry, blocked and confirmed', async ({ api, page, reviewScreen })
   await reviewScreen('results-offline');
 });
 
+test('results with a duplicate and with a gap', async ({ api, page, reviewScreen }) => {
+  const displayNames = ['Bramblejack', 'GoblinAunt', 'mothlight', 'NovaFinch', 'Quillon'];
+  const { organizer, registrations } = await createRunningEvent(api, displayNames);
+  await openResultsEntry(page, organizer);
+  for (const displayName of displayNames) {
+    await pressButton(page, displayName);
+  }
+  await pressButton(page, 'mothlight');
+  await expect(page.getByText('Nobody is 3rd')).toBeVisible();
+  await reviewScreen('results-partial-gap');
+
+  await page.getByLabel('Placement of mothlight').fill('2');
+  await reviewScreen('results-duplicate');
+
+  await pressButton(page, 'Keep 2nd, move the others');
+  await reviewScreen('results-shifted');
+
+  await api.sendRequest(organizer, `DELETE /registrations/${registrations[0].id}/checkin`);
+  await expect(page.getByText('Nobody is 1st')).toBeVisible();
+  await reviewScreen('results-gap');
+});
+
 test('results entry loading, failed and empty', async ({ api, page, reviewScreen }) => {
   const { organizer } = await createRunningEvent(api, []);
   await reviewLoadFailure({ page, reviewScreen }, 'results', '**/api/events/*/results', () =>

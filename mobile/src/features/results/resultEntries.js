@@ -15,8 +15,12 @@ function parseCount(text) {
   return text === '' ? null : Number(text);
 }
 
-function getPlacement(entries, player) {
+export function getPlacement(entries, player) {
   return parseCount((entries[player.id] ?? EMPTY_ENTRY).placement);
+}
+
+function isInRange(placement, players) {
+  return placement >= 1 && placement <= players.length;
 }
 
 function isSameEntry(left = EMPTY_ENTRY, right = EMPTY_ENTRY) {
@@ -69,22 +73,34 @@ export function findUnplacedPlayers(entries, players) {
   return players.filter(player => getPlacement(entries, player) === null);
 }
 
-/** Maps a registration id to the message for its duplicate, out-of-range or missing placement. */
-export function findRowErrors(entries, players, { requiresAllPlacements = false } = {}) {
-  const playerCounts = new Map();
+/** Returns the set of in-range placements that several players have. */
+export function findDuplicatePlacements(entries, players) {
+  const usedPlacements = new Set();
+  const duplicatePlacements = new Set();
   for (const player of players) {
     const placement = getPlacement(entries, player);
-    playerCounts.set(placement, (playerCounts.get(placement) ?? 0) + 1);
+    if (isInRange(placement, players) && usedPlacements.has(placement)) {
+      duplicatePlacements.add(placement);
+    }
+    usedPlacements.add(placement);
   }
+  return duplicatePlacements;
+}
+
+/** Maps a registration id to the message for its duplicate, out-of-range or missing placement. */
+export function findRowErrors(entries, players, { requiresAllPlacements = false } = {}) {
+  const duplicatePlacements = findDuplicatePlacements(entries, players);
 
   function getError(placement) {
     if (placement === null) {
       return requiresAllPlacements ? MISSING_PLACEMENT : null;
     }
-    if (placement < 1 || placement > players.length) {
+    if (!isInRange(placement, players)) {
       return `Use 1 to ${players.length}`;
     }
-    return playerCounts.get(placement) > 1 ? `Someone else is ${formatOrdinal(placement)}` : null;
+    return duplicatePlacements.has(placement)
+      ? `Someone else is ${formatOrdinal(placement)}`
+      : null;
   }
 
   return Object.fromEntries(

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
+import { closeGaps, describeShift, shiftOtherPlayers } from './placementShifts';
 import { removeResultDraft, selectResultDraft, setResultDraft } from './resultDraftsSlice';
 import {
   areEntriesEqual,
@@ -10,13 +11,21 @@ import {
   toEntries,
   togglePlacement,
 } from './resultEntries';
+import { useToast } from '../../components';
 
 /** The actions read the draft from `store`, so they do not change, or re-render rows, with it. */
-function createDraftActions(store, eventId, savedDraft, players) {
+function createDraftActions({ store, eventId, savedDraft, players, showToast }) {
   const getDraft = () => selectResultDraft(store.getState(), eventId) ?? savedDraft;
   const updateDraft = changes =>
     store.dispatch(setResultDraft({ eventId, draft: { ...getDraft(), ...changes } }));
   const discardEdits = () => store.dispatch(removeResultDraft(eventId));
+
+  function applyShift(shiftEntries) {
+    const { entries } = getDraft();
+    const shiftedEntries = shiftEntries(entries);
+    updateDraft({ entries: shiftedEntries });
+    showToast(describeShift(entries, shiftedEntries, players));
+  }
 
   return {
     discardEdits,
@@ -24,6 +33,9 @@ function createDraftActions(store, eventId, savedDraft, players) {
       updateDraft({ entries: setEntryField(getDraft().entries, registrationId, field, text) }),
     togglePlayer: registrationId =>
       updateDraft({ entries: togglePlacement(getDraft().entries, players, registrationId) }),
+    keepPlacement: registrationId =>
+      applyShift(entries => shiftOtherPlayers(entries, players, registrationId)),
+    closeGaps: () => applyShift(entries => closeGaps(entries, players)),
     replaceResults(results) {
       const entries = toEntries(results);
       updateDraft({ entries, sortEntries: entries });
@@ -44,14 +56,15 @@ function createDraftActions(store, eventId, savedDraft, players) {
  */
 export function useResultDraft(eventId, savedResults, players) {
   const store = useStore();
+  const showToast = useToast();
   const editedDraft = useSelector(state => selectResultDraft(state, eventId));
   const savedDraft = useMemo(() => {
     const entries = toEntries(savedResults.results);
     return { entries, sortEntries: entries, revision: savedResults.revision };
   }, [savedResults]);
   const actions = useMemo(
-    () => createDraftActions(store, eventId, savedDraft, players),
-    [store, eventId, savedDraft, players],
+    () => createDraftActions({ store, eventId, savedDraft, players, showToast }),
+    [store, eventId, savedDraft, players, showToast],
   );
   const { entries, sortEntries, revision } = editedDraft ?? savedDraft;
   const isDirty = !areEntriesEqual(entries, savedDraft.entries);

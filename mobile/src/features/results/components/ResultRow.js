@@ -2,9 +2,10 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { MAX_CELL_FONT_SCALE, PLACEMENT_CELL_WIDTH, ResultCell } from './ResultCell';
-import { Text, Touchable } from '../../../components';
+import { Button, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useStyles } from '../../../theme';
+import { formatOrdinal } from '../../../utils/numbers';
 
 const RECORD_COLUMNS = [
   { field: 'wins', heading: 'Won', label: 'Wins' },
@@ -21,7 +22,7 @@ export function ResultHeadings({ layout }) {
     maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
   };
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, styles.columns]}>
       <Text {...textProps} align="center" style={styles.placementHeading}>
         Place
       </Text>
@@ -48,7 +49,9 @@ export const ResultRow = memo(function ResultRowContent({
   detail,
   error,
   layout,
+  canKeepPlacement,
   onChangeField,
+  onKeepPlacement,
   onTogglePlayer,
 }) {
   const styles = useStyles(createStyles);
@@ -64,69 +67,82 @@ export const ResultRow = memo(function ResultRowContent({
 
   return (
     <View style={[styles.row, Boolean(error) && styles.invalidRow]}>
-      {/* Keyed by player, so that a recycled row does not pass the focus to another player. */}
-      <ResultCell
-        key={id}
-        isPlacement
-        label={`Placement of ${displayName}`}
-        hasError={Boolean(error)}
-        value={entry.placement}
-        onChangeText={text => onChangeField(id, 'placement', text)}
-      />
-      <View style={isStacked ? styles.stackedContent : styles.content}>
-        <Touchable
-          accessibilityHint={entry.placement ? 'Clears the placement' : 'Gives the next placement'}
-          onPress={handlePress}
-          style={[styles.player, !isStacked && styles.playerColumn]}
-        >
-          <Text variant={layout === 'compact' ? 'label' : 'bodyStrong'} numberOfLines={2}>
-            {displayName}
-          </Text>
-          {detail && (
-            <Text variant="caption" tone="muted">
-              {detail}
+      <View style={styles.columns}>
+        {/* Keyed by player, so that a recycled row does not pass the focus to another player. */}
+        <ResultCell
+          key={id}
+          isPlacement
+          label={`Placement of ${displayName}`}
+          hasError={Boolean(error)}
+          value={entry.placement}
+          onChangeText={text => onChangeField(id, 'placement', text)}
+        />
+        <View style={isStacked ? styles.stackedContent : styles.content}>
+          <Touchable
+            accessibilityHint={
+              entry.placement ? 'Clears the placement' : 'Gives the next placement'
+            }
+            onPress={handlePress}
+            style={[styles.player, !isStacked && styles.playerColumn]}
+          >
+            <Text variant={layout === 'compact' ? 'label' : 'bodyStrong'} numberOfLines={2}>
+              {displayName}
             </Text>
-          )}
-          {error && (
-            <Text variant="caption" tone="danger">
-              {error}
-            </Text>
-          )}
-        </Touchable>
-        <View key={id} style={styles.record}>
-          {RECORD_COLUMNS.map(({ field, label }, index) => (
-            <ResultCell
-              key={field}
-              ref={input => {
-                recordInputsRef.current[index] = input;
-              }}
-              onNext={
-                index < RECORD_COLUMNS.length - 1
-                  ? () => recordInputsRef.current[index + 1].focus()
-                  : undefined
-              }
-              label={`${label} of ${displayName}`}
-              value={entry[field]}
-              onChangeText={text => onChangeField(id, field, text)}
-            />
-          ))}
+            {detail && (
+              <Text variant="caption" tone="muted">
+                {detail}
+              </Text>
+            )}
+            {error && (
+              <Text variant="caption" tone="danger">
+                {error}
+              </Text>
+            )}
+          </Touchable>
+          <View key={id} style={styles.record}>
+            {RECORD_COLUMNS.map(({ field, label }, index) => (
+              <ResultCell
+                key={field}
+                ref={input => {
+                  recordInputsRef.current[index] = input;
+                }}
+                onNext={
+                  index < RECORD_COLUMNS.length - 1
+                    ? () => recordInputsRef.current[index + 1].focus()
+                    : undefined
+                }
+                label={`${label} of ${displayName}`}
+                value={entry[field]}
+                onChangeText={text => onChangeField(id, field, text)}
+              />
+            ))}
+          </View>
         </View>
       </View>
+      {canKeepPlacement && (
+        <Button
+          compact
+          variant="secondary"
+          icon="swap-vertical"
+          label={`Keep ${formatOrdinal(Number(entry.placement))}, move the others`}
+          accessibilityHint={`${displayName} keeps this placement`}
+          onPress={() => onKeepPlacement(id)}
+        />
+      )}
     </View>
   );
 });
 
 const createStyles = theme => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing[3],
+    gap: theme.spacing[1.5],
     marginVertical: 1,
     marginHorizontal: theme.spacing[2],
     paddingVertical: theme.spacing[1.5],
     paddingHorizontal: theme.spacing[2],
     borderRadius: theme.radius.card,
   },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[3] },
   invalidRow: { backgroundColor: theme.color.danger.subtle },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing[1] },
   stackedContent: { flex: 1 },

@@ -11,7 +11,13 @@ import { QueueBanner } from '../../checkins/components/QueueBanner';
 import { RejectedScansBanner } from '../../checkins/components/RejectedScansBanner';
 import { filterByStatus } from '../../checkins/registrationList';
 import { OpenTablesBanner } from '../../rounds/components/OpenTablesBanner';
-import { describeErrors, findRowErrors, findUnplacedPlayers } from '../resultEntries';
+import { findGaps } from '../placementShifts';
+import {
+  describeErrors,
+  findDuplicatePlacements,
+  findRowErrors,
+  findUnplacedPlayers,
+} from '../resultEntries';
 import { useResultDraft } from '../useResultDraft';
 import { useResultSubmission } from '../useResultSubmission';
 
@@ -53,6 +59,7 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
   // Missing placements are normal during entry; they become errors once Finalize is pressed.
   const [requiresAllPlacements, setRequiresAllPlacements] = useState(false);
   const [shouldRevealError, setShouldRevealError] = useState(false);
+  const [editedPlayerId, setEditedPlayerId] = useState(null);
 
   const players = useMemo(() => filterByStatus(registrations, 'checked_in'), [registrations]);
   const draft = useResultDraft(event.id, savedResults, players);
@@ -68,9 +75,14 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
   const errorSummary = describeErrors(errors);
   const firstErrorIndex = visiblePlayers.findIndex(({ id }) => id in errors);
   const isComplete = placedCount === players.length && !errorSummary;
+  // With every player placed once, an out-of-range placement implies a gap.
+  const hasOnlyRangeErrors =
+    placedCount === players.length && findDuplicatePlacements(draft.entries, players).size === 0;
+  const canCloseGaps = !draft.isOutdated && (!errorSummary || hasOnlyRangeErrors);
 
   function revealError() {
     setSearchText('');
+    setEditedPlayerId(null);
     setShouldRevealError(true);
   }
 
@@ -159,17 +171,21 @@ export function ResultsEditor({ event, registrations, savedResults, onRefresh })
         players={visiblePlayers}
         draft={draft}
         errors={errors}
+        editedPlayerId={editedPlayerId}
         timeZone={event.store.timeZone}
+        onEditPlacement={setEditedPlayerId}
         onRefresh={onRefresh}
       />
       <ResultsFooter
         errorSummary={errorSummary}
+        gaps={canCloseGaps ? findGaps(draft.entries, players) : []}
         hasPlayers={players.length > 0}
         isComplete={isComplete}
         isOutdated={draft.isOutdated}
         isSaving={submission.isSaving}
         isFinalizing={submission.isFinalizing}
         noticeAction={getNoticeAction()}
+        onCloseGaps={draft.closeGaps}
         onSave={() =>
           describeErrors(findRowErrors(draft.entries, players))
             ? revealError()

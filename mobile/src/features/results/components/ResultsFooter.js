@@ -3,9 +3,13 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Footer, IconLabel } from '../../../components';
 import { useMaxNoticeFontScale, useStyles } from '../../../theme';
+import { formatOrdinal, selectPlural } from '../../../utils/numbers';
 import { useIsServerReachable } from '../../connectivity/reachability';
 
-function getNotice({ errorSummary, hasPlayers, isComplete, isOutdated }) {
+// At font scale 1. Buttons that leave the notice less than this wrap below it.
+const MIN_GAP_NOTICE_WIDTH = 110;
+
+function getNotice({ errorSummary, gaps, hasPlayers, isComplete, isOutdated }) {
   if (!hasPlayers) {
     return {
       icon: 'alert-outline',
@@ -15,6 +19,13 @@ function getNotice({ errorSummary, hasPlayers, isComplete, isOutdated }) {
   }
   if (isOutdated) {
     return { icon: 'cellphone-link', tone: 'warning', label: 'Newer results have been saved' };
+  }
+  if (gaps.length > 0) {
+    return {
+      icon: 'alert-circle',
+      tone: errorSummary ? 'danger' : 'muted',
+      label: `Nobody is ${formatOrdinal(gaps[0])}`,
+    };
   }
   if (errorSummary) {
     return { icon: 'alert-circle', tone: 'danger', label: errorSummary };
@@ -27,12 +38,14 @@ function getNotice({ errorSummary, hasPlayers, isComplete, isOutdated }) {
 /** `noticeAction` has the `label` and `onPress` of the button beside the notice, or is null. */
 export function ResultsFooter({
   errorSummary,
+  gaps,
   hasPlayers,
   isComplete,
   isOutdated,
   isSaving,
   isFinalizing,
   noticeAction,
+  onCloseGaps,
   onSave,
   onFinalize,
 }) {
@@ -55,9 +68,20 @@ export function ResultsFooter({
           <IconLabel
             variant="label"
             maxFontSizeMultiplier={maxFontScale}
-            {...getNotice({ errorSummary, hasPlayers, isComplete, isOutdated })}
-            style={styles.label}
+            {...getNotice({ errorSummary, gaps, hasPlayers, isComplete, isOutdated })}
+            style={[
+              styles.label,
+              gaps.length > 0 && { flexBasis: MIN_GAP_NOTICE_WIDTH * fontScale },
+            ]}
           />
+          {gaps.length > 0 && (
+            <Button
+              compact
+              variant="link"
+              label={`Close ${selectPlural(gaps.length, 'gap')}`}
+              onPress={onCloseGaps}
+            />
+          )}
           {noticeAction && <Button compact variant="ghost" {...noticeAction} />}
         </View>
       }
@@ -83,6 +107,13 @@ export function ResultsFooter({
 
 const createStyles = theme => ({
   footer: { gap: theme.spacing[1], paddingTop: theme.spacing[1] },
-  notice: { minHeight: theme.size.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
+  notice: {
+    minHeight: theme.size.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  label: { flexGrow: 1, flexBasis: 0 },
 });

@@ -100,6 +100,102 @@ test('a duplicate placement is marked and blocks the save', async () => {
   expect(api.getRequests('PUT /events/:id/results')).toEqual([]);
 });
 
+describe('correcting placements', () => {
+  const registrations = buildNumberedPlayers(4, buildCheckedInRegistration);
+
+  function renderPlacements(placements) {
+    const results = placements.map((placement, index) => ({
+      registrationId: registrations[index].id,
+      placement,
+    }));
+    return renderResults({ registrations, results });
+  }
+
+  function getPlacements() {
+    return registrations.map(
+      ({ displayName }) => screen.getByLabelText(`Placement of ${displayName}`).props.value,
+    );
+  }
+
+  describe('after typing a duplicate', () => {
+    beforeEach(async () => {
+      await renderPlacements([1, 2, 3, 4]);
+      fireEvent.changeText(screen.getByLabelText('Placement of Player 3'), '1');
+    });
+
+    test('the other placements are unchanged', () => {
+      expect(getPlacements()).toEqual(['1', '2', '1', '4']);
+    });
+
+    test('only the edited row has the Keep button', () => {
+      expect(screen.getByRole('button', { name: /^Keep/ })).toHaveProp(
+        'accessibilityHint',
+        'Player 3 keeps this placement',
+      );
+    });
+
+    test('Show adds the Keep button to the other row', async () => {
+      await pressButton('Show');
+
+      expect(screen.getAllByRole('button', { name: /^Keep/ })).toHaveLength(2);
+    });
+
+    test('Keep shifts the other players', async () => {
+      await pressButton('Keep 1st, move the others');
+
+      expect(getPlacements()).toEqual(['2', '3', '1', '4']);
+    });
+
+    test('Keep reports the number of shifted players', async () => {
+      await pressButton('Keep 1st, move the others');
+
+      expect(screen.getByText('2 players moved down')).toBeOnTheScreen();
+    });
+
+    test('the vacated placement has no Close gap button', () => {
+      expect(screen.queryByRole('button', { name: 'Close gap' })).not.toBeOnTheScreen();
+    });
+  });
+
+  test('a duplicate that was not typed has the Keep button on both rows', async () => {
+    await renderPlacements([1, 2, 2, 4]);
+
+    expect(screen.getAllByRole('button', { name: /^Keep 2nd/ })).toHaveLength(2);
+  });
+
+  test('Close gap fixes the out-of-range placement that a removed player causes', async () => {
+    await renderPlacements([1, 3, 4, 5]);
+
+    await pressButton('Close gap');
+
+    expect(getPlacements()).toEqual(['1', '2', '3', '4']);
+  });
+
+  test('Close gaps is available in partial results', async () => {
+    await renderPlacements([2, 4]);
+
+    await pressButton('Close gaps');
+
+    expect(getPlacements()).toEqual(['1', '2', '', '']);
+  });
+
+  test('an edit that leaves a gap can be discarded', async () => {
+    await renderPlacements([1, 2, 3, 4]);
+
+    await pressButton('Player 2');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('a blocked Finalize names the missing placement instead of its gap', async () => {
+    await renderPlacements([1, 3, 4]);
+
+    await pressButton('Finalize');
+
+    expect(screen.getByText('1 player still needs a placement')).toBeOnTheScreen();
+  });
+});
+
 test('unsaved edits survive a restart', async () => {
   const serviceOptions = { backingStorage: createMemoryStorage() };
   const { persistor } = await renderResults({ serviceOptions });

@@ -3,7 +3,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { formatCount, selectPlural } from '../../utils/numbers';
 import { selectQueuedScanCount } from '../checkins/checkInQueueSlice';
 import { useIsServerReachable } from '../connectivity/reachability';
-import { fetchClosedEventIds } from '../results/queries';
+import { fetchClosedEventIds } from '../events/queries';
 import { selectResultDraftEventIds } from '../results/resultDraftsSlice';
 
 /** Returns the question to ask when signing out would lose something, otherwise `null`. */

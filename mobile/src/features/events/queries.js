@@ -3,11 +3,29 @@ import { useMemo } from 'react';
 
 import { findSavedEvent } from './savedEvents';
 import { queryKeys, useApiClient } from '../../api';
+import { SECOND_MS } from '../../utils/durations';
+
+const CLOSED_EVENT_STATES = ['finalized', 'cancelled'];
+// Shorter than the default, because a sign-out waits for these requests.
+const EVENT_STATE_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** @returns {Promise<import('../../api/schema').EventDetail>} */
-export async function fetchEvent(client, eventId, requestConfig) {
+async function fetchEvent(client, eventId, requestConfig) {
   const response = await client.get(`/events/${eventId}`, requestConfig);
   return response.data;
+}
+
+/**
+ * Returns those of `eventIds` that the server confirms as finalized or cancelled. A cached state
+ * would miss that another device has reopened the event.
+ */
+export async function fetchClosedEventIds(client, eventIds) {
+  const events = await Promise.all(
+    eventIds.map(eventId =>
+      fetchEvent(client, eventId, { timeout: EVENT_STATE_TIMEOUT_MS }).catch(() => null),
+    ),
+  );
+  return events.filter(event => CLOSED_EVENT_STATES.includes(event?.state)).map(({ id }) => id);
 }
 
 export function useEventQuery(eventId) {

@@ -8,28 +8,9 @@ import {
 import { useDispatch } from 'react-redux';
 
 import { queryKeys, useApiClient } from '../../api';
-import { SECOND_MS } from '../../utils/durations';
 import { requeueLateScans } from '../checkins/checkInQueueSlice';
 import { changeEventState } from '../eventManagement/queries';
 import { useEventMutation } from '../eventManagement/useEventMutation';
-import { fetchEvent } from '../events/queries';
-
-const CLOSED_EVENT_STATES = ['finalized', 'cancelled'];
-// Shorter than the default, because a sign-out waits for these requests.
-const EVENT_STATE_TIMEOUT_MS = 2 * SECOND_MS;
-
-/**
- * Returns those of `eventIds` that the server confirms as finalized or cancelled. A cached state
- * would miss that another device has reopened the event.
- */
-export async function fetchClosedEventIds(client, eventIds) {
-  const events = await Promise.all(
-    eventIds.map(eventId =>
-      fetchEvent(client, eventId, { timeout: EVENT_STATE_TIMEOUT_MS }).catch(() => null),
-    ),
-  );
-  return events.filter(event => CLOSED_EVENT_STATES.includes(event?.state)).map(({ id }) => id);
-}
 
 /** @returns {Promise<import('../../api/schema').SavedResults>} */
 async function fetchResults(client, eventId) {

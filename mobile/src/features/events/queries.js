@@ -1,11 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { isEventClosed } from './isEventClosed';
 import { findSavedEvent } from './savedEvents';
 import { queryKeys, useApiClient } from '../../api';
 import { SECOND_MS } from '../../utils/durations';
 
-const CLOSED_EVENT_STATES = ['finalized', 'cancelled'];
 // Shorter than the default, because a sign-out waits for these requests.
 const EVENT_STATE_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -25,7 +25,7 @@ export async function fetchClosedEventIds(client, eventIds) {
       fetchEvent(client, eventId, { timeout: EVENT_STATE_TIMEOUT_MS }).catch(() => null),
     ),
   );
-  return events.filter(event => CLOSED_EVENT_STATES.includes(event?.state)).map(({ id }) => id);
+  return events.filter(event => event && isEventClosed(event)).map(({ id }) => id);
 }
 
 export function useEventQuery(eventId) {

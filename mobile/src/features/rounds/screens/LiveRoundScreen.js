@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { ConnectionBanner } from '../../connectivity/components/ConnectionBanner';
 import { useIsServerReachable } from '../../connectivity/reachability';
+import { isEventClosed } from '../../events/isEventClosed';
 import { OwnMatchView } from '../components/OwnMatchView';
 import { PlayerRoundLinks } from '../components/PlayerRoundLinks';
 import { RoundProgress } from '../components/RoundProgress';
@@ -59,7 +60,7 @@ const UNSEATED_STATES = {
 };
 
 function getUnseatedReason({ event, overview, round, match }) {
-  if (event.state === 'cancelled' || event.state === 'finalized') {
+  if (isEventClosed(event)) {
     return event.state;
   }
   if (!round) {

@@ -1,0 +1,3 @@
+export function isEventClosed(event) {
+  return event.state === 'finalized' || event.state === 'cancelled';
+}

@@ -13,6 +13,15 @@ async function openStoreTab(page, organizer) {
   await openTab(page, 'Store');
 }
 
+async function openStoreAsFollower(api, page, organizer) {
+  const player = await api.createPlayer();
+  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
+  await openApp(page, player);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Followed stores');
+  await pressButton(page, /Sleeve & Shuffle/);
+}
+
 test('players do not see a pending store’s event until the store is approved', async ({
   api,
   page,
@@ -136,12 +145,7 @@ test('the seats on a store page update live', async ({ api, page }) => {
   // Within the search radius, the map's list would subscribe to the event too.
   const organizer = await api.createOrganizer({ distanceKm: 40 });
   const event = await api.createEvent(organizer, { capacity: 8 });
-  const player = await api.createPlayer();
-  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
-  await openApp(page, player);
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Followed stores');
-  await pressButton(page, /Sleeve & Shuffle/);
+  await openStoreAsFollower(api, page, organizer);
   await expectText(page, '8 left');
 
   await api.createRegisteredPlayers(event, ['Quillon']);
@@ -151,12 +155,7 @@ test('the seats on a store page update live', async ({ api, page }) => {
 
 test('a player unfollows a store from the followed stores', async ({ api, page }) => {
   const organizer = await api.createOrganizer();
-  const player = await api.createPlayer();
-  await api.sendRequest(player, `PUT /stores/${organizer.storeId}/follow`);
-  await openApp(page, player);
-  await openTab(page, 'Profile');
-  await pressButton(page, 'Followed stores');
-  await pressButton(page, /Sleeve & Shuffle/);
+  await openStoreAsFollower(api, page, organizer);
 
   await pressButton(page, 'Following');
   await expectText(page, 'Unfollowed Sleeve & Shuffle');
